@@ -11,7 +11,8 @@ type Lexicon = {
 };
 
 // A token is a Latin word or, since Japanese has no spaces, any other single character.
-const TOKEN = /[a-zß-öø-ž]+|[^\s'’-]/g;
+// Spaces, apostrophes and hyphens are dropped, except for a space that ends a Japanese word.
+const TOKEN = /[a-zß-öø-ž]+|[^\s'’-]|(?<=[\u3001-\u9fff])\s/g;
 const KANJI = /^[々\u4e00-\u9fff]$/;
 const KATAKANA = /^[ァ-ヶー]$/;
 const SHORTEST_STEM = 4;

@@ -1,6 +1,6 @@
 import type { StickerId } from "../catalogue";
 
-/** Each list is one string, separated by commas. An item may be a phrase of up to three words. */
+/** Each list is one string, separated by commas. An item may be a phrase. */
 export type Vocabulary = {
   /**
    * `words` suggest the sticker when they are written in an entry. The name and `searchOnly` (words
