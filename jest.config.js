@@ -1,0 +1,24 @@
+const { readdirSync } = require("node:fs");
+
+const BABEL = "\\.[jt]sx?$";
+// These ship ES modules only, or lead jest-expo's resolver to them.
+const ES_MODULES = ["immer", "lucide-react-native", "@shopify/flash-list", "make-plural"];
+
+function project(platform) {
+  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, options] = preset.transform[BABEL];
+  const babel = [transformer, { caller: { ...options.caller, supportsReactCompiler: true } }];
+  const [ignored, ...otherIgnored] = preset.transformIgnorePatterns;
+  return {
+    ...preset,
+    testMatch: ["<rootDir>/tests/{screens,device}/**/*.test.{ts,tsx}"],
+    setupFilesAfterEnv: readdirSync("tests/setup").map((file) => `<rootDir>/tests/setup/${file}`),
+    transform: { ...preset.transform, [BABEL]: babel, "\\.mjs$": babel },
+    transformIgnorePatterns: [
+      ignored.replace("(?!(", `(?!(${ES_MODULES.join("|")}|`),
+      ...otherIgnored,
+    ],
+  };
+}
+
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000 };
