@@ -1,0 +1,24 @@
+export type Readable<Value> = {
+  get: () => Value;
+  subscribe: (listener: () => void) => () => void;
+};
+
+export type Cell<Value> = Readable<Value> & { set: (value: Value) => void };
+
+/** A value that can be watched. Every piece of state outside React is one of these. */
+export function createCell<Value>(initial: Value): Cell<Value> {
+  let value = initial;
+  const listeners = new Set<() => void>();
+  return {
+    get: () => value,
+    set(next) {
+      if (Object.is(next, value)) return;
+      value = next;
+      for (const listener of listeners) listener();
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,117 @@
+import { DateTime } from "luxon";
+
+import type { Clock } from "./ports";
+
+/** `YYYY-MM-DD`: a label on a page, not an instant. Labels sort and compare as text. */
+export type Day = string;
+/** `YYYY-MM`. */
+export type Month = string;
+/** `HH:mm` on the wall clock. */
+export type Time = string;
+/** An instant as `toISOString()` writes it, so these also compare as text. */
+export type Stamp = string;
+
+/** The most custom repeat dates that a task or an event can have. */
+export const REPEAT_LIMIT = 50;
+
+const DAY = /^[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+const TIME = /^(?:[01]\d|2[0-3]):[0-5]\d$/;
+
+export function isDay(text: string): boolean {
+  if (!DAY.test(text)) return false;
+  const day = dayOfMonth(text);
+  return day <= 28 || day <= monthLength(monthOf(text));
+}
+
+export function isTime(text: string): boolean {
+  return TIME.test(text);
+}
+
+export function yearOf(date: Day | Month): number {
+  return Number(date.slice(0, 4));
+}
+
+export function monthOf(date: Day): Month {
+  return date.slice(0, 7);
+}
+
+export function dayOfMonth(date: Day): number {
+  return Number(date.slice(8));
+}
+
+export function monthsOf(year: number): Month[] {
+  return Array.from({ length: 12 }, (_, index) => `${year}-${twoDigits(index + 1)}`);
+}
+
+export function daysOf(month: Month): Day[] {
+  return Array.from(
+    { length: monthLength(month) },
+    (_, index) => `${month}-${twoDigits(index + 1)}`,
+  );
+}
+
+export function addDays(date: Day, days: number): Day {
+  return label(date).plus({ days }).toFormat("yyyy-MM-dd");
+}
+
+export function addMonths(month: Month, months: number): Month {
+  return label(`${month}-01`).plus({ months }).toFormat("yyyy-MM");
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(date: Day): number {
+  return new Date(utcMidnight(date)).getUTCDay();
+}
+
+/** The month in rows of seven, with `null` in the cells that belong to other months. */
+export function weeksOf(month: Month, weekStart: number): (Day | null)[][] {
+  const days = daysOf(month);
+  const lead = (weekdayOf(`${month}-01`) - weekStart + 7) % 7;
+  return Array.from({ length: Math.ceil((lead + days.length) / 7) }, (_, week) =>
+    Array.from({ length: 7 }, (_, column) => days[week * 7 + column - lead] ?? null),
+  );
+}
+
+/** For formatters and libraries that want an instant; read it back in UTC only. */
+export function utcMidnight(date: Day): number {
+  return Date.UTC(yearOf(date), Number(date.slice(5, 7)) - 1, dayOfMonth(date));
+}
+
+/** What the wall clock in `zone` shows at an instant. */
+export function wallClock(instant: number, zone: string): { date: Day; time: Time } {
+  const local = DateTime.fromMillis(instant, { zone, ...PLAIN });
+  return { date: local.toFormat("yyyy-MM-dd"), time: local.toFormat("HH:mm") };
+}
+
+/** The instant of a wall time in `zone`. A time in a daylight-saving gap moves forward. */
+export function instantAt(date: Day, time: Time, zone: string): number {
+  return DateTime.fromISO(`${date}T${time}`, { zone, ...PLAIN }).toMillis();
+}
+
+export function todayOn(clock: Clock): Day {
+  return wallClock(clock.now(), clock.zone()).date;
+}
+
+export function stampOf(instant: number): Stamp {
+  return new Date(instant).toISOString();
+}
+
+/** Always later than `previous`, so a clock set back cannot make an edit lose a merge. */
+export function nextStamp(now: number, previous: Stamp): Stamp {
+  return stampOf(Math.max(now, Date.parse(previous) + 1));
+}
+
+// Without a locale Luxon asks the system for one, and may write other digits than 0–9.
+const PLAIN = { locale: "en-US" };
+
+function label(date: Day): DateTime {
+  return DateTime.fromMillis(utcMidnight(date), { zone: "utc", ...PLAIN });
+}
+
+function monthLength(month: Month): number {
+  return new Date(Date.UTC(yearOf(month), Number(month.slice(5)), 0)).getUTCDate();
+}
+
+function twoDigits(value: number): string {
+  return String(value).padStart(2, "0");
+}

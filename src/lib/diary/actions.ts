@@ -1,0 +1,65 @@
+import * as v from "valibot";
+
+import { monthOf, todayOn, type Day } from "../dates";
+import { fail, ok, type Result } from "../result";
+import { documentName } from "../storage/documents";
+import type { Services, WriteError } from "../store";
+import { changedFields, BLANK, FieldsSchema, revise, type Entry, type Fields } from "./entry";
+import { entryOn, setDay } from "./months";
+
+export type DiaryError = WriteError | "future" | "tooLong" | "occupied" | "reappeared";
+
+/** A day before and after a save. Either side is missing when the day was or became empty. */
+export type Change = { before: Entry | undefined; after: Entry | undefined };
+
+type Outcome = Promise<Result<Change, DiaryError>>;
+
+export type Diary = ReturnType<typeof createDiary>;
+
+export function createDiary({ store, clock, newId }: Services) {
+  /** Changes the given fields and no others. With `to`, the entry also moves to that empty day. */
+  function save(date: Day, changes: Partial<Fields>, to: Day = date): Outcome {
+    const month = documentName("entries", monthOf(date));
+    const wasHidden = store.get().damage[month] === "unreadable";
+
+    return store.update<Change, DiaryError>((next, saved) => {
+      const before = entryOn(saved.entries, date);
+      if (before?.date !== to && to > todayOn(clock)) return fail("future");
+      if (to !== date && entryOn(saved.entries, to)) return fail("occupied");
+      if (!v.is(FieldsSchema, { ...BLANK, ...changes })) return fail("tooLong");
+      if (wasHidden && before && overwrites(before, changes)) return fail("reappeared");
+
+      const after = revise(before, changes, { date: to, now: clock.now(), newId });
+      if (after === before) return ok({ before, after });
+      if (to !== date) setDay(next.entries, saved.entries, date, undefined);
+      setDay(next.entries, to === date ? saved.entries : next.entries, to, after);
+      return ok({ before, after });
+    });
+  }
+
+  function remove(date: Day): Outcome {
+    return save(date, BLANK);
+  }
+
+  /** Undo for a delete: the entry comes back exactly, unless its day has been written since. */
+  function restore(entry: Entry): Outcome {
+    return store.update<Change, DiaryError>((next, saved) => {
+      if (entryOn(saved.entries, entry.date)) return fail("occupied");
+      setDay(next.entries, saved.entries, entry.date, entry);
+      return ok({ before: undefined, after: entry });
+    });
+  }
+
+  /** Undo for placing, replacing or peeling a sticker. Text saved since then stays. */
+  function undoSticker(date: Day, { before }: Change): Outcome {
+    if (before && !entryOn(store.get().data.entries, date)) return restore(before);
+    return save(date, { stickerId: before?.stickerId ?? null });
+  }
+
+  return { save, remove, restore, undoSticker };
+}
+
+function overwrites(entry: Entry, changes: Partial<Fields>): boolean {
+  const written = changedFields(BLANK, entry);
+  return Object.keys(changes).some((name) => name in written);
+}

@@ -1,0 +1,89 @@
+import { createCell } from "../cell";
+import { monthOf, type Day } from "../dates";
+import { ok } from "../result";
+import { documentName } from "../storage/documents";
+import type { Store } from "../store";
+import { unsavedFields, withForm, type Draft } from "./draft";
+import { entryOn } from "./months";
+
+const KEEP_WITHIN_MS = 500;
+
+type Typed = {
+  drafts: Readonly<Record<Day, Draft | undefined>>;
+  /** The last attempt to store a draft failed, so it lives in memory only. */
+  atRisk: boolean;
+};
+
+export type Drafts = ReturnType<typeof createDrafts>;
+
+/** Drafts show as they are typed and reach storage within half a second, even in mid-flow. */
+export function createDrafts(store: Store) {
+  const typed = createCell<Typed>({ drafts: {}, atRisk: false });
+  const waiting = new Set<Day>();
+  // Dates that this module has loaded or stored. Any other stored draft was unreadable until now.
+  const seen = new Set<Day>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function on(date: Day): Draft | undefined {
+    return typed.get().drafts[date];
+  }
+
+  function change(date: Day, next: (draft: Draft | undefined) => Draft | undefined): void {
+    const draft = next(on(date));
+    if (draft === on(date)) return;
+    typed.set({ ...typed.get(), drafts: { ...typed.get().drafts, [date]: draft } });
+    waiting.add(date);
+    timer ??= setTimeout(flush, KEEP_WITHIN_MS);
+  }
+
+  async function flush(): Promise<void> {
+    stopTimer();
+    const dates = [...waiting];
+    waiting.clear();
+    if (dates.length === 0) return;
+    const result = await store.update((next) => {
+      for (const date of dates) {
+        if (store.get().damage[documentName("drafts", date)] !== "unreadable") seen.add(date);
+        const draft = on(date);
+        if (draft) next.drafts[date] = draft;
+        else delete next.drafts[date];
+      }
+      return ok(undefined);
+    });
+    if (!result.ok) for (const date of dates) waiting.add(date);
+    if (typed.get().atRisk === result.ok) typed.set({ ...typed.get(), atRisk: !result.ok });
+  }
+
+  /** Forgets what was typed: for when the store is about to open, or everything is erased. */
+  function forget(): void {
+    stopTimer();
+    waiting.clear();
+    seen.clear();
+    typed.set({ drafts: {}, atRisk: false });
+  }
+
+  function adopt(): void {
+    const { drafts, entries } = store.get().data;
+    for (const [date, stored] of Object.entries(drafts)) {
+      if (seen.has(date)) continue;
+      seen.add(date);
+      const own = on(date);
+      const draft = withForm({ line: own?.line ?? stored.line }, { ...stored.form, ...own?.form });
+      typed.set({ ...typed.get(), drafts: { ...typed.get().drafts, [date]: draft } });
+      // A kill between a save and the clearing of its draft leaves one that changes nothing.
+      const isSpent = Object.keys(unsavedFields(entryOn(entries, date), draft)).length === 0;
+      if (isSpent && !store.get().damage[documentName("entries", monthOf(date))]) {
+        change(date, () => undefined);
+      }
+    }
+  }
+
+  function stopTimer(): void {
+    clearTimeout(timer);
+    timer = undefined;
+  }
+
+  store.subscribe(adopt);
+
+  return { get: typed.get, subscribe: typed.subscribe, on, change, flush, forget };
+}

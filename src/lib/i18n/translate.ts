@@ -1,0 +1,41 @@
+import { I18n, useMakePlural as pluralsFrom } from "i18n-js";
+import { de, en, es, fr, ja } from "make-plural";
+
+import { stickerNames } from "../stickers/names";
+import type { Language } from "./languages";
+import { SECTIONS } from "./sections";
+
+type Sections = typeof SECTIONS;
+
+export type StringKey =
+  | {
+      [Name in keyof Sections]: `${Name}.${keyof Sections[Name]["en"] & string}`;
+    }[keyof Sections]
+  | `stickerNames.${string}`;
+
+export type Translate = (key: StringKey, values?: Record<string, string | number>) => string;
+
+const PLURALS = { en, es, de, fr, ja };
+const translators = new Map<Language, Translate>();
+
+export function translatorFor(language: Language): Translate {
+  const known = translators.get(language);
+  if (known) return known;
+
+  const sections = Object.entries(SECTIONS).map(([name, strings]) => [name, strings[language]]);
+  const i18n = new I18n(
+    { [language]: { ...Object.fromEntries(sections), stickerNames: stickerNames(language) } },
+    { locale: language },
+  );
+  i18n.pluralization.register(
+    language,
+    pluralsFrom({ pluralizer: PLURALS[language], includeZero: false }),
+  );
+  // The library fills placeholders one after another, so it would expand those in a user's text.
+  i18n.interpolate = (_, message, values) =>
+    message.replace(/%\{(\w+)\}/g, (_, name: string) => String(values[name]));
+
+  const translate: Translate = (key, values) => i18n.t(key, values);
+  translators.set(language, translate);
+  return translate;
+}

@@ -1,0 +1,44 @@
+import * as v from "valibot";
+
+import { isDay, isTime, stampOf, type Day, type Stamp, type Time } from "./dates";
+import { excess } from "./text";
+
+// The pieces that stored records and backup files are checked with. Each message is a cause code.
+// Loading runs these on every field of the diary, so each is a single step and not a pipe.
+
+const STAMP = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?(?:Z|[+-]\d\d:\d\d)$/;
+const ID_LIMIT = 200;
+
+export const DaySchema = textWhere<Day>(isDay, "date");
+export const TimeSchema = textWhere<Time>(isTime, "time");
+export const IdSchema = textWhere((text) => text !== "" && text.length <= ID_LIMIT, "id");
+
+/** Any ISO datetime with a zone. Records pass it through `canonicalStamp`. */
+export const StampSchema = textWhere<Stamp>(
+  (text) => isWellFormedStamp(text) && (isCanonical(text) || convertsCleanly(text)),
+  "datetime",
+);
+
+export function textUpTo(limit: number) {
+  return textWhere((text) => excess(text, limit) === 0, "text");
+}
+
+export function canonicalStamp(stamp: Stamp): Stamp {
+  return isCanonical(stamp) ? stamp : stampOf(Date.parse(stamp));
+}
+
+function textWhere<Text extends string>(holds: (text: string) => boolean, cause: string) {
+  return v.custom<Text, string>((input) => typeof input === "string" && holds(input), cause);
+}
+
+function isWellFormedStamp(text: string): boolean {
+  return STAMP.test(text) && isDay(text.slice(0, 10));
+}
+
+function isCanonical(stamp: string): boolean {
+  return stamp.length === 24 && stamp[23] === "Z";
+}
+
+function convertsCleanly(stamp: string): boolean {
+  return !Number.isNaN(Date.parse(stamp)) && isWellFormedStamp(canonicalStamp(stamp));
+}

@@ -1,0 +1,26 @@
+import type { Task } from "./task";
+
+const PAGE_SIZE = 50;
+
+/**
+ * Every task, in pages of fifty consecutive `order` values. A page is one stored value, so
+ * ticking a task writes the same amount however many tasks there are.
+ */
+export type TaskPages = Record<string, Task[]>;
+
+export function pageOf(task: Task): string {
+  return String(Math.floor(task.order / PAGE_SIZE));
+}
+
+export function groupByPage(tasks: readonly Task[]): TaskPages {
+  const pages: TaskPages = {};
+  for (const task of tasks) (pages[pageOf(task)] ??= []).push(task);
+  return pages;
+}
+
+/** Every task, by `order`. */
+export function allTasks(pages: TaskPages): Task[] {
+  return Object.values(pages)
+    .flat()
+    .sort((one, other) => one.order - other.order);
+}

@@ -1,0 +1,37 @@
+import * as v from "valibot";
+
+import { REPEAT_LIMIT } from "../dates";
+import { canonicalStamp, DaySchema, IdSchema, StampSchema, textUpTo, TimeSchema } from "../schema";
+import { ReminderOffsetSchema } from "../settings";
+import { LINE_LIMIT, NOTE_LIMIT } from "../text";
+
+export const TASK_LISTS = ["today", "month", "future"] as const;
+
+const TaskStampSchema = v.pipe(StampSchema, v.transform(canonicalStamp));
+
+export const TaskSchema = v.object({
+  id: IdSchema,
+  title: v.pipe(
+    textUpTo(LINE_LIMIT),
+    v.check((title) => title.trim() !== "", "required"),
+  ),
+  list: v.picklist(TASK_LISTS, "choice"),
+  dueDate: v.nullable(DaySchema),
+  time: v.nullable(TimeSchema),
+  notes: textUpTo(NOTE_LIMIT),
+  done: v.boolean("boolean"),
+  doneAt: v.nullable(TaskStampSchema),
+  reminderOffsetMin: v.nullable(ReminderOffsetSchema),
+  reminderAt: v.nullable(TaskStampSchema),
+  notificationId: v.nullable(v.string("text")),
+  repeatDates: v.pipe(
+    v.array(DaySchema, "repeatDates"),
+    v.maxLength(REPEAT_LIMIT, "repeatDates"),
+    v.check((dates) => new Set(dates).size === dates.length, "repeatDates"),
+  ),
+  order: v.pipe(v.number("integer"), v.safeInteger("integer")),
+  createdAt: TaskStampSchema,
+  updatedAt: TaskStampSchema,
+});
+
+export type Task = v.InferOutput<typeof TaskSchema>;

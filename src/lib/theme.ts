@@ -1,0 +1,75 @@
+export type ThemeName = "light" | "dark" | "sepia";
+
+export type Palette = {
+  page: string;
+  card: string;
+  /** Fields and the track of a segmented switch. */
+  well: string;
+  ink: string;
+  muted: string;
+  hairline: string;
+  /** The next action or the selection, and nothing else. */
+  accent: string;
+  onAccent: string;
+  /** A pale accent fill. Text on it takes `accentInk`. */
+  wash: string;
+  accentInk: string;
+  danger: string;
+  scrim: string;
+  /** Marks for moods 1 to 5. They never carry text. */
+  moods: readonly [string, string, string, string, string];
+};
+
+export const PALETTES: Record<ThemeName, Palette> = {
+  light: {
+    page: "#faf8f5",
+    card: "#ffffff",
+    well: "#f3efeb",
+    ink: "#302b28",
+    muted: "#6b625c",
+    hairline: "#e4ded8",
+    accent: "#b74c05",
+    onAccent: "#ffffff",
+    wash: "#f7e9de",
+    accentInk: "#a04204",
+    danger: "#b3261e",
+    scrim: "#302b2873",
+    moods: ["#6f76b3", "#5595c8", "#b09a4e", "#5aa05c", "#dd8119"],
+  },
+  dark: {
+    page: "#171412",
+    card: "#211d1a",
+    well: "#2a2521",
+    ink: "#f3efeb",
+    muted: "#aea39c",
+    hairline: "#3a332f",
+    accent: "#e9823a",
+    onAccent: "#21140c",
+    wash: "#3b281d",
+    accentInk: "#f09a5c",
+    danger: "#ffb4ab",
+    scrim: "#000000a6",
+    moods: ["#9298d1", "#7fb5e0", "#d9c58b", "#8cc787", "#f5a64d"],
+  },
+  sepia: {
+    page: "#f3e9d6",
+    card: "#faf3e4",
+    well: "#ece0c8",
+    ink: "#3d2f21",
+    muted: "#6a5842",
+    hairline: "#ddcdb0",
+    accent: "#984312",
+    onAccent: "#fffaf0",
+    wash: "#eed9ba",
+    accentInk: "#8a3b0e",
+    danger: "#a3231b",
+    scrim: "#3d2f2173",
+    moods: ["#666daa", "#4585b8", "#9c8535", "#4c9150", "#cb7110"],
+  },
+};
+
+export const RADIUS = { card: 12, field: 10 } as const;
+export const GUTTER = 20;
+export const TOUCH = 48;
+/** Content stops growing here, on tablets and in wide browser windows. */
+export const PAGE_WIDTH = 640;
