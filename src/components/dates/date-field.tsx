@@ -1,0 +1,47 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import { useState } from "react";
+
+import type { Day } from "@/lib/dates";
+import { useLook } from "@/lib/live/look";
+
+import { PickerField } from "../ui/picker-field";
+import { DateSheet } from "./date-sheet";
+
+type Props = {
+  label: string;
+  value: Day | null;
+  error?: string;
+  onChange: (date: Day) => void;
+  onClear?: () => void;
+};
+
+export function DateField({ label, value, error, onChange, onClear }: Props) {
+  const { format } = useLook();
+  const [isOpen, setOpen] = useState(false);
+
+  function choose(date: Day) {
+    setOpen(false);
+    onChange(date);
+  }
+
+  return (
+    <>
+      <PickerField
+        label={label}
+        value={value ? format.day(value, "medium") : undefined}
+        icon={CalendarDays}
+        error={error}
+        onPress={() => setOpen(true)}
+        onClear={onClear}
+      />
+      {isOpen && (
+        <DateSheet
+          title={label}
+          selected={value ? [value] : []}
+          onPick={choose}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

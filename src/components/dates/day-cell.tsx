@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+
+import { dayOfMonth, type Day } from "@/lib/dates";
+import { RADIUS, TOUCH } from "@/lib/theme";
+
+import { pick, themedStyles } from "../ui/styles";
+import { Text } from "../ui/text";
+import { Touchable, type TouchableProps } from "../ui/touchable";
+
+type Props = Omit<TouchableProps, "children" | "style"> & {
+  date: Day;
+  /** What a screen reader says for the day. */
+  label: string;
+  today?: boolean;
+  selected?: boolean;
+  quiet?: boolean;
+  /** Marks under the number. */
+  children?: ReactNode;
+};
+
+export function DayCell({ date, label, today, selected, quiet, children, ...props }: Props) {
+  const styles = useStyles();
+  const tone = today || selected ? "accentInk" : quiet ? "muted" : "ink";
+  return (
+    <Touchable
+      aria-label={label}
+      {...props}
+      style={pick(styles, "cell", { plain: children === undefined, today, selected })}
+    >
+      <Text
+        variant={today || selected ? "label" : "caption"}
+        tone={tone}
+        maxFontSizeMultiplier={1.3}
+      >
+        {dayOfMonth(date)}
+      </Text>
+      {children}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  cell: {
+    flexGrow: 1,
+    minHeight: TOUCH,
+    alignItems: "center",
+    marginVertical: 2,
+    borderRadius: RADIUS.field,
+    borderWidth: 1.5,
+    borderColor: "transparent",
+  },
+  plain: { justifyContent: "center" },
+  today: { backgroundColor: palette.wash },
+  selected: { borderColor: palette.accent },
+}));

@@ -1,0 +1,74 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import { addMonths, isDay, weeksOf, type Day, type Month } from "@/lib/dates";
+import { useLook } from "@/lib/live/look";
+
+import { themedStyles } from "../ui/styles";
+import { Text } from "../ui/text";
+import { MonthHeader } from "./month-header";
+
+const SWIPE_DISTANCE = 56;
+
+type Props = {
+  month: Month;
+  onMonthChange: (month: Month) => void;
+  /** Months that hold something. The month chooser offers their years and marks them. */
+  marked?: readonly Month[];
+  /** Usually a `DayCell`. */
+  renderDay: (date: Day) => ReactNode;
+};
+
+/** The one month grid: for the diary, the calendar and picking dates. */
+export function MonthGrid({ month, onMonthChange, marked, renderDay }: Props) {
+  const { format } = useLook();
+  const styles = useStyles();
+
+  function turn(by: number) {
+    const next = addMonths(month, by);
+    if (isDay(`${next}-01`)) onMonthChange(next);
+  }
+
+  const swipe = Gesture.Pan()
+    .withTestId("month-swipe")
+    .runOnJS(true)
+    .activeOffsetX([-20, 20])
+    .failOffsetY([-20, 20])
+    .onEnd(({ translationX }, isComplete) => {
+      if (isComplete && Math.abs(translationX) > SWIPE_DISTANCE) turn(translationX < 0 ? 1 : -1);
+    });
+
+  return (
+    <View>
+      <MonthHeader month={month} marked={marked} onTurn={turn} onJump={onMonthChange} />
+      <View aria-hidden style={styles.initials}>
+        {format.weekdayInitials().map((initial, column) => (
+          <Text key={column} variant="caption" tone="muted" style={styles.initial}>
+            {initial}
+          </Text>
+        ))}
+      </View>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <View collapsable={false}>
+          {weeksOf(month, format.weekStart).map((week, row) => (
+            <View key={row} style={styles.week}>
+              {week.map((date, column) => (
+                <View key={column} style={styles.slot}>
+                  {date && renderDay(date)}
+                </View>
+              ))}
+            </View>
+          ))}
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  initials: { flexDirection: "row", paddingBottom: 4 },
+  initial: { flex: 1, textAlign: "center" },
+  week: { flexDirection: "row", borderTopWidth: 1, borderColor: palette.hairline },
+  slot: { flex: 1 },
+}));

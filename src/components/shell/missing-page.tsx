@@ -1,0 +1,16 @@
+import { router } from "expo-router";
+
+import { useLook } from "@/lib/live/look";
+
+import { Button } from "../ui/button";
+import { FullPageMessage } from "./full-page-message";
+
+/** For a link that leads nowhere. `message` can say what exactly was not found. */
+export function MissingPage({ message }: { message?: string }) {
+  const { t } = useLook();
+  return (
+    <FullPageMessage title={t("shell.missingTitle")} message={message ?? t("shell.missing")}>
+      <Button label={t("shell.goToToday")} onPress={() => router.dismissTo("/")} />
+    </FullPageMessage>
+  );
+}

@@ -1,0 +1,27 @@
+import { Checkbox } from "expo-checkbox";
+import { View } from "react-native";
+
+import { useLook } from "@/lib/live/look";
+
+import type { CheckableProps } from "./checkable";
+
+/** In a browser expo-checkbox is a real input, but passes no name on to it. */
+export function Checkable({ label, checked, onChange, style, children }: CheckableProps) {
+  const { palette } = useLook();
+  return (
+    <label
+      ref={(element) => element?.querySelector("input")?.setAttribute("aria-label", label)}
+      style={{ display: "contents", cursor: "pointer" }}
+    >
+      <View style={style}>
+        <Checkbox
+          value={checked}
+          onValueChange={onChange}
+          color={checked ? palette.accent : palette.muted}
+          style={{ width: 22, height: 22 }}
+        />
+        {children}
+      </View>
+    </label>
+  );
+}

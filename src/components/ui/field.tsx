@@ -1,0 +1,80 @@
+import type { Ref } from "react";
+import { TextInput, type TextInputProps } from "react-native";
+
+import { useLook } from "@/lib/live/look";
+import { excess } from "@/lib/text";
+import { RADIUS } from "@/lib/theme";
+
+import { Labelled } from "./labelled";
+import { pick, themedStyles } from "./styles";
+import { useTextStyle } from "./text";
+
+export type FieldProps = Omit<TextInputProps, "maxLength"> & {
+  /** The accessible name. It is also shown, unless `bare`. */
+  label: string;
+  bare?: boolean;
+  /** Prose straight on the page, without a box. */
+  paper?: boolean;
+  /** One line that wraps as it grows: Return submits it. */
+  wraps?: boolean;
+  /** In code points. Text is never cut; the field says by how much it is over. */
+  limit?: number;
+  error?: string;
+  ref?: Ref<TextInput>;
+};
+
+export function Field({
+  label,
+  bare,
+  paper = false,
+  wraps = false,
+  limit,
+  error,
+  multiline = wraps,
+  style,
+  ...props
+}: FieldProps) {
+  const { palette, t } = useLook();
+  const styles = useStyles();
+  const { lineHeight, ...type } = useTextStyle(paper ? "prose" : "body");
+  const over = limit === undefined ? 0 : excess(props.value ?? "", limit);
+  const problem = over > 0 ? t("common.tooLong", { count: over }) : error;
+
+  return (
+    <Labelled label={bare ? undefined : label} error={problem}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={palette.muted}
+        cursorColor={palette.accent}
+        selectionHandleColor={palette.accent}
+        multiline={multiline}
+        // A field that grows lets the page do the scrolling, which is what follows the caret.
+        scrollEnabled={!multiline}
+        {...(wraps && { blurOnSubmit: true, enterKeyHint: "done" })}
+        {...props}
+        style={[
+          type,
+          // iOS sets a single line off-centre if it has a line height.
+          multiline && { lineHeight, textAlignVertical: "top" },
+          pick(styles, paper ? "paper" : "box", { invalid: problem !== undefined }),
+          style,
+        ]}
+      />
+    </Labelled>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  box: {
+    minHeight: 52,
+    paddingHorizontal: 12,
+    paddingTop: 14,
+    paddingBottom: 14,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.well,
+  },
+  paper: { padding: 0, outlineWidth: 0 },
+  invalid: { borderColor: palette.danger },
+}));

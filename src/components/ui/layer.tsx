@@ -1,0 +1,49 @@
+import { useEffect, type ReactNode } from "react";
+import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { FullWindowOverlay } from "react-native-screens";
+
+import { themedStyles } from "./styles";
+
+type Props = { label: string; onClose: () => void; children: ReactNode };
+
+/** Dims the whole window, tab bar and editors included, and shows its children on top. */
+export function Layer({ label, onClose, children }: Props) {
+  const styles = useStyles();
+  useEffect(() => {
+    if (Platform.OS !== "web") Keyboard.dismiss();
+  }, []);
+
+  const content = (
+    <GestureHandlerRootView>
+      <View style={styles.scrim} onAccessibilityEscape={onClose}>
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </View>
+    </GestureHandlerRootView>
+  );
+
+  // iOS presents one view controller at a time: a `Modal` could not open over an editor, and
+  // would collide with an editor or a share sheet that comes or goes right after it.
+  if (Platform.OS === "ios") return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {content}
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+}));

@@ -1,0 +1,57 @@
+import X from "lucide-react-native/icons/x";
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, View } from "react-native";
+
+import { useLook } from "@/lib/live/look";
+import { RADIUS } from "@/lib/theme";
+
+import { IconButton } from "./icon-button";
+import { pick, themedStyles } from "./styles";
+import { Text } from "./text";
+
+type Props = {
+  kind?: "info" | "error";
+  title?: string;
+  message: string;
+  onDismiss?: () => void;
+  /** Buttons, usually of the quiet kind. */
+  children?: ReactNode;
+};
+
+export function Notice({ kind = "info", title, message, onDismiss, children }: Props) {
+  const { t } = useLook();
+  const styles = useStyles();
+  const tone = kind === "error" ? "danger" : "ink";
+
+  useEffect(() => {
+    if (kind === "error") AccessibilityInfo.announceForAccessibility(title ?? message);
+  }, [kind, title, message]);
+
+  return (
+    <View role={kind === "error" ? "alert" : undefined} style={pick(styles, "notice", kind)}>
+      <View style={styles.row}>
+        <View style={styles.words}>
+          {title !== undefined && (
+            <Text variant="strong" tone={tone}>
+              {title}
+            </Text>
+          )}
+          <Text tone={title === undefined ? tone : "ink"}>{message}</Text>
+        </View>
+        {onDismiss && (
+          <IconButton label={t("common.dismiss")} icon={X} tone="muted" onPress={onDismiss} />
+        )}
+      </View>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  notice: { borderRadius: RADIUS.card, borderWidth: 1 },
+  info: { backgroundColor: palette.well, borderColor: palette.hairline },
+  error: { backgroundColor: palette.card, borderColor: palette.danger },
+  row: { flexDirection: "row" },
+  words: { flex: 1, gap: 2, paddingHorizontal: 16, paddingVertical: 12 },
+  actions: { flexDirection: "row", flexWrap: "wrap", marginTop: -8, paddingHorizontal: 4 },
+}));

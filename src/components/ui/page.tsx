@@ -1,0 +1,71 @@
+import { useIsFocused } from "expo-router";
+import type { ReactNode } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { GUTTER, PAGE_WIDTH } from "@/lib/theme";
+
+import { themedStyles } from "./styles";
+import { ToastHost } from "./toast";
+
+type Props = {
+  /** An editor over the tabs, which has no tab bar below it. */
+  modal?: boolean;
+  children: ReactNode;
+};
+
+/** The frame of every route. Put a `PageScroll` or a virtualised list inside. */
+export function Page({ modal = false, children }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  // An iOS sheet starts below the status bar.
+  const top = modal && Platform.OS === "ios" ? 0 : insets.top;
+  return (
+    <View
+      role="main"
+      style={[
+        styles.page,
+        { paddingTop: top, paddingBottom: modal ? insets.bottom : 0 },
+        // A browser keeps other tabs' pages in the document, where the keyboard would reach them.
+        Platform.OS === "web" && !isFocused && styles.away,
+      ]}
+    >
+      <View style={styles.column}>
+        {children}
+        {isFocused && <ToastHost />}
+      </View>
+    </View>
+  );
+}
+
+/** Scrolls, and keeps the caret above the keyboard with `clearance` points to spare. */
+export function PageScroll({
+  clearance = 32,
+  children,
+}: {
+  clearance?: number;
+  children: ReactNode;
+}) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={clearance}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "none"}
+      contentContainerStyle={scroll.content}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const scroll = StyleSheet.create({
+  content: { gap: 20, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 88 },
+});
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  away: { visibility: "hidden" },
+  column: { flex: 1, width: "100%", maxWidth: PAGE_WIDTH, alignSelf: "center" },
+}));

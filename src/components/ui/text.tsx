@@ -1,0 +1,38 @@
+import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
+
+import { fontStyle, type Weight } from "@/lib/device/fonts";
+import { useLook } from "@/lib/live/look";
+
+// `growth` is the share of the text-size setting that a variant takes: titles start out large.
+const VARIANTS = {
+  title: { size: 32, leading: 1.2, weight: "800", growth: 0.3 },
+  heading: { size: 20, leading: 1.3, weight: "800", growth: 0.6 },
+  prose: { size: 17, leading: 1.55, weight: "400", growth: 1 },
+  body: { size: 16, leading: 1.4, weight: "400", growth: 1 },
+  strong: { size: 16, leading: 1.3, weight: "600", growth: 1 },
+  label: { size: 14, leading: 1.35, weight: "600", growth: 1 },
+  caption: { size: 13, leading: 1.4, weight: "400", growth: 1 },
+} satisfies Record<string, { size: number; leading: number; weight: Weight; growth: number }>;
+
+export type Variant = keyof typeof VARIANTS;
+export type Tone = "ink" | "muted" | "accent" | "accentInk" | "onAccent" | "danger" | "page";
+
+type Props = TextProps & { variant?: Variant; tone?: Tone };
+
+/** All text goes through here, so the font, size and theme reach all of it. */
+export function Text({ variant = "body", tone = "ink", style, ...props }: Props) {
+  return <NativeText {...props} style={[useTextStyle(variant, tone), style]} />;
+}
+
+export function useTextStyle(variant: Variant, tone: Tone = "ink"): TextStyle {
+  const { palette, font, textScale } = useLook();
+  const { size, leading, weight, growth } = VARIANTS[variant];
+  const fontSize = size * (1 + (textScale - 1) * growth);
+  return {
+    ...fontStyle(font, weight),
+    fontSize,
+    lineHeight: Math.round(fontSize * leading),
+    letterSpacing: weight === "800" ? -0.4 : 0,
+    color: palette[tone],
+  };
+}

@@ -1,0 +1,73 @@
+import { AccessibilityInfo, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+
+import { createCell } from "@/lib/cell";
+import { useCell } from "@/lib/live/hooks";
+import { useLook } from "@/lib/live/look";
+import { GUTTER, RADIUS, TOUCH } from "@/lib/theme";
+
+import { themedStyles } from "./styles";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+const SHOWN_MS = 8000;
+
+const shown = createCell<{ message: string; undo?: () => void } | undefined>(undefined);
+
+/** Says what just happened, with Undo if it can be taken back. It follows the user across screens. */
+export function toast(message: string, undo?: () => void): void {
+  const current = { message, undo };
+  shown.set(current);
+  AccessibilityInfo.announceForAccessibility(message);
+  setTimeout(() => shown.get() === current && dismissToast(), SHOWN_MS);
+}
+
+export function dismissToast(): void {
+  shown.set(undefined);
+}
+
+export function ToastHost() {
+  const { t } = useLook();
+  const styles = useStyles();
+  const current = useCell(shown, (value) => value);
+
+  function undo() {
+    dismissToast();
+    current?.undo?.();
+  }
+
+  return (
+    <KeyboardStickyView role="status" pointerEvents="box-none" style={styles.frame}>
+      {current && (
+        <View style={styles.toast}>
+          <Text tone="page" style={styles.message}>
+            {current.message}
+          </Text>
+          {current.undo && (
+            <Touchable onPress={undo} style={styles.undo}>
+              <Text variant="strong" tone="page" style={styles.undoLabel}>
+                {t("common.undo")}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      )}
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  frame: { position: "absolute", start: GUTTER, end: GUTTER, bottom: 12 },
+  toast: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    minHeight: TOUCH,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.ink,
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 16, paddingVertical: 12 },
+  undo: { minHeight: TOUCH, justifyContent: "center", paddingHorizontal: 16 },
+  undoLabel: { textDecorationLine: "underline" },
+}));

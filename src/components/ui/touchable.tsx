@@ -1,0 +1,30 @@
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+
+export type TouchableProps = Omit<PressableProps, "style"> & {
+  /** For a button that stays on until it is pressed again. */
+  pressed?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+const PRESSED = Platform.OS === "web" ? "aria-pressed" : "aria-selected";
+
+/** Anything that can be pressed: a button unless told otherwise, and it shows the press. */
+export function Touchable({ style, role = "button", pressed, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role={role}
+      {...{ [PRESSED]: pressed }}
+      {...props}
+      style={(touch) => [
+        style,
+        props.disabled ? { opacity: 0.4 } : touch.pressed && { opacity: 0.6 },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400Regular";
+import { JetBrainsMono_700Bold } from "@expo-google-fonts/jetbrains-mono/700Bold";
+import { Lora_400Regular } from "@expo-google-fonts/lora/400Regular";
+import { Lora_700Bold } from "@expo-google-fonts/lora/700Bold";
+import { Nunito_500Medium } from "@expo-google-fonts/nunito/500Medium";
+import { Nunito_800ExtraBold } from "@expo-google-fonts/nunito/800ExtraBold";
+import { loadAsync } from "expo-font";
+import { Platform, type TextStyle } from "react-native";
+
+import type { Settings } from "../settings";
+
+export type Font = Settings["font"];
+export type Weight = "400" | "600" | "800";
+
+const FILES = {
+  serif: { regular: Lora_400Regular, bold: Lora_700Bold },
+  rounded: { regular: Nunito_500Medium, bold: Nunito_800ExtraBold },
+  mono: { regular: JetBrainsMono_400Regular, bold: JetBrainsMono_700Bold },
+};
+
+export async function loadFont(font: Font): Promise<void> {
+  if (font === "system") return;
+  await loadAsync({ [`${font}-regular`]: FILES[font].regular, [`${font}-bold`]: FILES[font].bold });
+}
+
+/** Android registers a loaded font as regular only, so each weight is a family of its own. */
+export function fontStyle(font: Font, weight: Weight): TextStyle {
+  if (font === "system") return { fontWeight: weight };
+  const family = `${font}-${weight === "400" ? "regular" : "bold"}`;
+  return { fontFamily: Platform.OS === "web" ? `${family}, System` : family };
+}

@@ -1,0 +1,2 @@
+/** Resolves once no other copy of the app can write. A phone only ever runs one. */
+export async function becomeSoleWriter(_onWait: () => void): Promise<void> {}

@@ -1,0 +1,16 @@
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { Appearance } from "react-native";
+
+import type { Language } from "../i18n/languages";
+import type { Settings } from "../settings";
+import type { Palette } from "../theme";
+
+export type WindowLook = { theme: Settings["theme"]; palette: Palette; language: Language };
+
+/** Makes what the system draws, such as the keyboard and pickers, match the app. */
+export function dressWindow({ theme, palette }: WindowLook): void {
+  Appearance.setColorScheme(
+    theme === "system" ? "unspecified" : theme === "dark" ? "dark" : "light",
+  );
+  void setBackgroundColorAsync(palette.page);
+}

@@ -1,0 +1,19 @@
+import { PALETTES } from "../theme";
+import type { WindowLook } from "./window";
+
+export function dressWindow({ palette, language }: WindowLook): void {
+  const root = document.documentElement;
+  root.lang = language;
+  root.style.colorScheme = palette === PALETTES.dark ? "dark" : "light";
+  root.style.backgroundColor = palette.page;
+  root.style.setProperty("--accent", palette.accent);
+}
+
+// react-native-web lets Space press buttons only.
+document.addEventListener("keydown", (event) => {
+  const { key, target } = event;
+  if (key !== " " || !(target instanceof HTMLDivElement)) return;
+  if (!["radio", "checkbox", "switch", "tab"].includes(target.role ?? "")) return;
+  event.preventDefault();
+  target.click();
+});

@@ -1,0 +1,36 @@
+import { createCell } from "../cell";
+import { wallClock, type Day } from "../dates";
+import { deviceClock } from "../device/locale";
+import { useCell } from "./hooks";
+
+const MINUTE = 60_000;
+
+/** The wall clock, to the minute. It also follows a change of the clock or of the time zone. */
+export const now = createCell(read());
+
+/** Counts the app's returns to the foreground. */
+export const foregrounds = createCell(0);
+
+export function useToday(): Day {
+  return useCell(now, ({ date }) => date);
+}
+
+export function refreshNow(): void {
+  now.set(read());
+}
+
+export function startClock(): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  function tick() {
+    refreshNow();
+    timer = setTimeout(tick, MINUTE - (deviceClock.now() % MINUTE));
+  }
+  tick();
+  return () => clearTimeout(timer);
+}
+
+function read() {
+  const instant = deviceClock.now();
+  const zone = deviceClock.zone();
+  return { instant, zone, ...wallClock(instant, zone) };
+}

@@ -1,0 +1,50 @@
+import { AppState } from "react-native";
+
+import { createCell } from "../cell";
+import { becomeSoleWriter } from "../device/sole-writer";
+import { drafts } from "./diary";
+import { JOBS } from "./jobs";
+import { foregrounds, refreshNow, startClock } from "./now";
+import { store } from "./services";
+
+export const access = createCell<"asking" | "elsewhere" | "refused" | "granted">("asking");
+
+/** Opens the diary and keeps it in step with the device. Returns the function that stops it. */
+export function startApp(): () => void {
+  let isRunning = true;
+  let stopJobs: (() => void)[] | undefined;
+
+  const stopClock = startClock();
+  const stopWatching = store.subscribe(() => {
+    if (stopJobs || store.get().status !== "ready") return;
+    stopJobs = [];
+    stopJobs = JOBS.map((start) => start());
+  });
+  const appState = AppState.addEventListener("change", (state) => {
+    if (state !== "active") return void drafts.flush();
+    refreshNow();
+    void store.reread();
+    foregrounds.set(foregrounds.get() + 1);
+  });
+
+  becomeSoleWriter(() => access.set("elsewhere")).then(
+    () => {
+      if (!isRunning) return;
+      openDiary();
+      access.set("granted");
+    },
+    () => access.set("refused"),
+  );
+
+  return () => {
+    isRunning = false;
+    appState.remove();
+    for (const stop of [stopClock, stopWatching, ...(stopJobs ?? [])]) stop();
+    access.set("asking");
+  };
+}
+
+export function openDiary(): void {
+  drafts.forget();
+  void store.open();
+}
