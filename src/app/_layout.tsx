@@ -1,0 +1,24 @@
+import { Stack } from "expo-router";
+
+import { Gate } from "@/components/shell/gate";
+import { Providers } from "@/components/shell/providers";
+
+export { CrashPage as ErrorBoundary } from "@/components/shell/crash-page";
+
+// A link straight into an editor still has the tabs behind it.
+export const unstable_settings = { anchor: "(tabs)" };
+
+const EDITOR = { presentation: "modal" } as const;
+
+export default function RootLayout() {
+  return (
+    <Providers>
+      <Gate>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="entry/[date]" options={EDITOR} />
+        </Stack>
+      </Gate>
+    </Providers>
+  );
+}

@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { EntryEditor } from "@/components/entry/entry-editor";
+import { MissingPage } from "@/components/shell/missing-page";
+import { isDay } from "@/lib/dates";
+import { useLook } from "@/lib/live/look";
+
+export default function EntryRoute() {
+  const { t } = useLook();
+  const { date } = useLocalSearchParams<{ date: string }>();
+  if (!isDay(date)) return <MissingPage message={t("entry.badDate")} />;
+  return <EntryEditor key={date} date={date} />;
+}

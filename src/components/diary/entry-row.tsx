@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { headline, type Entry } from "@/lib/diary/entry";
+import { useLook } from "@/lib/live/look";
+import { spokenSticker, stickerName } from "@/lib/stickers/label";
+
+import { Sticker } from "../stickers/sticker";
+import { Text } from "../ui/text";
+import { Touchable } from "../ui/touchable";
+import { openEntry } from "./open-entry";
+
+type Props = {
+  entry: Entry;
+  /** The date, in as few words as the list around it needs. */
+  when: string;
+  /** Shown below the line. */
+  children?: ReactNode;
+};
+
+/** An entry in a list: its sticker, date and line. A tap opens it. */
+export function EntryRow({ entry, when, children }: Props) {
+  const { t } = useLook();
+  const { date, stickerId } = entry;
+  const line = headline(entry);
+  return (
+    <Touchable onPress={() => openEntry(date)} style={styles.row}>
+      {stickerId !== null && (
+        <View accessible role="img" aria-label={spokenSticker(t, stickerId)}>
+          <Sticker id={stickerId} size={56} date={date} />
+        </View>
+      )}
+      <View style={styles.words}>
+        <Text variant="caption" tone="muted">
+          {when}
+        </Text>
+        {line !== "" && <Text>{line}</Text>}
+        {line === "" && stickerId !== null && (
+          <Text aria-hidden tone="muted">
+            {stickerName(t, stickerId)}
+          </Text>
+        )}
+        {children}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: 12, paddingHorizontal: 16, paddingVertical: 12 },
+  words: { flex: 1, justifyContent: "center", gap: 2 },
+});

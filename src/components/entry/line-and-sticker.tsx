@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import type { Day } from "@/lib/dates";
+import type { Fields } from "@/lib/diary/entry";
+import { useLook } from "@/lib/live/look";
+import { LINE_LIMIT } from "@/lib/text";
+
+import { StickerPicker } from "../stickers/sticker-picker";
+import { StickerSlot } from "../stickers/sticker-slot";
+import { FormField } from "../ui/form-field";
+
+export function LineAndSticker({ date }: { date: Day }) {
+  const { t } = useLook();
+  const {
+    field: { value, onChange },
+  } = useController<Fields, "stickerId">({ name: "stickerId" });
+  const [isPicking, setPicking] = useState(false);
+
+  return (
+    <View style={styles.row}>
+      <StickerSlot id={value} date={date} onPress={() => setPicking(true)} />
+      <View style={styles.field}>
+        <FormField
+          bare
+          wraps
+          name="summary"
+          label={t("entry.line")}
+          placeholder={t("entry.linePrompt")}
+          limit={LINE_LIMIT}
+        />
+      </View>
+      {isPicking && (
+        <StickerPicker chosen={value} onChoose={onChange} onClose={() => setPicking(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 8, marginStart: -4 },
+  field: { flex: 1 },
+});

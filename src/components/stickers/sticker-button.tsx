@@ -1,0 +1,55 @@
+import type { StyleProp, ViewStyle } from "react-native";
+
+import { useLook } from "@/lib/live/look";
+import { stickerName } from "@/lib/stickers/label";
+import { RADIUS, TOUCH } from "@/lib/theme";
+
+import { pick, themedStyles } from "../ui/styles";
+import { Text } from "../ui/text";
+import { Touchable, type TouchableProps } from "../ui/touchable";
+import { Sticker } from "./sticker";
+
+type Props = Pick<TouchableProps, "onPressIn" | "onPressOut"> & {
+  id: string;
+  size: number;
+  chosen: boolean;
+  /** Shows the name under the drawing. */
+  named?: boolean;
+  style?: StyleProp<ViewStyle>;
+  onChoose: (id: string) => void;
+};
+
+export function StickerButton({ id, size, chosen, named, style, onChoose, ...props }: Props) {
+  const { t } = useLook();
+  const styles = useStyles();
+  return (
+    <Touchable
+      {...props}
+      aria-label={stickerName(t, id)}
+      pressed={chosen}
+      onPress={() => onChoose(id)}
+      style={[pick(styles, "button", { chosen }), style]}
+    >
+      <Sticker id={id} size={size} />
+      {named && (
+        <Text variant="caption" tone={chosen ? "accentInk" : "muted"} style={styles.name}>
+          {stickerName(t, id)}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  button: {
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    alignItems: "center",
+    paddingVertical: 2,
+    borderRadius: RADIUS.card,
+    borderWidth: 1.5,
+    borderColor: "transparent",
+  },
+  chosen: { backgroundColor: palette.wash, borderColor: palette.accent },
+  name: { maxWidth: "100%", paddingBottom: 2, textAlign: "center" },
+}));

@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import type { Day } from "@/lib/dates";
+import { useData } from "@/lib/live/hooks";
+import { useLook } from "@/lib/live/look";
+import { favouriteStickers } from "@/lib/stickers/favourites";
+import { suggestStickers } from "@/lib/stickers/suggest";
+import { TOUCH } from "@/lib/theme";
+
+import { Button } from "../ui/button";
+import { StickerButton } from "./sticker-button";
+
+type Props = {
+  date: Day;
+  /** The day's words. The stickers that they suggest come first. */
+  text: string;
+  chosen: string | null;
+  /** Pressing the chosen sticker again peels it off. */
+  onChoose: (id: string | null) => void;
+  onShowAll: () => void;
+};
+
+/** A row of stickers, each one tap away. Only typing reorders it, and never under a finger. */
+export function StickerOffers({ date, text, chosen, onChoose, onShowAll }: Props) {
+  const { t, language, textScale } = useLook();
+  const { width, fontScale } = useWindowDimensions();
+  const months = useData((data) => data.entries);
+  const [held, setHeld] = useState<string[]>();
+
+  const favourites = favouriteStickers(months, date);
+  const room = width - 104 - 32 * textScale * fontScale;
+  const count = Math.max(2, Math.min(6, Math.floor(room / TOUCH)));
+  const offers = held ?? [...new Set([...suggestStickers(text, language), ...favourites])];
+
+  return (
+    <View role="group" aria-label={t("stickers.offers")} style={styles.row}>
+      {offers.slice(0, count).map((id) => (
+        <StickerButton
+          key={id}
+          id={id}
+          size={42}
+          chosen={id === chosen}
+          onPressIn={() => setHeld(offers)}
+          onPressOut={() => setHeld(undefined)}
+          onChoose={() => onChoose(id === chosen ? null : id)}
+        />
+      ))}
+      <Button kind="quiet" label={t("stickers.all")} onPress={onShowAll} style={styles.all} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  all: { minWidth: TOUCH, paddingHorizontal: 4 },
+});

@@ -1,0 +1,127 @@
+import { FlashList } from "@shopify/flash-list";
+import Eraser from "lucide-react-native/icons/eraser";
+import { useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { useData } from "@/lib/live/hooks";
+import { useLook } from "@/lib/live/look";
+import { SHEETS } from "@/lib/stickers/catalogue";
+import { recentStickers } from "@/lib/stickers/favourites";
+import { searchStickers } from "@/lib/stickers/suggest";
+import { GUTTER, PAGE_WIDTH } from "@/lib/theme";
+
+import { Button } from "../ui/button";
+import { EmptyState } from "../ui/empty-state";
+import { Field } from "../ui/field";
+import { SectionTitle } from "../ui/section";
+import { Sheet } from "../ui/sheet";
+import { StickerButton } from "./sticker-button";
+
+// Each divides a sheet of twelve into full rows.
+const COLUMNS = [6, 4, 3];
+const CELL_WIDTH = 84;
+
+type Props = {
+  /** Names the day when that is not plain from the screen behind. */
+  title?: string;
+  chosen: string | null;
+  onChoose: (id: string | null) => void;
+  onClose: () => void;
+};
+
+export function StickerPicker({ title, chosen, onChoose, onClose }: Props) {
+  const { t, language, textScale } = useLook();
+  const { width, fontScale } = useWindowDimensions();
+  const recents = recentStickers(useData((data) => data.entries));
+  const [query, setQuery] = useState("");
+
+  const fit = (Math.min(width, PAGE_WIDTH) - 2 * GUTTER) / (CELL_WIDTH * textScale * fontScale);
+  const columns = COLUMNS.find((count) => count <= fit) ?? 2;
+  const groups = query.trim()
+    ? [{ title: t("stickers.matches"), ids: searchStickers(query, language) }]
+    : [
+        { title: t("stickers.recent"), ids: recents.slice(0, columns) },
+        ...SHEETS.map(({ id, stickers }) => ({
+          title: t(`stickers.${id}`),
+          ids: stickers.map((sticker) => sticker.id),
+        })),
+      ];
+  const rows = groups.flatMap(({ title, ids }) =>
+    ids.length === 0 ? [] : [title, ...inRows(ids, columns)],
+  );
+
+  function choose(id: string | null) {
+    onClose();
+    onChoose(id);
+  }
+
+  return (
+    <Sheet tall list title={title ?? t("stickers.title")} onClose={onClose}>
+      <View style={styles.search}>
+        <Field
+          bare
+          label={t("stickers.search")}
+          placeholder={t("stickers.search")}
+          value={query}
+          onChangeText={setQuery}
+          autoCorrect={false}
+          enterKeyHint="search"
+        />
+      </View>
+      <FlashList
+        data={rows}
+        extraData={chosen}
+        getItemType={(row) => typeof row}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <EmptyState title={t("stickers.noMatch")} message={t("stickers.noMatchHint")} />
+        }
+        renderItem={({ item: row }) =>
+          typeof row === "string" ? (
+            <View style={styles.title}>
+              <SectionTitle title={row} />
+            </View>
+          ) : (
+            <View style={styles.row}>
+              {row.map((id) => (
+                <StickerButton
+                  key={id}
+                  named
+                  id={id}
+                  size={60}
+                  chosen={id === chosen}
+                  style={{ width: `${100 / columns}%` }}
+                  onChoose={choose}
+                />
+              ))}
+            </View>
+          )
+        }
+      />
+      <View style={styles.footer}>
+        <Button
+          kind="neutral"
+          icon={Eraser}
+          label={t("stickers.none")}
+          onPress={() => choose(null)}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+function inRows(ids: string[], columns: number): string[][] {
+  return Array.from({ length: Math.ceil(ids.length / columns) }, (_, row) =>
+    ids.slice(row * columns, (row + 1) * columns),
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 4 },
+  list: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  title: { paddingTop: 16, paddingBottom: 8 },
+  row: { flexDirection: "row", paddingBottom: 4 },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: 12 },
+});

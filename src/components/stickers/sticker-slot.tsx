@@ -1,0 +1,81 @@
+import SmilePlus from "lucide-react-native/icons/smile-plus";
+import { useEffect, useRef } from "react";
+import { View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from "react-native-reanimated";
+
+import type { Day } from "@/lib/dates";
+import { tick } from "@/lib/device/haptics";
+import { useLook } from "@/lib/live/look";
+import { spokenSticker } from "@/lib/stickers/label";
+
+import { Icon } from "../ui/icon";
+import { themedStyles } from "../ui/styles";
+import { Touchable } from "../ui/touchable";
+import { Sticker } from "./sticker";
+
+const SIZE = 76;
+
+type Props = { id: string | null; date: Day; onPress: () => void };
+
+/** The day's sticker, or the place for one. A new sticker is pressed down onto the page. */
+export function StickerSlot({ id, date, onPress }: Props) {
+  const { t } = useLook();
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const scale = useSharedValue(1);
+  const landing = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const shown = useRef(id);
+
+  useEffect(() => {
+    if (id === shown.current) return;
+    shown.current = id;
+    if (id === null || isMotionReduced) return;
+    tick();
+    scale.set(
+      withSequence(
+        withTiming(1.35, { duration: 0 }),
+        withTiming(0.92, { duration: 130 }),
+        withSpring(1, { duration: 260, dampingRatio: 0.5 }),
+      ),
+    );
+  }, [id, isMotionReduced, scale]);
+
+  return (
+    <Touchable
+      aria-label={id ? `${t("stickers.choose")}, ${spokenSticker(t, id)}` : t("stickers.choose")}
+      onPress={onPress}
+      style={styles.slot}
+    >
+      {id ? (
+        <Animated.View style={landing}>
+          <Sticker id={id} size={SIZE} date={date} />
+        </Animated.View>
+      ) : (
+        <View style={styles.outline}>
+          <Icon icon={SmilePlus} tone="muted" size={26} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  slot: { width: SIZE, height: SIZE, alignItems: "center", justifyContent: "center" },
+  outline: {
+    width: SIZE - 12,
+    height: SIZE - 12,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: SIZE,
+    borderWidth: 1.5,
+    borderStyle: "dashed",
+    borderColor: palette.muted,
+  },
+}));

@@ -1,0 +1,36 @@
+import Check from "lucide-react-native/icons/check";
+import { StyleSheet, View } from "react-native";
+
+import type { Entry } from "@/lib/diary/entry";
+import { useLook } from "@/lib/live/look";
+
+import { DraftMark } from "../diary/draft-mark";
+import { Icon } from "../ui/icon";
+import { Text } from "../ui/text";
+
+type Props = { entry: Entry | undefined; typed: string | undefined };
+
+/** Always one line high, so that nothing below it moves. "Saved" means that storage has it. */
+export function LineStatus({ entry, typed }: Props) {
+  const { t } = useLook();
+  const isDraft = typed !== undefined && typed.trim() !== (entry?.summary ?? "");
+  return (
+    <View aria-live="polite" style={styles.status}>
+      {isDraft ? (
+        <DraftMark />
+      ) : (
+        <>
+          {entry && <Icon icon={Check} tone="muted" size={16} />}
+          <Text variant="label" tone="muted" style={styles.words}>
+            {t(entry ? "common.saved" : "today.nothingYet")}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: "row", alignItems: "center", gap: 4 },
+  words: { flexShrink: 1 },
+});
