@@ -1,0 +1,44 @@
+import type { Entry } from "@/lib/diary/entry";
+import { groupByMonth } from "@/lib/diary/months";
+import type { Storage } from "@/lib/ports";
+import { ok } from "@/lib/result";
+import { defaultSettings, type CalendarPref, type Settings } from "@/lib/settings";
+import { createStore, type Store } from "@/lib/store";
+import { groupByPage } from "@/lib/tasks/pages";
+import type { Task } from "@/lib/tasks/task";
+
+export type Content = {
+  entries?: readonly Entry[];
+  tasks?: readonly Task[];
+  calendarPrefs?: CalendarPref[];
+  settings?: Partial<Settings>;
+};
+
+export function memoryStorage(values: Map<string, string>): Storage {
+  return {
+    getAllKeys: async () => [...values.keys()],
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+export async function openStore(storage: Storage): Promise<Store> {
+  const store = createStore(storage, () => defaultSettings("en"));
+  await store.open();
+  return store;
+}
+
+/** The keys and values that the app would have stored for this content. */
+export async function storedValues(content: Content): Promise<Record<string, string>> {
+  const values = new Map<string, string>();
+  const store = await openStore(memoryStorage(values));
+  await store.update((next) => {
+    next.entries = groupByMonth(content.entries ?? []);
+    next.tasks = groupByPage(content.tasks ?? []);
+    if (content.calendarPrefs) next.calendarPrefs = content.calendarPrefs;
+    if (content.settings) Object.assign(next.settings, content.settings);
+    return ok(undefined);
+  });
+  return Object.fromEntries(values);
+}
