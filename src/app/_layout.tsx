@@ -17,6 +17,8 @@ export default function RootLayout() {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="entry/[date]" options={EDITOR} />
+          <Stack.Screen name="task/[id]" options={EDITOR} />
+          <Stack.Screen name="event/[id]" options={EDITOR} />
         </Stack>
       </Gate>
     </Providers>

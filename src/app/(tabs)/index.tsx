@@ -1,4 +1,8 @@
+import { BackupBanner } from "@/components/backup/backup-banner";
+import { SafetyCopyOffer } from "@/components/backup/safety-copy-offer";
+import { TodayEvents } from "@/components/calendar/today-events";
 import { DamageNotice } from "@/components/shell/damage-notice";
+import { TodayTasks } from "@/components/tasks/today-tasks";
 import { OnThisDay } from "@/components/today/on-this-day";
 import { WritingDesk } from "@/components/today/writing-desk";
 import { Page, PageScroll } from "@/components/ui/page";
@@ -15,7 +19,11 @@ export default function TodayRoute() {
       {/* The clearance keeps the stickers and Save above the keyboard too. */}
       <PageScroll clearance={160}>
         <DamageNotice />
+        <SafetyCopyOffer />
         <WritingDesk />
+        <BackupBanner />
+        <TodayTasks />
+        <TodayEvents />
         <OnThisDay />
       </PageScroll>
     </Page>

@@ -1,2 +1,7 @@
+import { startBackupCare } from "./backup";
+import { startCalendar } from "./calendar";
+import { startTasks } from "./tasks";
+import { startWidgets } from "./widgets";
+
 /** Work that runs beside the screens while the diary is open. Each returns its own stop. */
-export const JOBS: readonly (() => () => void)[] = [];
+export const JOBS = [startTasks, startCalendar, startWidgets, startBackupCare];

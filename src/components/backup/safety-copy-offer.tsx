@@ -1,0 +1,3 @@
+export function SafetyCopyOffer() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { defineStrings } from "../define";
+
+export const calendar = defineStrings({ en: {}, es: {}, de: {}, fr: {}, ja: {} });
