@@ -24,3 +24,13 @@ export function allTasks(pages: TaskPages): Task[] {
     .flat()
     .sort((one, other) => one.order - other.order);
 }
+
+/** Remembers an answer for each page. A page never changes, so only a new one is read again. */
+export function perPage<Answer>(read: (page: Task[]) => Answer): (page: Task[]) => Answer {
+  const answers = new WeakMap<Task[], Answer>();
+  return (page) => {
+    let answer = answers.get(page);
+    if (answer === undefined) answers.set(page, (answer = read(page)));
+    return answer;
+  };
+}

@@ -35,3 +35,4 @@ export const TaskSchema = v.object({
 });
 
 export type Task = v.InferOutput<typeof TaskSchema>;
+export type TaskList = Task["list"];

@@ -1,0 +1,39 @@
+import { monthOf, type Day } from "../dates";
+import { perPage, type TaskPages } from "./pages";
+import { TASK_LISTS, type Task, type TaskList } from "./task";
+
+/** Sorts after every date and time. */
+const LAST = "~";
+
+const openOf = perPage((page) => page.filter((task) => !task.done));
+
+/** The open tasks that are, or by rollover would be, in a list on that day, in display order. */
+export function openTasksOn(pages: TaskPages, day: Day, list: TaskList = "today"): Task[] {
+  const undated = list === "today" ? day : LAST;
+  return Object.values(pages)
+    .flatMap(openOf)
+    .filter((task) => listOn(task, day) === list)
+    .sort(
+      (one, other) =>
+        compare(one.dueDate ?? undated, other.dueDate ?? undated) ||
+        compare(one.time ?? LAST, other.time ?? LAST) ||
+        one.order - other.order,
+    );
+}
+
+/** The list that a due date belongs in. */
+export function listFor(dueDate: Day, today: Day): TaskList {
+  if (dueDate <= today) return "today";
+  return monthOf(dueDate) === monthOf(today) ? "month" : "future";
+}
+
+/** Rollover: an open task moves nearer as its date comes, and never back. */
+export function listOn(task: Pick<Task, "list" | "dueDate" | "done">, today: Day): TaskList {
+  if (task.done || task.dueDate === null) return task.list;
+  const due = listFor(task.dueDate, today);
+  return TASK_LISTS.indexOf(due) < TASK_LISTS.indexOf(task.list) ? due : task.list;
+}
+
+function compare(one: string, other: string): number {
+  return one < other ? -1 : one > other ? 1 : 0;
+}
