@@ -1,0 +1,44 @@
+import * as v from "valibot";
+
+/** The messages that the record schemas give. */
+const FIELD_CAUSES = [
+  "boolean",
+  "choice",
+  "date",
+  "datetime",
+  "gratitude",
+  "id",
+  "integer",
+  "list",
+  "minutes",
+  "repeatDates",
+  "required",
+  "scale",
+  "text",
+  "textScale",
+  "time",
+] as const;
+
+type FileCause = "tooLarge" | "empty" | "encoding" | "json" | "otherApp" | "newer";
+type RecordCause = "missing" | "record" | "tooLong" | "repeated";
+
+export type List = "entries" | "tasks" | "calendarPrefs";
+
+/** Why a file is not a backup. `position` counts from 1. */
+export type Fault = {
+  cause: FileCause | RecordCause | (typeof FIELD_CAUSES)[number];
+  field?: string;
+  record?: { list: List; position: number };
+};
+
+export function faultOf(issue: v.BaseIssue<unknown>): Fault {
+  const field = issue.path?.map(({ key }) => key).filter((key) => typeof key === "string");
+  return { cause: causeOf(issue), ...(field && { field: field.join(".") }) };
+}
+
+function causeOf({ input, message }: v.BaseIssue<unknown>): Fault["cause"] {
+  // JSON has no way to say `undefined`.
+  if (input === undefined) return "missing";
+  if (message === "text" && typeof input === "string") return "tooLong";
+  return FIELD_CAUSES.find((cause) => cause === message) ?? "record";
+}
