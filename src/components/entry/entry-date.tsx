@@ -8,6 +8,7 @@ import type { DiaryError } from "@/lib/diary/actions";
 import { drafts, useEntry, writing } from "@/lib/live/diary";
 import { useCell } from "@/lib/live/hooks";
 import { useLook } from "@/lib/live/look";
+import { useToday } from "@/lib/live/now";
 import { TOUCH } from "@/lib/theme";
 
 import { DateSheet } from "../dates/date-sheet";
@@ -22,6 +23,7 @@ type Props = { date: Day; onRefuse: (error: DiaryError) => void };
 /** The entry's date, which is also the way to another day. */
 export function EntryDate({ date, onRefuse }: Props) {
   const { t, format } = useLook();
+  const today = useToday();
   const isSaved = useEntry(date) !== undefined;
   const isDraft = useCell(drafts, (all) => all.drafts[date] !== undefined);
   const [isPicking, setPicking] = useState(false);
@@ -33,6 +35,7 @@ export function EntryDate({ date, onRefuse }: Props) {
     if (writing.isOccupied(to)) {
       return ask({ title: t("entry.occupied", { day }), message: draftStays, choices: [open] });
     }
+    if (to > today) return void onRefuse("future");
     if (!isSaved) return "move";
     return ask({
       title: t("entry.moveTitle", { day }),

@@ -31,8 +31,8 @@ export function EntryEditor({ date }: { date: Day }) {
   const { t } = useLook();
   const entry = useEntry(date);
   const today = useToday();
-  const [start] = useState(() => startingValues(date));
-  const form = useForm<Fields>({ defaultValues: start });
+  const [{ values, onType }] = useState(() => writing.openForm(date));
+  const form = useForm<Fields>({ defaultValues: withEveryGratitudeItem(values) });
   const hasChanges = useCell(drafts, (all) => all.drafts[date]?.form !== undefined);
   const leave = useLeaveGuard(hasChanges, () => writing.discardForm(date));
   const offerRestore = useOfferRestore();
@@ -43,9 +43,12 @@ export function EntryEditor({ date }: { date: Day }) {
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => writing.typeForm(date, values),
+        callback(state) {
+          setError(undefined);
+          onType(state.values);
+        },
       }),
-    [subscribe, date],
+    [subscribe, onType],
   );
 
   function finish(result: Result<Change, DiaryError>) {
@@ -115,8 +118,7 @@ export function EntryEditor({ date }: { date: Day }) {
   );
 }
 
-function startingValues(date: Day): Fields {
-  const values = writing.formValues(date);
+function withEveryGratitudeItem(values: Fields): Fields {
   return { ...values, gratitude: GRATITUDE.map((index) => values.gratitude[index] ?? "") };
 }
 

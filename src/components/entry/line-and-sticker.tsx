@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useController } from "react-hook-form";
+import { useController, useFormContext } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import type { Day } from "@/lib/dates";
@@ -16,11 +16,17 @@ export function LineAndSticker({ date }: { date: Day }) {
   const {
     field: { value, onChange },
   } = useController<Fields, "stickerId">({ name: "stickerId" });
-  const [isPicking, setPicking] = useState(false);
+  const { getValues } = useFormContext<Fields>();
+  // What had been written when the picker opened; nothing while it is closed.
+  const [words, setWords] = useState<string>();
 
   return (
     <View style={styles.row}>
-      <StickerSlot id={value} date={date} onPress={() => setPicking(true)} />
+      <StickerSlot
+        id={value}
+        date={date}
+        onPress={() => setWords(getValues(["summary", "body"]).join("\n"))}
+      />
       <View style={styles.field}>
         <FormField
           bare
@@ -31,8 +37,13 @@ export function LineAndSticker({ date }: { date: Day }) {
           limit={LINE_LIMIT}
         />
       </View>
-      {isPicking && (
-        <StickerPicker chosen={value} onChoose={onChange} onClose={() => setPicking(false)} />
+      {words !== undefined && (
+        <StickerPicker
+          text={words}
+          chosen={value}
+          onChoose={onChange}
+          onClose={() => setWords(undefined)}
+        />
       )}
     </View>
   );

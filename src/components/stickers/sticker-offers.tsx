@@ -11,10 +11,14 @@ import { TOUCH } from "@/lib/theme";
 import { Button } from "../ui/button";
 import { StickerButton } from "./sticker-button";
 
+// Reading all of a very long entry would delay Today.
+const BODY_SAMPLE = 5000;
+
 type Props = {
   date: Day;
   /** The day's words. The stickers that they suggest come first. */
-  text: string;
+  line: string;
+  body: string;
   chosen: string | null;
   /** Pressing the chosen sticker again peels it off. */
   onChoose: (id: string | null) => void;
@@ -22,7 +26,7 @@ type Props = {
 };
 
 /** A row of stickers, each one tap away. Only typing reorders it, and never under a finger. */
-export function StickerOffers({ date, text, chosen, onChoose, onShowAll }: Props) {
+export function StickerOffers({ date, line, body, chosen, onChoose, onShowAll }: Props) {
   const { t, language, textScale } = useLook();
   const { width, fontScale } = useWindowDimensions();
   const months = useData((data) => data.entries);
@@ -31,7 +35,8 @@ export function StickerOffers({ date, text, chosen, onChoose, onShowAll }: Props
   const favourites = favouriteStickers(months, date);
   const room = width - 104 - 32 * textScale * fontScale;
   const count = Math.max(2, Math.min(6, Math.floor(room / TOUCH)));
-  const offers = held ?? [...new Set([...suggestStickers(text, language), ...favourites])];
+  const standing = [...suggestStickers(body.slice(0, BODY_SAMPLE), language), ...favourites];
+  const offers = held ?? [...new Set([...suggestStickers(line, language), ...standing])];
 
   return (
     <View role="group" aria-label={t("stickers.offers")} style={styles.row}>

@@ -7,7 +7,7 @@ import { useData } from "@/lib/live/hooks";
 import { useLook } from "@/lib/live/look";
 import { SHEETS } from "@/lib/stickers/catalogue";
 import { recentStickers } from "@/lib/stickers/favourites";
-import { searchStickers } from "@/lib/stickers/suggest";
+import { searchStickers, suggestStickers } from "@/lib/stickers/suggest";
 import { GUTTER, PAGE_WIDTH } from "@/lib/theme";
 
 import { Button } from "../ui/button";
@@ -24,12 +24,14 @@ const CELL_WIDTH = 84;
 type Props = {
   /** Names the day when that is not plain from the screen behind. */
   title?: string;
+  /** The day's words. The stickers that they suggest come first. */
+  text?: string;
   chosen: string | null;
   onChoose: (id: string | null) => void;
   onClose: () => void;
 };
 
-export function StickerPicker({ title, chosen, onChoose, onClose }: Props) {
+export function StickerPicker({ title, text = "", chosen, onChoose, onClose }: Props) {
   const { t, language, textScale } = useLook();
   const { width, fontScale } = useWindowDimensions();
   const recents = recentStickers(useData((data) => data.entries));
@@ -40,6 +42,7 @@ export function StickerPicker({ title, chosen, onChoose, onClose }: Props) {
   const groups = query.trim()
     ? [{ title: t("stickers.matches"), ids: searchStickers(query, language) }]
     : [
+        { title: t("stickers.offers"), ids: suggestStickers(text, language).slice(0, columns) },
         { title: t("stickers.recent"), ids: recents.slice(0, columns) },
         ...SHEETS.map(({ id, stickers }) => ({
           title: t(`stickers.${id}`),

@@ -23,9 +23,6 @@ import { Notice } from "../ui/notice";
 import { EntrySummary } from "./entry-summary";
 import { LineStatus } from "./line-status";
 
-// Suggestions read this much of a full entry beside the line.
-const BODY_SAMPLE = 2000;
-
 /** A day's line and sticker: all that most days need. */
 export function LineCard({ date }: { date: Day }) {
   const { t } = useLook();
@@ -72,7 +69,8 @@ export function LineCard({ date }: { date: Day }) {
       </View>
       <StickerOffers
         date={date}
-        text={`${line}\n${entry?.body.slice(0, BODY_SAMPLE) ?? ""}`}
+        line={line}
+        body={entry?.body ?? ""}
         chosen={sticker}
         onChoose={(id) => placeSticker(date, id)}
         onShowAll={() => setPicking(true)}

@@ -1,33 +1,36 @@
 import * as v from "valibot";
 
-import { monthOf, todayOn, type Day } from "../dates";
+import { todayOn, type Day } from "../dates";
 import { fail, ok, type Result } from "../result";
-import { documentName } from "../storage/documents";
 import type { Services, WriteError } from "../store";
-import { changedFields, BLANK, FieldsSchema, revise, type Entry, type Fields } from "./entry";
+import { BLANK, FieldsSchema, revise, type Entry, type Fields } from "./entry";
 import { entryOn, setDay } from "./months";
 
-export type DiaryError = WriteError | "future" | "tooLong" | "occupied" | "reappeared";
+export type DiaryError = WriteError | "future" | "tooLong" | "occupied";
 
 /** A day before and after a save. Either side is missing when the day was or became empty. */
 export type Change = { before: Entry | undefined; after: Entry | undefined };
 
-type Outcome = Promise<Result<Change, DiaryError>>;
+type Options = {
+  /** An empty day to move the entry to. */
+  to?: Day;
+  /** The writer could not see what the day held, so none of its text may be replaced. */
+  blind?: boolean;
+};
+
+export type Outcome = Promise<Result<Change, DiaryError>>;
 
 export type Diary = ReturnType<typeof createDiary>;
 
 export function createDiary({ store, clock, newId }: Services) {
-  /** Changes the given fields and no others. With `to`, the entry also moves to that empty day. */
-  function save(date: Day, changes: Partial<Fields>, to: Day = date): Outcome {
-    const month = documentName("entries", monthOf(date));
-    const wasHidden = store.get().damage[month] === "unreadable";
-
+  /** Changes the given fields and no others. */
+  function save(date: Day, typed: Partial<Fields>, { to = date, blind }: Options = {}): Outcome {
     return store.update<Change, DiaryError>((next, saved) => {
       const before = entryOn(saved.entries, date);
+      const changes = blind && before ? keepingDisplaced(before, typed) : typed;
       if (before?.date !== to && to > todayOn(clock)) return fail("future");
       if (to !== date && entryOn(saved.entries, to)) return fail("occupied");
       if (!v.is(FieldsSchema, { ...BLANK, ...changes })) return fail("tooLong");
-      if (wasHidden && before && overwrites(before, changes)) return fail("reappeared");
 
       const after = revise(before, changes, { date: to, now: clock.now(), newId });
       if (after === before) return ok({ before, after });
@@ -59,7 +62,14 @@ export function createDiary({ store, clock, newId }: Services) {
   return { save, remove, restore, undoSticker };
 }
 
-function overwrites(entry: Entry, changes: Partial<Fields>): boolean {
-  const written = changedFields(BLANK, entry);
-  return Object.keys(changes).some((name) => name in written);
+/** The changes, with whatever text they would replace added to the body. */
+function keepingDisplaced(entry: Entry, changes: Partial<Fields>): Partial<Fields> {
+  const next = { ...entry, ...changes };
+  const kept = textsOf(next);
+  const displaced = textsOf(entry).filter((old) => !kept.some((text) => text.includes(old)));
+  return { ...changes, body: [next.body, ...displaced].join("\n\n") };
+}
+
+function textsOf({ summary, body, gratitude, reflection }: Fields): string[] {
+  return [summary, body, ...gratitude, reflection];
 }

@@ -8,6 +8,8 @@ import { changedFields, fieldsOf, FieldsSchema, type Entry, type Fields } from "
  * limit applies: a draft keeps whatever was typed or pasted.
  */
 export const DraftSchema = v.object({
+  /** Typed while the day's month could not be read. */
+  blind: v.optional(v.literal(true)),
   line: v.optional(v.string()),
   form: v.optional(
     v.partial(
@@ -31,13 +33,13 @@ export function draftLine(draft: Draft | undefined): string | undefined {
 /** The draft after typing in Today's field, or with `undefined` after saving that field. */
 export function withLine(draft: Draft | undefined, line: string | undefined): Draft | undefined {
   const { summary: _replaced, ...form } = draft?.form ?? {};
-  return withForm({ line }, form);
+  return withForm({ ...draft, line }, form);
 }
 
 export function withForm(draft: Draft | undefined, form: Partial<Fields>): Draft | undefined {
-  const line = draft?.line;
-  if (Object.keys(form).length > 0) return { line, form };
-  return line === undefined ? undefined : { line };
+  const { form: _replaced, ...rest } = draft ?? {};
+  if (Object.keys(form).length > 0) return { ...rest, form };
+  return draft?.line === undefined ? undefined : rest;
 }
 
 /** The fields that saving this draft would change. */

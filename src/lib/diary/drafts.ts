@@ -36,14 +36,23 @@ export function createDrafts(store: Store) {
     timer ??= setTimeout(flush, KEEP_WITHIN_MS);
   }
 
+  /** Stores what is waiting, and resolves when all that was typed has been tried. */
   async function flush(): Promise<void> {
     stopTimer();
     const dates = [...waiting];
     waiting.clear();
-    if (dates.length === 0) return;
+    // A stored draft that cannot be read must not hold up the others.
+    const groups = [dates.filter((date) => !isHidden(date)), dates.filter(isHidden)];
+    const isKept = (await Promise.all(groups.map(keep))).every(Boolean);
+    if (dates.length > 0 && typed.get().atRisk === isKept) {
+      typed.set({ ...typed.get(), atRisk: !isKept });
+    }
+  }
+
+  async function keep(dates: readonly Day[]): Promise<boolean> {
     const result = await store.update((next) => {
       for (const date of dates) {
-        if (store.get().damage[documentName("drafts", date)] !== "unreadable") seen.add(date);
+        if (!isHidden(date)) seen.add(date);
         const draft = on(date);
         if (draft) next.drafts[date] = draft;
         else delete next.drafts[date];
@@ -51,7 +60,11 @@ export function createDrafts(store: Store) {
       return ok(undefined);
     });
     if (!result.ok) for (const date of dates) waiting.add(date);
-    if (typed.get().atRisk === result.ok) typed.set({ ...typed.get(), atRisk: !result.ok });
+    return result.ok;
+  }
+
+  function isHidden(date: Day): boolean {
+    return store.get().damage[documentName("drafts", date)] === "unreadable";
   }
 
   /** Forgets what was typed: for when the store is about to open, or everything is erased. */
@@ -68,7 +81,10 @@ export function createDrafts(store: Store) {
       if (seen.has(date)) continue;
       seen.add(date);
       const own = on(date);
-      const draft = withForm({ line: own?.line ?? stored.line }, { ...stored.form, ...own?.form });
+      const draft = withForm(
+        { ...stored, ...own, line: own?.line ?? stored.line },
+        { ...stored.form, ...own?.form },
+      );
       typed.set({ ...typed.get(), drafts: { ...typed.get().drafts, [date]: draft } });
       // A kill between a save and the clearing of its draft leaves one that changes nothing.
       const isSpent = Object.keys(unsavedFields(entryOn(entries, date), draft)).length === 0;

@@ -1,13 +1,12 @@
-import type { Day } from "../dates";
+import { monthOf, type Day } from "../dates";
 import { fail, ok, type Result } from "../result";
+import { documentName } from "../storage/documents";
 import type { Store } from "../store";
-import type { Change, Diary, DiaryError } from "./actions";
-import { draftLine, unsavedFields, withForm, withLine } from "./draft";
+import type { Diary, DiaryError, Outcome } from "./actions";
+import { draftLine, unsavedFields, withForm, withLine, type Draft } from "./draft";
 import type { Drafts } from "./drafts";
 import { changedFields, fieldsOf, type Fields } from "./entry";
 import { entryOn } from "./months";
-
-type Outcome = Promise<Result<Change, DiaryError>>;
 
 /** What Today's field and the editor do: typing goes to a draft, and saving empties the draft. */
 export function createWriting(store: Store, diary: Diary, drafts: Drafts) {
@@ -23,14 +22,23 @@ export function createWriting(store: Store, diary: Diary, drafts: Drafts) {
     return Object.keys(unsaved(date)).length > 0;
   }
 
+  function type(date: Day, draft: Draft | undefined): void {
+    const isHidden = store.get().damage[documentName("entries", monthOf(date))] === "unreadable";
+    drafts.change(date, () => (draft && isHidden ? { ...draft, blind: true } : draft));
+  }
+
+  function save(date: Day, changes: Partial<Fields>): Outcome {
+    return diary.save(date, changes, { blind: drafts.on(date)?.blind });
+  }
+
   function typeLine(date: Day, text: string): void {
     const line = text === fieldsOf(saved(date)).summary ? undefined : text;
-    drafts.change(date, (draft) => withLine(draft, line));
+    type(date, withLine(drafts.on(date), line));
   }
 
   async function saveLine(date: Day): Outcome {
     const summary = draftLine(drafts.on(date));
-    const result = await diary.save(date, summary === undefined ? {} : { summary });
+    const result = await save(date, summary === undefined ? {} : { summary });
     // Whatever was typed while the write ran stays a draft.
     if (result.ok && draftLine(drafts.on(date)) === summary) {
       drafts.change(date, (draft) => withLine(draft, undefined));
@@ -39,18 +47,14 @@ export function createWriting(store: Store, diary: Diary, drafts: Drafts) {
     return result;
   }
 
-  /** What the editor starts with: the saved entry under its draft. */
-  function formValues(date: Day): Fields {
-    return { ...beneathForm(date), ...drafts.on(date)?.form };
-  }
-
-  function beneathForm(date: Day): Fields {
+  /** The editor starts with `values`, the saved entry under its draft, and reports to `onType`. */
+  function openForm(date: Day): { values: Fields; onType: (values: Fields) => void } {
     const fields = fieldsOf(saved(date));
-    return { ...fields, summary: drafts.on(date)?.line ?? fields.summary };
-  }
-
-  function typeForm(date: Day, values: Fields): void {
-    drafts.change(date, (draft) => withForm(draft, changedFields(beneathForm(date), values)));
+    const beneath = { ...fields, summary: drafts.on(date)?.line ?? fields.summary };
+    return {
+      values: { ...beneath, ...drafts.on(date)?.form },
+      onType: (values) => type(date, withForm(drafts.on(date), changedFields(beneath, values))),
+    };
   }
 
   function discardForm(date: Day): void {
@@ -59,7 +63,7 @@ export function createWriting(store: Store, diary: Diary, drafts: Drafts) {
   }
 
   function saveForm(date: Day): Outcome {
-    return spendDraft(date, diary.save(date, unsaved(date)));
+    return spendDraft(date, save(date, unsaved(date)));
   }
 
   function deleteDay(date: Day): Outcome {
@@ -81,9 +85,9 @@ export function createWriting(store: Store, diary: Diary, drafts: Drafts) {
   /** Takes a day's entry, if it has one, and its unsaved text to an empty day. */
   async function moveDay(from: Day, to: Day): Promise<Result<undefined, DiaryError>> {
     if (isOccupied(to)) return fail("occupied");
-    const moved = await diary.save(from, {}, to);
+    const moved = await diary.save(from, {}, { to });
     if (!moved.ok) return moved;
-    drafts.change(to, () => withForm(undefined, unsavedFields(moved.value.after, drafts.on(from))));
+    type(to, withForm(undefined, unsavedFields(moved.value.after, drafts.on(from))));
     drafts.change(from, () => undefined);
     await drafts.flush();
     return ok(undefined);
@@ -93,8 +97,7 @@ export function createWriting(store: Store, diary: Diary, drafts: Drafts) {
     hasUnsaved,
     typeLine,
     saveLine,
-    formValues,
-    typeForm,
+    openForm,
     discardForm,
     saveForm,
     deleteDay,

@@ -29,7 +29,11 @@ export function translatorFor(language: Language): Translate {
   );
   i18n.pluralization.register(
     language,
-    pluralsFrom({ pluralizer: PLURALS[language], includeZero: false }),
+    pluralsFrom({
+      // Spanish and French have a third form for millions, which no string here needs.
+      pluralizer: (count) => (PLURALS[language](count) === "one" ? "one" : "other"),
+      includeZero: false,
+    }),
   );
   // The library fills placeholders one after another, so it would expand those in a user's text.
   i18n.interpolate = (_, message, values) =>

@@ -5,8 +5,6 @@ export const errors = defineStrings({
     future: "Can't write the future",
     tooLong: "Not saved: shorten the text that is over its limit.",
     occupied: "That day already has an entry.",
-    reappeared:
-      "Not saved: this day's earlier entry has just become readable again. Look at it in Diary before you save over it.",
     storageFull: "Not saved: this device's storage is full. Free some space and try again.",
     writeFailed: "Not saved: the device could not store it. Please try again.",
     unreadable:
@@ -17,8 +15,6 @@ export const errors = defineStrings({
     future: "No se puede escribir el futuro",
     tooLong: "No se ha guardado: acorta el texto que supera el límite.",
     occupied: "Ese día ya tiene una entrada.",
-    reappeared:
-      "No se ha guardado: la entrada anterior de este día vuelve a ser legible. Mírala en Diario antes de sustituirla.",
     storageFull:
       "No se ha guardado: el almacenamiento está lleno. Libera espacio y vuelve a intentarlo.",
     writeFailed: "No se ha guardado: el dispositivo no ha podido almacenarlo. Vuelve a intentarlo.",
@@ -30,8 +26,6 @@ export const errors = defineStrings({
     future: "Die Zukunft lässt sich nicht schreiben",
     tooLong: "Nicht gespeichert: Kürze den zu langen Text.",
     occupied: "Für diesen Tag gibt es schon einen Eintrag.",
-    reappeared:
-      "Nicht gespeichert: Der frühere Eintrag dieses Tages ist wieder lesbar. Sieh ihn dir im Tagebuch an, bevor du ihn ersetzt.",
     storageFull: "Nicht gespeichert: Der Speicher ist voll. Schaffe Platz und versuche es erneut.",
     writeFailed: "Nicht gespeichert: Das Gerät konnte es nicht ablegen. Bitte versuche es erneut.",
     unreadable:
@@ -42,8 +36,6 @@ export const errors = defineStrings({
     future: "On ne peut pas écrire l’avenir",
     tooLong: "Non enregistré : raccourcissez le texte trop long.",
     occupied: "Ce jour a déjà une entrée.",
-    reappeared:
-      "Non enregistré : l’entrée précédente de ce jour est de nouveau lisible. Consultez-la dans Journal avant de la remplacer.",
     storageFull: "Non enregistré : le stockage est plein. Libérez de l’espace et réessayez.",
     writeFailed: "Non enregistré : l’appareil n’a pas pu le stocker. Veuillez réessayer.",
     unreadable:
@@ -54,8 +46,6 @@ export const errors = defineStrings({
     future: "未来の日記は書けません",
     tooLong: "保存できません。上限を超えた文章を短くしてください。",
     occupied: "その日にはすでに日記があります。",
-    reappeared:
-      "保存していません。この日の以前の日記が読めるようになりました。上書きする前に「日記」で確認してください。",
     storageFull: "保存できません。端末の空き容量を増やして、もう一度お試しください。",
     writeFailed: "端末に保存できませんでした。もう一度お試しください。",
     unreadable:

@@ -1,0 +1,20 @@
+import { expect, test } from "bun:test";
+
+import { entryOf } from "../../../scripts/samples/entries";
+import { groupByMonth } from "./months";
+import { onThisDay } from "./on-this-day";
+
+const months = groupByMonth(
+  ["2020-02-29", "2024-02-28", "2024-02-29", "2026-02-28", "2026-03-28", "2027-02-28"].map((date) =>
+    entryOf(date, { summary: date }),
+  ),
+);
+
+test.each([
+  ["2027-02-28", ["2026-02-28", "2024-02-29", "2024-02-28", "2020-02-29"]],
+  ["2028-02-28", ["2027-02-28", "2026-02-28", "2024-02-28"]],
+  ["2028-02-29", ["2024-02-29", "2020-02-29"]],
+  ["2027-03-01", []],
+])("%s recalls %j", (today, dates) => {
+  expect(onThisDay(months, today).map((entry) => entry.date)).toEqual(dates);
+});

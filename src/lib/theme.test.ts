@@ -1,0 +1,32 @@
+import { expect, test } from "bun:test";
+
+import { PALETTES } from "./theme";
+
+const GROUNDS = ["page", "card", "well", "wash"];
+const PAIRS = [
+  ...["ink", "muted", "accentInk", "danger"].flatMap((text) =>
+    GROUNDS.map((ground) => [text, ground]),
+  ),
+  ["accent", "page"],
+  ["accent", "card"],
+  ["onAccent", "accent"],
+  ["page", "ink"],
+];
+
+function luminance(hex) {
+  const [red, green, blue] = [1, 3, 5]
+    .map((at) => parseInt(hex.slice(at, at + 2), 16) / 255)
+    .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function contrast(one, other) {
+  const [dark, light] = [luminance(one), luminance(other)].sort((a, b) => a - b);
+  return (light + 0.05) / (dark + 0.05);
+}
+
+test.each(Object.entries(PALETTES))("text in the %s theme has a contrast of 4.5", (_, palette) => {
+  expect(PAIRS.filter(([text, ground]) => contrast(palette[text], palette[ground]) < 4.5)).toEqual(
+    [],
+  );
+});
