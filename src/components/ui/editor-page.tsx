@@ -1,5 +1,5 @@
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useLook } from "@/lib/live/look";
@@ -11,6 +11,7 @@ import { goBack } from "./leave-guard";
 import { Notice } from "./notice";
 import { Page, PageScroll } from "./page";
 import { Text } from "./text";
+import { dismissToast } from "./toast";
 
 type Props = {
   title: string;
@@ -24,6 +25,8 @@ type Props = {
 /** A modal editor. Save sits in the bar at the top, where no keyboard can cover it. */
 export function EditorPage({ title, onSave, error, children }: Props) {
   const { t } = useLook();
+  // An Undo from the screen behind would change what the form has just read.
+  useEffect(() => dismissToast(), []);
   return (
     <Page modal>
       <View style={styles.bar}>

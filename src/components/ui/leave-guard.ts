@@ -1,6 +1,6 @@
 import { router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 
 import { useLook } from "@/lib/live/look";
 
@@ -20,6 +20,13 @@ export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => void): () =
   const { t } = useLook();
   const navigation = useNavigation();
   const isDone = useRef(false);
+
+  useEffect(() => {
+    isDone.current = false;
+    return () => {
+      isDone.current = true;
+    };
+  }, []);
 
   async function mayLeave(): Promise<boolean> {
     if (isDone.current) return true;

@@ -19,12 +19,12 @@ export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
 }
 
 /** Conditional styles: `pick(styles, "cell", { selected })` gives the styles that clsx names. */
-export function pick<Sheet extends object>(
+export function pick<Sheet extends object, Name extends keyof Sheet & string>(
   sheet: Sheet,
-  ...names: ((keyof Sheet & string) | Partial<Record<keyof Sheet, boolean>>)[]
-): Sheet[keyof Sheet][] {
+  ...names: (Name | Partial<Record<Name, boolean>>)[]
+): Sheet[Name][] {
   return clsx(names)
     .split(" ")
-    .filter((name): name is keyof Sheet & string => name in sheet)
+    .filter((name): name is Name => name in sheet)
     .map((name) => sheet[name]);
 }

@@ -1,12 +1,12 @@
 import { AccessibilityInfo, View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { createCell } from "@/lib/cell";
 import { useCell } from "@/lib/live/hooks";
 import { useLook } from "@/lib/live/look";
 import { GUTTER, RADIUS, TOUCH } from "@/lib/theme";
 
-import { themedStyles } from "./styles";
+import { pick, themedStyles } from "./styles";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -30,6 +30,8 @@ export function ToastHost() {
   const { t } = useLook();
   const styles = useStyles();
   const current = useCell(shown, (value) => value);
+  // Above the keyboard it would cover Save, so it goes over the title.
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
 
   function undo() {
     dismissToast();
@@ -37,27 +39,33 @@ export function ToastHost() {
   }
 
   return (
-    <KeyboardStickyView role="status" pointerEvents="box-none" style={styles.frame}>
+    <View
+      role="status"
+      pointerEvents="box-none"
+      style={pick(styles, "frame", isTyping ? "top" : "bottom")}
+    >
       {current && (
         <View style={styles.toast}>
-          <Text tone="page" style={styles.message}>
+          <Text variant="label" tone="page" style={styles.message}>
             {current.message}
           </Text>
           {current.undo && (
             <Touchable onPress={undo} style={styles.undo}>
-              <Text variant="strong" tone="page" style={styles.undoLabel}>
+              <Text variant="label" tone="page" style={styles.undoLabel}>
                 {t("common.undo")}
               </Text>
             </Touchable>
           )}
         </View>
       )}
-    </KeyboardStickyView>
+    </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  frame: { position: "absolute", start: GUTTER, end: GUTTER, bottom: 12 },
+  frame: { position: "absolute", start: GUTTER, end: GUTTER },
+  top: { top: 12 },
+  bottom: { bottom: 12 },
   toast: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -67,7 +75,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.ink,
   },
-  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 16, paddingVertical: 12 },
+  message: { flex: 1, minWidth: "55%", paddingHorizontal: 16, paddingVertical: 12 },
   undo: { minHeight: TOUCH, justifyContent: "center", paddingHorizontal: 16 },
   undoLabel: { textDecorationLine: "underline" },
 }));
