@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { addMonths, isDay, weeksOf, type Day, type Month } from "@/lib/dates";
 import { useLook } from "@/lib/live/look";
 
-import { themedStyles } from "../ui/styles";
+import { pick, themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
 import { MonthHeader } from "./month-header";
 
@@ -16,12 +16,14 @@ type Props = {
   onMonthChange: (month: Month) => void;
   /** Months that hold something. The month chooser offers their years and marks them. */
   marked?: readonly Month[];
+  /** Lines between the days too, as in a planner. */
+  ruled?: boolean;
   /** Usually a `DayCell`. */
   renderDay: (date: Day) => ReactNode;
 };
 
 /** The one month grid: for the diary, the calendar and picking dates. */
-export function MonthGrid({ month, onMonthChange, marked, renderDay }: Props) {
+export function MonthGrid({ month, onMonthChange, marked, ruled = false, renderDay }: Props) {
   const { format } = useLook();
   const styles = useStyles();
 
@@ -54,7 +56,7 @@ export function MonthGrid({ month, onMonthChange, marked, renderDay }: Props) {
           {weeksOf(month, format.weekStart).map((week, row) => (
             <View key={row} style={styles.week}>
               {week.map((date, column) => (
-                <View key={column} style={styles.slot}>
+                <View key={column} style={pick(styles, "slot", { ruled: ruled && column > 0 })}>
                   {date && renderDay(date)}
                 </View>
               ))}
@@ -71,4 +73,5 @@ const useStyles = themedStyles((palette) => ({
   initial: { flex: 1, textAlign: "center" },
   week: { flexDirection: "row", borderTopWidth: 1, borderColor: palette.hairline },
   slot: { flex: 1 },
+  ruled: { borderStartWidth: 1, borderColor: palette.well },
 }));

@@ -1,0 +1,7 @@
+import type { Step } from "@/lib/diary/entry";
+import type { Palette } from "@/lib/theme";
+
+/** A written day's dot: its mood's colour, or a neutral one. */
+export function dotColour(palette: Palette, mood: Step | null): string {
+  return (mood && palette.moods[mood - 1]) ?? palette.muted;
+}

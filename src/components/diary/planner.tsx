@@ -1,0 +1,92 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import type { Day, Month } from "@/lib/dates";
+import { entryOn, writtenMonths, type Months } from "@/lib/diary/months";
+import { useLook } from "@/lib/live/look";
+import { useToday } from "@/lib/live/now";
+import { GUTTER, RADIUS } from "@/lib/theme";
+
+import { MonthGrid } from "../dates/month-grid";
+import { StickerPicker } from "../stickers/sticker-picker";
+import { usePlaceSticker } from "../stickers/use-place-sticker";
+import { themedStyles } from "../ui/styles";
+import { PlannerDay } from "./planner-day";
+import { usePageWidth } from "./use-page-width";
+
+// The page reaches into the gutters, to give the stickers room.
+const MARGIN = 8;
+const PADDING = 4;
+const LARGEST_STICKER = 72;
+const RINGS = Array.from({ length: 12 }, (_, index) => index);
+
+type Props = { months: Months; month: Month; onMonthChange: (month: Month) => void };
+
+/** A month as a page of a wire-bound planner. */
+export function Planner({ months, month, onMonthChange }: Props) {
+  const { format } = useLook();
+  const styles = useStyles();
+  const today = useToday();
+  const place = usePlaceSticker();
+  const [picking, setPicking] = useState<Day | null>(null);
+  const size = Math.min(LARGEST_STICKER, Math.floor((usePageWidth() - 2 * (MARGIN + PADDING)) / 7));
+
+  return (
+    <View style={styles.page}>
+      <View style={styles.binding}>
+        {RINGS.map((ring) => (
+          <View key={ring} style={styles.hole}>
+            <View style={styles.wire} />
+          </View>
+        ))}
+      </View>
+      <MonthGrid
+        ruled
+        month={month}
+        marked={writtenMonths(months)}
+        onMonthChange={onMonthChange}
+        renderDay={(date) => (
+          <PlannerDay
+            date={date}
+            today={today}
+            entry={entryOn(months, date)}
+            size={size}
+            onPickSticker={setPicking}
+          />
+        )}
+      />
+      {picking !== null && (
+        <StickerPicker
+          title={format.day(picking, "long")}
+          chosen={entryOn(months, picking)?.stickerId ?? null}
+          onChoose={(id) => void place(picking, id)}
+          onClose={() => setPicking(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: {
+    marginTop: 12,
+    marginHorizontal: MARGIN - GUTTER,
+    paddingHorizontal: PADDING,
+    paddingBottom: PADDING,
+    backgroundColor: palette.card,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderBottomWidth: 3,
+    borderColor: palette.hairline,
+  },
+  binding: { flexDirection: "row", justifyContent: "space-evenly", paddingTop: 7 },
+  hole: { width: 9, height: 9, borderRadius: 5, backgroundColor: palette.hairline },
+  wire: {
+    width: 3,
+    height: 19,
+    marginTop: -13,
+    alignSelf: "center",
+    borderRadius: 2,
+    backgroundColor: palette.muted,
+  },
+}));

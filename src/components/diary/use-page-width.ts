@@ -1,0 +1,8 @@
+import { useWindowDimensions } from "react-native";
+
+import { PAGE_WIDTH } from "@/lib/theme";
+
+/** Known before layout, so that a drawing is made once and at its final size. */
+export function usePageWidth(): number {
+  return Math.min(useWindowDimensions().width, PAGE_WIDTH);
+}

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from "react-native";
+
+import { useLook } from "@/lib/live/look";
+import { GUTTER } from "@/lib/theme";
+
+import { Segmented } from "../ui/segmented";
+
+const VIEWS = ["timeline", "calendar"] as const;
+
+export type DiaryView = (typeof VIEWS)[number];
+
+type Props = { view: DiaryView; onChange: (view: DiaryView) => void };
+
+export function ViewSwitch({ view, onChange }: Props) {
+  const { t } = useLook();
+  return (
+    <View style={styles.frame}>
+      <Segmented
+        label={t("diary.view")}
+        options={VIEWS.map((value) => ({ value, label: t(`diary.${value}`) }))}
+        value={view}
+        onChange={onChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { paddingHorizontal: GUTTER, paddingBottom: 8 } });
