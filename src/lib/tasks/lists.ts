@@ -6,6 +6,11 @@ import { TASK_LISTS, type Task, type TaskList } from "./task";
 const LAST = "~";
 
 const openOf = perPage((page) => page.filter((task) => !task.done));
+const doneOf = perPage((page) => ({
+  today: page.filter((task) => task.done && task.list === "today"),
+  month: page.filter((task) => task.done && task.list === "month"),
+  future: page.filter((task) => task.done && task.list === "future"),
+}));
 
 /** The open tasks that are, or by rollover would be, in a list on that day, in display order. */
 export function openTasksOn(pages: TaskPages, day: Day, list: TaskList = "today"): Task[] {
@@ -19,6 +24,21 @@ export function openTasksOn(pages: TaskPages, day: Day, list: TaskList = "today"
         compare(one.time ?? LAST, other.time ?? LAST) ||
         one.order - other.order,
     );
+}
+
+/** The last one ticked comes first. */
+export function doneTasksIn(pages: TaskPages, list: TaskList): Task[] {
+  return Object.values(pages)
+    .flatMap((page) => doneOf(page)[list])
+    .sort((one, other) => compare(other.doneAt ?? "", one.doneAt ?? ""));
+}
+
+export function countDoneIn(pages: TaskPages, list: TaskList): number {
+  return Object.values(pages).reduce((sum, page) => sum + doneOf(page)[list].length, 0);
+}
+
+export function isOverdue(task: Task, today: Day): boolean {
+  return !task.done && task.dueDate !== null && task.dueDate < today;
 }
 
 /** The list that a due date belongs in. */

@@ -1,3 +1,5 @@
+import { current, isDraft } from "immer";
+
 import type { Task } from "./task";
 
 const PAGE_SIZE = 50;
@@ -25,6 +27,37 @@ export function allTasks(pages: TaskPages): Task[] {
     .sort((one, other) => one.order - other.order);
 }
 
+export function findTask(pages: TaskPages, id: string): Task | undefined {
+  for (const page of Object.values(pages)) {
+    const task = byId(page).get(id);
+    if (task) return task;
+  }
+  return undefined;
+}
+
+/** Adds a task, or replaces the one with its id, in the store's draft. */
+export function putTask(next: TaskPages, task: Task): void {
+  const page = plainPage(next, pageOf(task));
+  next[pageOf(task)] = page.some(({ id }) => id === task.id)
+    ? page.map((other) => (other.id === task.id ? task : other))
+    : [...page, task];
+}
+
+export function dropTask(next: TaskPages, task: Task): void {
+  const rest = plainPage(next, pageOf(task)).filter(({ id }) => id !== task.id);
+  if (rest.length > 0) next[pageOf(task)] = rest;
+  else delete next[pageOf(task)];
+}
+
+/** An `order` after every task, and after the pages whose tasks are out of sight. */
+export function nextOrder(pages: TaskPages, hidden: readonly string[]): number {
+  const last = Math.max(...Object.keys(pages).map(Number));
+  const orders = (pages[last] ?? []).map((task) => task.order + 1);
+  const beyond = hidden.map((page) => (Number(page) + 1) * PAGE_SIZE);
+  const order = [...orders, ...beyond].reduce((one, other) => Math.max(one, other), 0);
+  return Math.min(order, Number.MAX_SAFE_INTEGER);
+}
+
 /** Remembers an answer for each page. A page never changes, so only a new one is read again. */
 export function perPage<Answer>(read: (page: Task[]) => Answer): (page: Task[]) => Answer {
   const answers = new WeakMap<Task[], Answer>();
@@ -33,4 +66,12 @@ export function perPage<Answer>(read: (page: Task[]) => Answer): (page: Task[]) 
     if (answer === undefined) answers.set(page, (answer = read(page)));
     return answer;
   };
+}
+
+const byId = perPage((page) => new Map(page.map((task) => [task.id, task])));
+
+// Reading through the draft would wrap each of the page's tasks in a proxy.
+function plainPage(next: TaskPages, key: string): Task[] {
+  const page = next[key] ?? [];
+  return isDraft(page) ? current(page) : page;
 }

@@ -2,7 +2,6 @@ import { defineStrings } from "../define";
 
 export const tasks = defineStrings({
   en: {
-    title: "Tasks",
     today: "Today",
     month: "Month",
     future: "Future",
@@ -43,7 +42,7 @@ export const tasks = defineStrings({
     hoursBefore: { one: "%{count} hour before", other: "%{count} hours before" },
     daysBefore: { one: "%{count} day before", other: "%{count} days before" },
     channel: "Task reminders",
-    dueAt: "Due %{day}, %{time}",
+    due: "Due %{when}",
     wontAlert: "Reminders won't alert",
     askable: "They are saved, but the app is not allowed to send notifications yet.",
     blocked: "They are saved, but notifications are turned off for this app.",
@@ -53,7 +52,6 @@ export const tasks = defineStrings({
     openSettings: "Open system settings",
   },
   es: {
-    title: "Tareas",
     today: "Hoy",
     month: "Mes",
     future: "Futuro",
@@ -94,7 +92,7 @@ export const tasks = defineStrings({
     hoursBefore: { one: "%{count} hora antes", other: "%{count} horas antes" },
     daysBefore: { one: "%{count} día antes", other: "%{count} días antes" },
     channel: "Recordatorios de tareas",
-    dueAt: "Vence: %{day}, %{time}",
+    due: "Vence: %{when}",
     wontAlert: "Los recordatorios no avisarán",
     askable: "Están guardados, pero la app aún no tiene permiso para enviar notificaciones.",
     blocked: "Están guardados, pero las notificaciones de esta app están desactivadas.",
@@ -104,7 +102,6 @@ export const tasks = defineStrings({
     openSettings: "Abrir los ajustes del sistema",
   },
   de: {
-    title: "Aufgaben",
     today: "Heute",
     month: "Monat",
     future: "Später",
@@ -145,7 +142,7 @@ export const tasks = defineStrings({
     hoursBefore: { one: "%{count} Stunde vorher", other: "%{count} Stunden vorher" },
     daysBefore: { one: "%{count} Tag vorher", other: "%{count} Tage vorher" },
     channel: "Erinnerungen an Aufgaben",
-    dueAt: "Fällig: %{day}, %{time}",
+    due: "Fällig: %{when}",
     wontAlert: "Erinnerungen bleiben stumm",
     askable: "Sie sind gespeichert, aber die App darf noch keine Mitteilungen senden.",
     blocked: "Sie sind gespeichert, aber Mitteilungen sind für diese App ausgeschaltet.",
@@ -155,7 +152,6 @@ export const tasks = defineStrings({
     openSettings: "Einstellungen des Geräts öffnen",
   },
   fr: {
-    title: "Tâches",
     today: "Aujourd’hui",
     month: "Mois",
     future: "Plus tard",
@@ -196,7 +192,7 @@ export const tasks = defineStrings({
     hoursBefore: { one: "%{count} heure avant", other: "%{count} heures avant" },
     daysBefore: { one: "%{count} jour avant", other: "%{count} jours avant" },
     channel: "Rappels de tâches",
-    dueAt: "Échéance : %{day}, %{time}",
+    due: "Échéance : %{when}",
     wontAlert: "Les rappels ne vous alerteront pas",
     askable:
       "Ils sont enregistrés, mais l’app n’a pas encore le droit d’envoyer des notifications.",
@@ -207,7 +203,6 @@ export const tasks = defineStrings({
     openSettings: "Ouvrir les réglages du système",
   },
   ja: {
-    title: "タスク",
     today: "今日",
     month: "今月",
     future: "今後",
@@ -248,7 +243,7 @@ export const tasks = defineStrings({
     hoursBefore: { other: "%{count}時間前" },
     daysBefore: { other: "%{count}日前" },
     channel: "タスクのリマインダー",
-    dueAt: "期日：%{day} %{time}",
+    due: "期日：%{when}",
     wontAlert: "リマインダーは通知されません",
     askable: "保存はされていますが、通知がまだ許可されていません。",
     blocked: "保存はされていますが、このアプリの通知がオフになっています。",

@@ -1,0 +1,11 @@
+import type { Notifier } from "../tasks/notifier";
+
+/** A browser cannot alert once its tab is closed. Reminders are saved, and a banner says so. */
+export const deviceNotifier: Notifier = {
+  prepare: async () => "unsupported",
+  ask: async () => {},
+  pending: async () => [],
+  schedule: () => Promise.reject(new Error("A browser cannot schedule notifications")),
+  cancel: async () => {},
+  listen: () => () => {},
+};
