@@ -1,0 +1,64 @@
+import { addDays, type Day } from "../dates";
+import type { Tag } from "./tag";
+
+export const FREQUENCIES = ["daily", "weekly", "monthly", "yearly"] as const;
+export type Frequency = (typeof FREQUENCIES)[number];
+
+export type Calendar = {
+  id: string;
+  title: string;
+  account: string;
+  /** Always `#RRGGBB`. */
+  color: string;
+  writable: boolean;
+  /** Where the system puts new events. */
+  primary: boolean;
+  /** It belongs to no account that syncs. */
+  local: boolean;
+};
+
+/** Both days are included. */
+export type DayRange = { firstDay: Day; lastDay: Day };
+
+/** One occurrence, as the system calendar has it. */
+export type CalendarEvent = DayRange & {
+  key: string;
+  /** The occurrences of a system series share it. */
+  id: string;
+  calendarId: string;
+  /** Empty if the event has none. */
+  title: string;
+  /** Without the tag. */
+  notes: string;
+  /** Instants. An all-day event runs from local midnight to the midnight after its last day. */
+  start: number;
+  end: number;
+  allDay: boolean;
+  /** Always `#RRGGBB`. */
+  color: string;
+  /** The system series it belongs to. iOS names none for an occurrence changed on its own. */
+  series?: { id: string | undefined; frequency: Frequency | "other" };
+  /** Shared by the separate events that one repeat was written as. */
+  tag?: Tag;
+};
+
+/** Enough to find an occurrence again, and nothing that a link should not hold. */
+export type EventRef = Pick<CalendarEvent, "id" | "start" | "end">;
+
+export function touches(event: DayRange, range: DayRange): boolean {
+  return event.firstDay <= range.lastDay && event.lastDay >= range.firstDay;
+}
+
+export function eventsOn(events: readonly CalendarEvent[], date: Day): CalendarEvent[] {
+  return events.filter((event) => touches(event, { firstDay: date, lastDay: date }));
+}
+
+export function inOrder(events: readonly CalendarEvent[]): CalendarEvent[] {
+  return [...events].sort(
+    (a, b) => a.start - b.start || Number(b.allDay) - Number(a.allDay) || a.end - b.end,
+  );
+}
+
+export function daysFrom(firstDay: Day, days: number): DayRange {
+  return { firstDay, lastDay: addDays(firstDay, days) };
+}

@@ -1,0 +1,24 @@
+import { isDay } from "../dates";
+import { FREQUENCIES, type DayRange, type Frequency } from "./event";
+
+/** Marks separate events as one repeat. Its days say where to look for the others. */
+export type Tag = DayRange & { id: string; repeat: Frequency | "custom" };
+
+// Another calendar app may add text after the tag, so it is looked for anywhere.
+const TAG = /\s*\[diary-repeat ([0-9a-f]{12}) ([a-z]+) (\S{10}) (\S{10})\]/;
+
+export function splitTag(text: string): { notes: string; tag?: Tag } {
+  const [found, id = "", word, firstDay = "", lastDay = ""] = TAG.exec(text) ?? [];
+  const repeat = word === "custom" ? word : FREQUENCIES.find((known) => known === word);
+  if (!found || !repeat || !isDay(firstDay) || !isDay(lastDay)) return { notes: text };
+  return { notes: text.replace(found, "").trim(), tag: { id, repeat, firstDay, lastDay } };
+}
+
+export function withTag(notes: string, tag: Tag | undefined): string {
+  if (!tag) return notes;
+  return `${notes}\n\n[diary-repeat ${tag.id} ${tag.repeat} ${tag.firstDay} ${tag.lastDay}]`.trim();
+}
+
+export function tagIdFrom(uuid: string): string {
+  return uuid.slice(-12);
+}

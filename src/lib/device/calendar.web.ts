@@ -1,0 +1,13 @@
+import type { CalendarGateway } from "../calendar/gateway";
+
+/** A browser has no system calendar. */
+export const deviceCalendar: CalendarGateway = {
+  permission: async () => "unavailable",
+  requestPermission: refuse,
+  calendars: refuse,
+  events: refuse,
+};
+
+function refuse(): Promise<never> {
+  return Promise.reject(new Error("The system calendar needs the phone app"));
+}

@@ -1,0 +1,153 @@
+import {
+  DAY_MS,
+  insertRow,
+  iso,
+  nativeModule,
+  occurrences,
+  parseDate,
+  removeRows,
+  rowWithId,
+  systemCalendar,
+  type Occurrence,
+  type Row,
+} from "./calendar";
+import { phone } from "./phone";
+
+/** expo-calendar's EventRepository.kt, over the rules of Android's open-source calendar provider. */
+export const androidCalendar = nativeModule({
+  getCalendarsAsync() {
+    return systemCalendar.calendars.map(
+      ({ id, title, color, writable, local, ...rest }, index) => ({
+        id,
+        title,
+        color: color ?? "#000000",
+        allowsModifications: writable,
+        isPrimary: index === 0,
+        isVisible: !rest.switchedOff,
+        isSynced: true,
+        source: local ? { type: "LOCAL", name: "Phone" } : { type: "com.google", name: "Google" },
+      }),
+    );
+  },
+
+  getEventsAsync(startDate, endDate, ids) {
+    const [from, to] = [millis(startDate), millis(endDate)];
+    return occurrences(to)
+      .filter(({ row, start, end }) => start >= from && end <= to && ids.includes(row.calendarId))
+      .filter(({ row }) => !calendarOf(row).switchedOff)
+      .map(extractEvent);
+  },
+
+  getEventByIdAsync(id) {
+    const row = rowWithId(id);
+    if (!row) throw new Error(`Event with id ${id} could not be found`);
+    const event = extractEvent({ row, start: row.start, end: row.end });
+    return hasDuration(row) ? { ...event, endDate: "" } : event;
+  },
+
+  getAttendeesForEventAsync(id) {
+    const guests = Array.from({ length: rowWithId(id)?.guests ?? 0 }, () => ({ role: "attendee" }));
+    return [{ role: "organizer" }, ...guests];
+  },
+
+  // The options are ignored, and so is the calendar of an update.
+  saveEventAsync(event) {
+    const alarms = event.alarms ?? [];
+    if (!event.id) {
+      const calendar = calendarOf(event);
+      if (!calendar) throw new Error("Couldn't find calendar with given id");
+      const values = fixAllDayTime(contentValues(event), event);
+      return insertRow({ ...values, alarms, calendarId: calendar.id, unsynced: calendar.local }).id;
+    }
+    const row = rowWithId(event.id);
+    if (!row) return event.id;
+    if (hasDuration(row) && event.endDate && !event.recurrenceRule) {
+      throw new Error("Cannot have both DTEND and DURATION in an event");
+    }
+    const values = { ...row, ...contentValues(event) };
+    if (hasDuration(row) && !event.endDate) values.end = values.start + row.end - row.start;
+    Object.assign(row, fixAllDayTime(values, event), { alarms, unexpanded: false });
+    return event.id;
+  },
+
+  deleteEventAsync({ id, instanceStartDate }) {
+    const row = rowWithId(id);
+    if (instanceStartDate) return insertException(row, millis(instanceStartDate));
+    if (!row) throw new Error(`Event with id '${id}' could not be deleted`);
+    // Changed occurrences that the server knows outlive their series until the next sync.
+    removeRows(
+      (other) =>
+        other === row || (other.original?.id === id && (other.cancelled || other.unsynced)),
+    );
+  },
+});
+
+function contentValues(event): Partial<Row> {
+  const { title, notes, location, allDay, availability, recurrenceRule: rule } = event;
+  const values = {
+    title,
+    notes,
+    location,
+    allDay,
+    availability,
+    start: event.startDate && millis(event.startDate),
+    end: event.endDate && millis(event.endDate),
+    // A rule keeps no list of weekdays, and gets a duration only if it is endless.
+    rule: rule && { frequency: rule.frequency, interval: rule.interval, count: rule.occurrence },
+    lacksDuration: rule && Boolean(rule.occurrence ?? rule.endDate),
+    timeZone: event.timeZone ?? phone.zone,
+  };
+  return Object.fromEntries(Object.entries(values).filter(([, value]) => (value ?? null) !== null));
+}
+
+function fixAllDayTime(values, event) {
+  if (!values.allDay) return values;
+  if (event.recurrenceRule && !values.lacksDuration) {
+    throw new Error('NumberFormatException: For input string: "T86400"');
+  }
+  const floor = (instant: number) => Math.floor(instant / DAY_MS) * DAY_MS;
+  return { ...values, start: floor(values.start), end: floor(values.end) };
+}
+
+/** The provider refuses some of these, and the library reports success all the same. */
+function insertException(row: Row | undefined, start: number) {
+  if (!row?.rule || row.original || !hasDuration(row)) return;
+  insertRow({ ...row, rule: undefined, original: { id: row.id, start }, cancelled: true });
+  // Exceptions are matched by sync id. Without one, the provider drops the series' instances and
+  // expands only the exception again.
+  if (row.unsynced) row.unexpanded = true;
+}
+
+function extractEvent({ row, start, end }: Occurrence) {
+  const { id, calendarId, title, notes, location, alarms, availability, allDay, rule } = row;
+  return {
+    ...{ id, calendarId, title, notes, location, alarms, availability, allDay },
+    startDate: iso(start),
+    endDate: iso(end),
+    timeZone: row.timeZone,
+    endTimeZone: null,
+    accessLevel: "default",
+    originalId: row.original?.id ?? null,
+    recurrenceRule: rule
+      ? {
+          frequency: rule.frequency,
+          interval: rule.interval ?? null,
+          occurrence: rule.count ?? null,
+        }
+      : null,
+  };
+}
+
+function hasDuration(row: Row): boolean {
+  return Boolean(row.rule ?? row.extraStarts) && !row.lacksDuration;
+}
+
+function calendarOf({ calendarId }: { calendarId: string }) {
+  return systemCalendar.calendars.find(({ id }) => id === calendarId);
+}
+
+function millis(date: unknown): number {
+  const instant = parseDate(date);
+  if (instant === undefined) throw new Error(`Date '${date}' could not be parsed`);
+  return instant;
+}

@@ -1,0 +1,188 @@
+import { DateTime } from "luxon";
+
+import { phone } from "./phone";
+
+export const DAY_MS = 86_400_000;
+
+const UNITS = { daily: "days", weekly: "weeks", monthly: "months", yearly: "years" } as const;
+
+export type Rule = {
+  frequency: keyof typeof UNITS;
+  interval?: number;
+  /** Days of a weekly rule; 1 is Monday. */
+  weekdays?: number[];
+  count?: number;
+};
+
+/** An event or a whole series. All-day rows run from UTC midnight to UTC midnight. */
+export type Row = {
+  id: string;
+  calendarId: string;
+  title: string | null;
+  notes: string | null;
+  location: string | null;
+  alarms: object[];
+  availability: string;
+  guests: number;
+  allDay: boolean;
+  start: number;
+  end: number;
+  timeZone: string | null;
+  rule?: Rule;
+  /** Set on a row that changes or cancels one occurrence of a series. */
+  original?: { id: string; start: number };
+  cancelled?: boolean;
+  /** Android: further starts, listed one by one instead of by a rule. */
+  extraStarts?: number[];
+  /** Android: a series stored with an end time in place of a duration. */
+  lacksDuration?: boolean;
+  /** Android: the server has not given it an id. */
+  unsynced?: boolean;
+  /** Android: its occurrences have dropped out of the provider's table of instances. */
+  unexpanded?: boolean;
+};
+
+export type Occurrence = { row: Row; start: number; end: number };
+
+/** Times are local, as `2027-01-28T10:00`. Bare dates make an all-day event, last day included. */
+type Seed = Partial<Omit<Row, "start" | "end">> & { start: string; end?: string };
+
+function factorySettings() {
+  return {
+    permission: "undetermined" as "undetermined" | "granted" | "denied",
+    /** What the user answers when the system asks. */
+    answer: "granted" as "granted" | "denied",
+    calendars: [
+      { id: "1", title: "Home", color: "#1BADF8", writable: true, local: false },
+      { id: "2", title: "Work", color: "#CC73E1", writable: true, local: false },
+      { id: "3", title: "Holidays", color: "#63DA38", writable: false, local: false },
+    ],
+    rows: [] as Row[],
+    lastId: 0,
+    /** The native functions called so far, by name. */
+    calls: [] as string[],
+    fails: (_name: string, ..._values: unknown[]) => false,
+    delayMs: (_name: string, ..._values: unknown[]) => 0,
+  };
+}
+
+/** What the phone's own calendar holds. `calendar-ios` and `calendar-android` work on it. */
+export const systemCalendar = {
+  ...factorySettings(),
+
+  reset() {
+    Object.assign(systemCalendar, factorySettings());
+  },
+
+  /** Adds an event as another app would. */
+  add({ start, end = start, ...seed }: Seed): Row {
+    const allDay = !start.includes("T");
+    const timeZone = allDay ? "UTC" : (seed.timeZone ?? phone.zone);
+    const instant = (text: string) => DateTime.fromISO(text, { zone: timeZone }).toMillis();
+    return insertRow({
+      ...seed,
+      allDay,
+      timeZone,
+      start: instant(start),
+      end: instant(end) + (allDay ? DAY_MS : 0),
+    });
+  },
+};
+
+export function insertRow(values: Partial<Row> & Pick<Row, "start" | "end">): Row {
+  const row = {
+    calendarId: "1",
+    title: null,
+    notes: null,
+    location: null,
+    alarms: [],
+    availability: "busy",
+    guests: 0,
+    allDay: false,
+    timeZone: phone.zone,
+    ...values,
+    id: String(++systemCalendar.lastId),
+  };
+  systemCalendar.rows.push(row);
+  return row;
+}
+
+export function rowWithId(id: string): Row | undefined {
+  return systemCalendar.rows.find((row) => row.id === id);
+}
+
+export function removeRows(isRemoved: (row: Row) => boolean) {
+  systemCalendar.rows = systemCalendar.rows.filter((row) => !isRemoved(row));
+}
+
+/** Every occurrence that starts by `until`, less those that another row stands in for. */
+export function occurrences(until: number): Occurrence[] {
+  const replaced = new Set(
+    systemCalendar.rows.flatMap(({ original, unsynced }) =>
+      original && !unsynced ? [`${original.id} ${original.start}`] : [],
+    ),
+  );
+  return systemCalendar.rows
+    .filter((row) => !row.cancelled && !row.unexpanded)
+    .flatMap((row) =>
+      startsOf(row, until)
+        .filter((start) => !replaced.has(`${row.id} ${start}`))
+        .map((start) => ({ row, start, end: start + row.end - row.start })),
+    )
+    .sort((a, b) => a.start - b.start);
+}
+
+/** A native module: it logs, delays and fails as the test asks, and needs permission. */
+export function nativeModule(functions: Record<string, (...values: never[]) => unknown>) {
+  const permission = () => ({
+    status: systemCalendar.permission,
+    granted: systemCalendar.permission === "granted",
+    canAskAgain: systemCalendar.permission !== "denied",
+  });
+  const all = {
+    ...functions,
+    getCalendarPermissionsAsync: permission,
+    requestCalendarPermissionsAsync() {
+      if (permission().canAskAgain) systemCalendar.permission = systemCalendar.answer;
+      return permission();
+    },
+  };
+  return Object.fromEntries(
+    Object.entries(all).map(([name, run]) => [
+      name,
+      async (...values: never[]) => {
+        systemCalendar.calls.push(name);
+        const delay = systemCalendar.delayMs(name, ...values);
+        if (delay > 0) await new Promise((resolve) => setTimeout(resolve, delay));
+        if (systemCalendar.fails(name, ...values)) throw new Error(`${name} failed`);
+        if (name in functions && !permission().granted) throw new Error("Missing permission");
+        return run(...values);
+      },
+    ]),
+  );
+}
+
+export function iso(instant: number): string {
+  return new Date(instant).toISOString();
+}
+
+/** Both platforms read only the format that `toISOString()` writes. */
+export function parseDate(text: unknown): number | undefined {
+  const isReadable = typeof text === "string" && /^.{19}\.\d{3}Z$/.test(text);
+  return isReadable ? Date.parse(text) : undefined;
+}
+
+function startsOf({ start, rule, timeZone, allDay, extraStarts = [] }: Row, until: number) {
+  if (!rule) return [start, ...extraStarts];
+  const first = DateTime.fromMillis(start, { zone: allDay ? "UTC" : (timeZone ?? phone.zone) });
+  const starts: number[] = [];
+  for (let step = 0; ; step += rule.interval ?? 1) {
+    const next = first.plus({ [UNITS[rule.frequency]]: step });
+    if (next.toMillis() > until + 7 * DAY_MS) break;
+    // A month without the first occurrence's day is skipped.
+    if (["monthly", "yearly"].includes(rule.frequency) && next.day !== first.day) continue;
+    const days = rule.weekdays?.map((day) => next.plus({ days: day - next.weekday })) ?? [next];
+    starts.push(...days.map((day) => day.toMillis()).filter((instant) => instant >= start));
+  }
+  return starts.slice(0, rule.count).filter((instant) => instant <= until);
+}
