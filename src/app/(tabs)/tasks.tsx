@@ -1,12 +1,38 @@
+import { router } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ListSwitch } from "@/components/tasks/list-switch";
+import { TaskRows } from "@/components/tasks/task-rows";
+import { IconButton } from "@/components/ui/icon-button";
 import { Page } from "@/components/ui/page";
 import { PageHeader } from "@/components/ui/page-header";
 import { useLook } from "@/lib/live/look";
+import type { TaskList } from "@/lib/tasks/task";
+import { GUTTER } from "@/lib/theme";
 
 export default function TasksRoute() {
   const { t } = useLook();
+  const [list, setList] = useState<TaskList>("today");
   return (
     <Page>
-      <PageHeader title={t("shell.tasks")} />
+      <PageHeader title={t("shell.tasks")}>
+        <IconButton
+          solid
+          label={t("tasks.add")}
+          icon={Plus}
+          onPress={() => router.navigate({ pathname: "/task/[id]", params: { id: "new", list } })}
+        />
+      </PageHeader>
+      <View style={styles.lists}>
+        <ListSwitch value={list} onChange={setList} />
+      </View>
+      <TaskRows key={list} list={list} />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  lists: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 12 },
+});

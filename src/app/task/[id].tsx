@@ -1,5 +1,22 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+
 import { MissingPage } from "@/components/shell/missing-page";
+import { TaskEditor } from "@/components/tasks/task-editor";
+import { useData } from "@/lib/live/hooks";
+import { useLook } from "@/lib/live/look";
+import { findTask } from "@/lib/tasks/pages";
+import { TASK_LISTS } from "@/lib/tasks/task";
 
 export default function TaskRoute() {
-  return <MissingPage />;
+  const { id, list } = useLocalSearchParams<{ id: string; list?: string }>();
+  if (id === "new") return <TaskEditor list={TASK_LISTS.find((known) => known === list)} />;
+  return <SavedTask key={id} id={id} />;
+}
+
+// The editor keeps the task as it was opened, so it stays up while a deleted task slides away.
+function SavedTask({ id }: { id: string }) {
+  const { t } = useLook();
+  const [task] = useState(useData((data) => findTask(data.tasks, id)));
+  return task ? <TaskEditor task={task} /> : <MissingPage message={t("tasks.gone")} />;
 }

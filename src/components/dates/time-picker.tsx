@@ -1,5 +1,5 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
-import { useState } from "react";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Platform } from "react-native";
 
 import { instantAt, wallClock, type Time } from "@/lib/dates";
@@ -16,30 +16,38 @@ export type TimePickerProps = {
 };
 
 /** The system's time picker. It runs in UTC on a fixed day, so no zone can shift the time. */
-export function TimePicker({ label, initial, onChoose, onClose }: TimePickerProps) {
-  const { t, format, palette } = useLook();
-  const [time, setTime] = useState(initial);
-  const shared = {
-    testID: "time-picker",
-    mode: "time",
-    timeZoneName: "UTC",
-    value: new Date(instantAt("2000-01-15", time, "utc")),
-  } as const;
+export function TimePicker(props: TimePickerProps) {
+  return Platform.OS === "android" ? <ClockDialog {...props} /> : <Wheels {...props} />;
+}
 
-  if (Platform.OS === "android") {
-    return (
-      <DateTimePicker
-        {...shared}
-        is24Hour={format.uses24Hours}
-        onValueChange={(_, date) => onChoose(timeOf(date))}
-        onDismiss={onClose}
-      />
-    );
-  }
+// The library's own component opens the dialog again whenever a callback changes, which turns
+// the hands back to where they started.
+function ClockDialog({ initial, onChoose, onClose }: TimePickerProps) {
+  const { format } = useLook();
+  const choose = useEffectEvent(onChoose);
+  const close = useEffectEvent(onClose);
+  const start = useEffectEvent(() => ({ ...showing(initial), is24Hour: format.uses24Hours }));
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...start(),
+      onValueChange: (_, date) => choose(timeOf(date)),
+      onDismiss: () => close(),
+      onError: () => close(),
+    });
+    return () => void DateTimePickerAndroid.dismiss("time");
+  }, []);
+  return null;
+}
+
+function Wheels({ label, initial, onChoose, onClose }: TimePickerProps) {
+  const { t, palette } = useLook();
+  const [time, setTime] = useState(initial);
   return (
     <Sheet title={label} onClose={onClose}>
       <DateTimePicker
-        {...shared}
+        {...showing(time)}
+        testID="time-picker"
         display="spinner"
         textColor={palette.ink}
         style={{ alignSelf: "center" }}
@@ -48,6 +56,11 @@ export function TimePicker({ label, initial, onChoose, onClose }: TimePickerProp
       <Button label={t("common.done")} onPress={() => onChoose(time)} />
     </Sheet>
   );
+}
+
+function showing(time: Time) {
+  const value = new Date(instantAt("2000-01-15", time, "utc"));
+  return { mode: "time", timeZoneName: "UTC", value } as const;
 }
 
 function timeOf(date: Date): Time {

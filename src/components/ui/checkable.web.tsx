@@ -5,6 +5,10 @@ import { useLook } from "@/lib/live/look";
 
 import type { CheckableProps } from "./checkable";
 
+// The library's own box is square and white in every theme, and takes no style.
+const BOX =
+  "label input[type=checkbox] + div { border-radius: 6px; background-color: transparent }";
+
 /** In a browser expo-checkbox is a real input, but passes no name on to it. */
 export function Checkable({ label, checked, onChange, style, children }: CheckableProps) {
   const { palette } = useLook();
@@ -13,6 +17,9 @@ export function Checkable({ label, checked, onChange, style, children }: Checkab
       ref={(element) => element?.querySelector("input")?.setAttribute("aria-label", label)}
       style={{ display: "contents", cursor: "pointer" }}
     >
+      <style href="checkable" precedence="default">
+        {BOX}
+      </style>
       <View style={style}>
         <Checkbox
           value={checked}

@@ -1,0 +1,88 @@
+import Bell from "lucide-react-native/icons/bell";
+import TextAlignStart from "lucide-react-native/icons/text-align-start";
+import { StyleSheet, View } from "react-native";
+
+import { yearOf } from "@/lib/dates";
+import { useCell } from "@/lib/live/hooks";
+import { useLook } from "@/lib/live/look";
+import { now, useToday } from "@/lib/live/now";
+import { isOverdue } from "@/lib/tasks/lists";
+import { reminderInstant } from "@/lib/tasks/reminder";
+import type { Task } from "@/lib/tasks/task";
+
+import { Icon } from "../ui/icon";
+import { Text } from "../ui/text";
+
+type Facts = ReturnType<typeof useTaskFacts>;
+
+/** What a row shows of a task. */
+export function TaskWords({ task, facts }: { task: Task; facts: Facts }) {
+  const { when, overdue, passed, hasReminder, hasNotes } = facts;
+  return (
+    <View style={styles.words}>
+      <Text tone={task.done ? "muted" : "ink"} style={task.done && styles.done}>
+        {task.title}
+      </Text>
+      {(when !== "" || hasReminder || hasNotes) && (
+        <View style={styles.details}>
+          {when !== "" && <Detail words={when} />}
+          {hasReminder && <Icon icon={Bell} tone="muted" size={15} />}
+          {hasNotes && <Icon icon={TextAlignStart} tone="muted" size={15} />}
+          {overdue && <Detail words={overdue} tone="danger" />}
+          {passed && <Detail words={passed} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** What is to be said of a task at this minute. `spoken` has the icons in words too. */
+export function useTaskFacts(task: Task) {
+  const { t, format } = useLook();
+  const today = useToday();
+  const zone = useCell(now, (present) => present.zone);
+  const at = task.done ? null : reminderInstant(task, zone);
+  const hasPassed = useCell(now, ({ instant }) => at !== null && at <= instant);
+
+  const { dueDate, time } = task;
+  const day =
+    dueDate !== null &&
+    dueDate !== today &&
+    format.day(dueDate, yearOf(dueDate) === yearOf(today) ? "short" : "medium");
+  const when = [day, time && format.time(time)].filter(Boolean).join(t("common.comma"));
+  const overdue = isOverdue(task, today) && t("tasks.overdue");
+  const passed = hasPassed && t("tasks.reminderPassed");
+  const hasReminder = at !== null;
+  const hasNotes = task.notes !== "";
+  const spoken = [
+    task.title,
+    when,
+    overdue,
+    passed || (hasReminder && t("tasks.hasReminder")),
+    hasNotes && t("tasks.hasNotes"),
+  ]
+    .filter(Boolean)
+    .join(t("common.comma"));
+  return { when, overdue, passed, hasReminder, hasNotes, spoken };
+}
+
+function Detail({ words, tone = "muted" }: { words: string; tone?: "muted" | "danger" }) {
+  return (
+    <Text variant="caption" tone={tone} style={styles.detail}>
+      {words}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1, gap: 2 },
+  done: { textDecorationLine: "line-through" },
+  details: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 8,
+    rowGap: 2,
+  },
+  detail: { flexShrink: 1 },
+});
