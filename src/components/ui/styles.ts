@@ -19,12 +19,16 @@ export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
 }
 
 /** Conditional styles: `pick(styles, "cell", { selected })` gives the styles that clsx names. */
-export function pick<Sheet extends object, Name extends keyof Sheet & string>(
+export function pick<
+  Sheet extends object,
+  Always extends keyof Sheet & string = never,
+  Maybe extends keyof Sheet & string = never,
+>(
   sheet: Sheet,
-  ...names: (Name | Partial<Record<Name, boolean>>)[]
-): Sheet[Name][] {
+  ...names: (Always | { [Name in Maybe]?: boolean })[]
+): (Sheet[Always] | Sheet[Maybe])[] {
   return clsx(names)
     .split(" ")
-    .filter((name): name is Name => name in sheet)
+    .filter((name): name is Always | Maybe => name in sheet)
     .map((name) => sheet[name]);
 }
