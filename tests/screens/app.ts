@@ -1,6 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 
 import { dismissToast } from "@/components/ui/toast";
+import { allEntries } from "@/lib/diary/months";
 import { drafts } from "@/lib/live/diary";
 
 import { storedValues } from "../../scripts/samples/stored";
@@ -62,4 +63,8 @@ export async function seed(content: Parameters<typeof storedValues>[0]) {
 export async function stored() {
   const storage = createFakeStorage(Object.fromEntries(phone.storage.values));
   return (await openServices({ storage })).store.get().data;
+}
+
+export async function storedEntries() {
+  return allEntries((await stored()).entries);
 }

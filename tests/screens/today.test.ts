@@ -1,18 +1,234 @@
-import { screen } from "expo-router/testing-library";
+import { impactAsync } from "expo-haptics";
+import { fireEvent, screen, within } from "expo-router/testing-library";
 
-import { field, launch, press, restart, stored, type } from "./app";
+import { entryOf } from "../../scripts/samples/entries";
+import { phone } from "../fakes/phone";
+import {
+  field,
+  launch,
+  press,
+  restart,
+  seed,
+  setAppState,
+  stored,
+  storedEntries,
+  type,
+  wait,
+} from "./app";
 
-test("a saved line is there after a restart", async () => {
+const TODAY = "2027-01-27";
+
+function offered() {
+  return within(screen.getByLabelText("Suggested stickers"))
+    .getAllByRole("button")
+    .map((button) => button.props.accessibilityLabel);
+}
+
+describe("the line", () => {
+  test("starts empty and focused, and Return saves it", async () => {
+    await launch();
+    expect(screen.getByText("Nothing yet today")).toBeOnTheScreen();
+    expect(field("One line").props.autoFocus).toBe(true);
+    await type("One line", "<b>Hi</b> %{name} {{name}}");
+    fireEvent(field("One line"), "submitEditing");
+    await wait();
+    await restart();
+    expect(field("One line")).toHaveDisplayValue("<b>Hi</b> %{name} {{name}}");
+    expect(screen.getByText("Saved")).toBeOnTheScreen();
+  });
+
+  test("says Saved only after the write, and keeps the text when the write fails", async () => {
+    await launch();
+    await type("One line", "Precious");
+    phone.storage.failsToWrite = (key) => key.includes("entries");
+    await press("Save");
+    expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+    expect(field("One line")).toHaveDisplayValue("Precious");
+
+    phone.storage.heal();
+    phone.storage.delayMs = 1000;
+    await press("Save");
+    expect(screen.queryByText("Saved")).toBeNull();
+    await wait(5000);
+    expect(screen.getByText("Saved")).toBeOnTheScreen();
+    expect(screen.queryByText(/^Not saved/)).toBeNull();
+  });
+
+  test("is never cut: a counter says how far over it is, and Save is refused", async () => {
+    await launch();
+    await type("One line", "😀".repeat(203));
+    expect(screen.getByText("3 characters too many")).toBeOnTheScreen();
+    await press("Save");
+    expect(field("One line")).toHaveDisplayValue("😀".repeat(203));
+    expect(await storedEntries()).toEqual([]);
+  });
+
+  test("saved empty deletes the entry, and Undo brings it back", async () => {
+    const entry = entryOf(TODAY, { summary: "Oops" });
+    await seed({ entries: [entry] });
+    await launch();
+    await type("One line", "");
+    await press("Save");
+    expect(await storedEntries()).toEqual([]);
+    await press("Undo");
+    expect(await storedEntries()).toEqual([entry]);
+  });
+
+  test("is kept as a draft within a second, even while typing goes on", async () => {
+    await launch();
+    for (const text of ["O", "On", "One", "One m"]) {
+      await type("One line", text);
+      await wait(200);
+    }
+    await restart();
+    expect(field("One line")).toHaveDisplayValue(/^One/);
+    expect(screen.getByText("Draft")).toBeOnTheScreen();
+    expect(await storedEntries()).toEqual([]);
+  });
+});
+
+describe("midnight", () => {
+  test("a line typed at 23:59 and saved at 00:01 lands on the day shown", async () => {
+    jest.setSystemTime(Date.parse(`${TODAY}T23:59:00Z`));
+    await launch();
+    await type("One line", "Late");
+    await wait(120_000);
+    expect(screen.getByRole("heading", { name: "28 January" })).toBeOnTheScreen();
+    expect(screen.getByText(/You began this line on Wednesday,? 27 January/)).toBeOnTheScreen();
+    await press("Save");
+    expect(await storedEntries()).toMatchObject([{ date: TODAY, summary: "Late" }]);
+    expect(field("One line")).toHaveDisplayValue("");
+  });
+
+  test("an empty yesterday is offered until four", async () => {
+    jest.setSystemTime(Date.parse(`${TODAY}T03:58:00Z`));
+    await launch();
+    await press("Write for yesterday");
+    expect(screen).toHavePathname("/entry/2027-01-26");
+    await press("Close");
+    await wait(120_000);
+    expect(screen.queryByText("Write for yesterday")).toBeNull();
+  });
+
+  test("an entry of 1 January in Auckland stays editable in Honolulu", async () => {
+    jest.setSystemTime(Date.parse("2026-12-31T20:00:00Z"));
+    phone.zone = "Pacific/Auckland";
+    await launch();
+    await type("One line", "New year");
+    await press("Save");
+    phone.zone = "Pacific/Honolulu";
+    await setAppState("active");
+    expect(screen.getByRole("heading", { name: "31 December" })).toBeOnTheScreen();
+
+    await press("Diary", "tab");
+    await press(/New year/);
+    await type("Body", "Twice");
+    await press("Save");
+    expect(await storedEntries()).toMatchObject([
+      { date: "2027-01-01", summary: "New year", body: "Twice" },
+    ]);
+  });
+});
+
+describe("the sticker", () => {
+  test("is suggested by the words, saved by one tap, and changes nothing else", async () => {
+    await launch();
+    await type("One line", "Rainy but calm");
+    const row = offered();
+    expect(row.slice(0, 2)).toEqual(["Rain", "Calm"]);
+    expect(await storedEntries()).toEqual([]);
+    await press("Rain");
+    expect(await storedEntries()).toMatchObject([{ stickerId: "rain", summary: "" }]);
+    expect(field("One line")).toHaveDisplayValue("Rainy but calm");
+    expect(offered()).toEqual(row);
+    expect(impactAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test("row holds still under a finger", async () => {
+    await launch();
+    const row = offered();
+    fireEvent(screen.getByRole("button", { name: "Tea" }), "pressIn");
+    await type("One line", "Snow");
+    expect(offered()).toEqual(row);
+    fireEvent(screen.getByRole("button", { name: "Tea" }), "pressOut");
+    expect(offered()[0]).toBe("Snow");
+  });
+
+  test("can be replaced and peeled off, each with Undo", async () => {
+    await seed({ entries: [entryOf(TODAY, { stickerId: "from-a-later-release" })] });
+    phone.reducesMotion = true;
+    await launch();
+    await press("Sun");
+    await press("Undo");
+    expect(await storedEntries()).toMatchObject([{ stickerId: "from-a-later-release" }]);
+    await press("Choose sticker, Unknown sticker");
+    await press("No sticker");
+    expect(await storedEntries()).toEqual([]);
+    await press("Undo");
+    expect(await storedEntries()).toHaveLength(1);
+    expect(impactAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe("storage", () => {
+  const OLD = [
+    entryOf("2026-01-27", { summary: "A year ago" }),
+    entryOf("2027-01-02", { summary: "Old" }),
+  ];
+
+  test("that takes two seconds to load loses nothing to a quick save", async () => {
+    await seed({ entries: OLD });
+    phone.storage.delayMs = 1000;
+    await launch();
+    expect(screen.queryByText("Save")).toBeNull();
+    await wait(2000);
+    await type("One line", "New");
+    await press("Save");
+    await wait(5000);
+    expect(await storedEntries()).toMatchObject([...OLD, { summary: "New" }]);
+    expect(screen.getByText("A year ago")).toBeOnTheScreen();
+  });
+
+  test("whose read throws gets a notice, and its entries outlive a save", async () => {
+    await seed({ entries: OLD });
+    phone.storage.failsToRead = (key) => key.includes("2027-01");
+    await launch();
+    expect(screen.getByText("Couldn't read: January 2027")).toBeOnTheScreen();
+    phone.storage.heal();
+    await type("One line", "New");
+    await press("Save");
+    await restart();
+    expect(await storedEntries()).toMatchObject([...OLD, { summary: "New" }]);
+  });
+
+  test("that is corrupt names the month", async () => {
+    phone.storage.values.set("diary:entries/2026-03@0", "[{");
+    await launch();
+    expect(screen.getByText("Damaged: March 2026")).toBeOnTheScreen();
+    expect(phone.storage.values.get("diary:entries/2026-03@0")).toBe("[{");
+  });
+
+  test("from a newer version is left alone, with a message", async () => {
+    phone.storage.values.set("diary:settings@0", '{"schemaVersion":2}');
+    await launch();
+    expect(screen.getByText("Please update the app")).toBeOnTheScreen();
+    expect(phone.storage.writes).toEqual([]);
+  });
+
+  test("that does not answer can be tried again", async () => {
+    phone.storage.failsToRead = () => true;
+    await launch();
+    phone.storage.heal();
+    await press("Try again");
+    expect(screen.getByText("Nothing yet today")).toBeOnTheScreen();
+  });
+});
+
+test("the first language is the device's", async () => {
+  phone.locale = "ja-JP";
   await launch();
-  expect(screen.getByText("Nothing yet today")).toBeOnTheScreen();
-  await type("One line", "Rainy but calm");
-  await press("Save");
-  await restart();
-  expect(field("One line")).toHaveDisplayValue("Rainy but calm");
-  await press("Write more");
-  await press(/^Choose sticker/);
-  await press("Calm");
-  await press("Save");
-  expect(screen).toHavePathname("/");
-  expect((await stored()).entries["2027-01"]).toMatchObject([{ stickerId: "calm" }]);
+  await type("ひとこと", "雨");
+  expect(screen.getByRole("heading", { name: "1月27日" })).toBeOnTheScreen();
+  await press("雨");
+  expect((await stored()).entries["2027-01"]).toMatchObject([{ stickerId: "rain" }]);
 });

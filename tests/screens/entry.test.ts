@@ -1,0 +1,204 @@
+import { router } from "expo-router";
+import { act, screen } from "expo-router/testing-library";
+
+import { entryOf } from "../../scripts/samples/entries";
+import { phone } from "../fakes/phone";
+import {
+  field,
+  launch,
+  openTab,
+  press,
+  restart,
+  seed,
+  setAppState,
+  storedEntries,
+  type,
+  wait,
+} from "./app";
+
+const TODAY = "2027-01-27";
+const PARAGRAPHS = "One.\n\nTwo.\n\nThree.";
+
+async function changeDateTo(day: number) {
+  await press(/^Date,/);
+  await press(new RegExp(` ${day} January 2027`), "radio");
+}
+
+test("acceptance 1: a line saved on Today is one card in the timeline", async () => {
+  await launch();
+  await type("One line", "Rainy but calm");
+  await press("Save");
+  await openTab("Diary");
+  expect(screen.getAllByRole("button", { name: /Rainy but calm/ })).toHaveLength(1);
+  expect(await storedEntries()).toMatchObject([
+    { date: TODAY, kind: "oneLine", summary: "Rainy but calm" },
+  ]);
+});
+
+test("acceptance 2: a full entry outlives a restart, and its day shows the sticker", async () => {
+  await seed({ entries: [entryOf(TODAY, { summary: "Rainy but calm" })] });
+  await launch();
+  await press("Write more");
+  await press(/^Mood 4 of 5/);
+  await press(/^Energy 2 of 5/);
+  await type("Gratitude 2", "tea");
+  await press("Choose sticker");
+  await press("Rain");
+  await press("Save");
+  expect(screen).toHavePathname("/");
+
+  await restart("/diary");
+  expect(await storedEntries()).toMatchObject([
+    {
+      kind: "full",
+      summary: "Rainy but calm",
+      mood: 4,
+      energy: 2,
+      focus: null,
+      gratitude: ["tea"],
+      stickerId: "rain",
+    },
+  ]);
+  await press("Calendar", "radio");
+  expect(
+    screen.getByRole("button", { name: /27 January.*Rain sticker, mood 4 of 5/ }),
+  ).toBeOnTheScreen();
+});
+
+test("acceptance 3: tomorrow is refused", async () => {
+  await launch("/entry/2027-01-28");
+  await type("Body", "Not yet");
+  await press("Save");
+  expect(screen.getByText("Can't write the future")).toBeOnTheScreen();
+  expect(field("Body")).toHaveDisplayValue("Not yet");
+  expect(await storedEntries()).toEqual([]);
+});
+
+test("three paragraphs outlive the background and a kill, as a draft on their date", async () => {
+  await launch("/entry/2027-01-20");
+  await type("Body", PARAGRAPHS);
+  await setAppState("background");
+  await restart();
+  await press(/Unsaved draft/);
+  expect(screen).toHavePathname("/entry/2027-01-20");
+  expect(field("Body")).toHaveDisplayValue(PARAGRAPHS);
+  expect(screen.getByText("Draft")).toBeOnTheScreen();
+  await press("Save");
+  expect(screen.queryByText("Unsaved draft")).toBeNull();
+  expect(await storedEntries()).toMatchObject([{ date: "2027-01-20", body: PARAGRAPHS }]);
+});
+
+test("leaving by any way back asks, and discarding keeps the line from Today", async () => {
+  await launch();
+  await type("One line", "Typed on Today");
+  await press("Write more");
+  expect(field("One line")).toHaveDisplayValue("Typed on Today");
+  await type("Body", "Second thoughts");
+  act(() => router.back());
+  await wait();
+  await press("Keep editing");
+  expect(field("Body")).toHaveDisplayValue("Second thoughts");
+
+  await press("Close");
+  await press("Discard");
+  expect(screen).toHavePathname("/");
+  await restart();
+  expect(field("One line")).toHaveDisplayValue("Typed on Today");
+  expect(screen.queryByText("Unsaved draft")).toBeNull();
+});
+
+test("opening an empty day, or saving only spaces, leaves no entry", async () => {
+  await launch("/entry/2027-01-20");
+  await press("Close");
+  expect(screen).toHavePathname("/");
+  await press("Write more");
+  await type("Body", "  \n ");
+  await press(/^Focus 3 of 5/);
+  await press(/^Focus 3 of 5/);
+  await press("Save");
+  expect(screen).toHavePathname("/");
+  expect(await storedEntries()).toEqual([]);
+});
+
+test("deleting asks, and Undo brings the entry back as it was", async () => {
+  const entry = entryOf("2027-01-20", { body: PARAGRAPHS, mood: 3 });
+  await seed({ entries: [entry] });
+  await launch("/entry/2027-01-20");
+  await press("Delete");
+  expect(await storedEntries()).toEqual([entry]);
+  await press("Delete");
+  expect(await storedEntries()).toEqual([]);
+  await press("Undo");
+  expect(await storedEntries()).toEqual([entry]);
+});
+
+test("a slow save changes only its own day, although another was opened meanwhile", async () => {
+  const other = entryOf("2017-11-21", { summary: "Untouched" });
+  await seed({ entries: [other, entryOf("2020-10-21", { summary: "Before" })] });
+  await launch("/entry/2020-10-21");
+  await type("One line", "After");
+  phone.storage.delayMs = 2000;
+  await press("Save");
+  act(() => router.setParams({ date: "2017-11-21" }));
+  await wait(10_000);
+  expect(screen).toHavePathname("/entry/2017-11-21");
+  expect(field("One line")).toHaveDisplayValue("Untouched");
+  expect(await storedEntries()).toMatchObject([other, { summary: "After" }]);
+});
+
+test("a keystroke renders no other field", async () => {
+  await launch("/entry/2027-01-20");
+  await type("Body", "A");
+  await type("Body", "Ab");
+  const others = () => ["One line", "Gratitude 1", "Reflection"].map((label) => field(label).props);
+  const before = others();
+  await type("Body", "Abc");
+  others().forEach((props, index) => expect(props).toBe(before[index]));
+});
+
+describe("changing the date", () => {
+  test("takes unsaved text to an empty day, but not to the future", async () => {
+    await launch(`/entry/${TODAY}`);
+    await type("Body", "Meant for Monday");
+    await changeDateTo(28);
+    expect(screen.getByText("Can't write the future")).toBeOnTheScreen();
+    await changeDateTo(25);
+    await press("Save");
+    expect(await storedEntries()).toMatchObject([{ date: "2027-01-25", body: "Meant for Monday" }]);
+    expect(screen.queryByText("Unsaved draft")).toBeNull();
+  });
+
+  test("asks before it moves a saved entry", async () => {
+    const entry = entryOf(TODAY, { summary: "Wrong day" });
+    await seed({ entries: [entry] });
+    await launch(`/entry/${TODAY}`);
+    await changeDateTo(25);
+    await press("Move entry");
+    expect(field("One line")).toHaveDisplayValue("Wrong day");
+    expect(await storedEntries()).toMatchObject([{ id: entry.id, date: "2027-01-25" }]);
+  });
+
+  test("offers to open an occupied day, and keeps what was typed", async () => {
+    await seed({ entries: [entryOf("2027-01-25", { summary: "Monday" })] });
+    await launch(`/entry/${TODAY}`);
+    await type("Body", "Wednesday");
+    await changeDateTo(25);
+    expect(screen.getByText(/25 January 2027 already has an entry/)).toBeOnTheScreen();
+    await press("Open that day");
+    expect(field("One line")).toHaveDisplayValue("Monday");
+    expect(field("Body")).toHaveDisplayValue("");
+    await press("Close");
+    await press(/Unsaved draft/);
+    expect(field("Body")).toHaveDisplayValue("Wednesday");
+  });
+});
+
+test.each([
+  ["/entry/2027-02-30", "That date isn't in the calendar."],
+  ["/nowhere", /This link leads nowhere/],
+])("%s gets a friendly page with a way home", async (url, message) => {
+  await launch(url);
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  await press("Go to Today");
+  expect(screen).toHavePathname("/");
+});
