@@ -12,7 +12,7 @@ export function FullPageMessage({ title, message, children }: Props) {
   return (
     <SafeAreaView role="main" style={styles.page}>
       <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState sticker="tea" title={title} message={message}>
+        <EmptyState sticker="tea" level={1} title={title} message={message}>
           {children}
         </EmptyState>
       </ScrollView>

@@ -9,16 +9,18 @@ import { Text } from "./text";
 type Props = {
   sticker?: string;
   title: string;
+  /** The heading level: 1 when this is all that the page shows. */
+  level?: 1 | 2;
   message?: string;
   /** Buttons for what to do next. */
   children?: ReactNode;
 };
 
-export function EmptyState({ sticker, title, message, children }: Props) {
+export function EmptyState({ sticker, title, level = 2, message, children }: Props) {
   return (
     <View style={styles.empty}>
       {sticker !== undefined && <Sticker id={sticker} size={96} />}
-      <Text role="heading" aria-level={2} variant="heading" style={styles.words}>
+      <Text role="heading" aria-level={level} variant="heading" style={styles.words}>
         {title}
       </Text>
       {message !== undefined && (

@@ -19,16 +19,15 @@ export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
 }
 
 /** Conditional styles: `pick(styles, "cell", { selected })` gives the styles that clsx names. */
-export function pick<
-  Sheet extends object,
-  Always extends keyof Sheet & string = never,
-  Maybe extends keyof Sheet & string = never,
->(
+export function pick<Sheet extends object, const Choices extends Choice<Sheet>[]>(
   sheet: Sheet,
-  ...names: (Always | { [Name in Maybe]?: boolean })[]
-): (Sheet[Always] | Sheet[Maybe])[] {
-  return clsx(names)
+  ...choices: Choices
+): Sheet[NameIn<Choices[number]> & keyof Sheet][] {
+  return clsx(choices)
     .split(" ")
-    .filter((name): name is Always | Maybe => name in sheet)
+    .filter((name): name is NameIn<Choices[number]> & keyof Sheet & string => name in sheet)
     .map((name) => sheet[name]);
 }
+
+type Choice<Sheet> = (keyof Sheet & string) | Partial<Record<keyof Sheet, boolean>>;
+type NameIn<Chosen> = Chosen extends string ? Chosen : keyof Chosen;
