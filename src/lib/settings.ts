@@ -6,7 +6,7 @@ import { canonicalStamp, IdSchema, StampSchema } from "./schema";
 export const SCHEMA_VERSION = 1;
 export const THEMES = ["light", "dark", "sepia", "system"] as const;
 export const FONTS = ["system", "serif", "rounded", "mono"] as const;
-export const TEXT_SCALE = { min: 0.85, max: 1.5 } as const;
+export const TEXT_SCALE = { min: 0.85, max: 1.5, step: 0.05 } as const;
 
 const YEAR_IN_MINUTES = 366 * 24 * 60;
 
@@ -36,6 +36,15 @@ export const CalendarPrefSchema = v.object({ calendarId: IdSchema, visible: v.bo
 /** What this device remembers about itself. It is not part of a backup. */
 export const DeviceNotesSchema = v.object({
   backupBannerDismissedAt: v.optional(StampSchema),
+  /** Stored before the first safety copy, so a copy without it has outlived its storage. */
+  safetyCopy: v.optional(
+    v.object({
+      /** Documents that were already damaged when the copy was made or restored. */
+      knownDamage: v.array(v.string()),
+      /** Tells whether anything has changed since the copy. */
+      fingerprint: v.optional(v.string()),
+    }),
+  ),
 });
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;
@@ -52,4 +61,10 @@ export function defaultSettings(language: Language): Settings {
     lastExportAt: null,
     schemaVersion: SCHEMA_VERSION,
   };
+}
+
+/** The nearest step of the scale. A native slider reports values such as 1.2999999523. */
+export function nearestTextScale(value: number): number {
+  const { min, max, step } = TEXT_SCALE;
+  return Math.min(max, Math.max(min, Number((Math.round(value / step) * step).toFixed(2))));
 }

@@ -1,4 +1,8 @@
-import { Page } from "@/components/ui/page";
+import { BackupSection } from "@/components/settings/backup-section";
+import { DeleteAllButton } from "@/components/settings/delete-all-button";
+import { HelpLinks } from "@/components/settings/help-links";
+import { Preferences } from "@/components/settings/preferences";
+import { Page, PageScroll } from "@/components/ui/page";
 import { PageHeader } from "@/components/ui/page-header";
 import { useLook } from "@/lib/live/look";
 
@@ -7,6 +11,12 @@ export default function SettingsRoute() {
   return (
     <Page>
       <PageHeader title={t("shell.settings")} />
+      <PageScroll>
+        <BackupSection />
+        <Preferences />
+        <HelpLinks />
+        <DeleteAllButton />
+      </PageScroll>
     </Page>
   );
 }

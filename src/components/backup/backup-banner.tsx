@@ -1,3 +1,27 @@
+import { isBackupDue } from "@/lib/backup/due";
+import { dismissBackupBanner } from "@/lib/live/backup";
+import { useCell, useData } from "@/lib/live/hooks";
+import { useLook } from "@/lib/live/look";
+import { now } from "@/lib/live/now";
+
+import { Notice } from "../ui/notice";
+import { useToastFailure } from "../ui/use-toast-failure";
+import { ExportButton } from "./export-button";
+
 export function BackupBanner() {
-  return null;
+  const { t } = useLook();
+  const toastFailure = useToastFailure();
+  const instant = useCell(now, (time) => time.instant);
+  const isDue = useData((data) => isBackupDue(data, instant));
+  if (!isDue) return null;
+
+  return (
+    <Notice
+      title={t("backup.bannerTitle")}
+      message={t("backup.why")}
+      onDismiss={() => dismissBackupBanner().then(toastFailure)}
+    >
+      <ExportButton kind="quiet" />
+    </Notice>
+  );
 }

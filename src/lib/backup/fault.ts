@@ -1,4 +1,6 @@
-import * as v from "valibot";
+import type * as v from "valibot";
+
+import type { Translate } from "../i18n/translate";
 
 /** The messages that the record schemas give. */
 const FIELD_CAUSES = [
@@ -34,6 +36,12 @@ export type Fault = {
 export function faultOf(issue: v.BaseIssue<unknown>): Fault {
   const field = issue.path?.map(({ key }) => key).filter((key) => typeof key === "string");
   return { cause: causeOf(issue), ...(field && { field: field.join(".") }) };
+}
+
+/** One line, such as "entry 12: mood must be 1–5". Fields keep the names that they have in the file. */
+export function describeFault({ cause, field, record }: Fault, t: Translate): string {
+  const problem = t(`backup.fault_${cause}`, { field: field ?? t("backup.thisRecord") });
+  return record ? t(`backup.in_${record.list}`, { position: record.position, problem }) : problem;
 }
 
 function causeOf({ input, message }: v.BaseIssue<unknown>): Fault["cause"] {

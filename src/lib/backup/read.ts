@@ -6,7 +6,8 @@ import { canonicalStamp, StampSchema } from "../schema";
 import { CalendarPrefSchema, SCHEMA_VERSION, SettingsSchema } from "../settings";
 import { TaskSchema } from "../tasks/task";
 import { faultOf, type Fault, type List } from "./fault";
-import { APP_TAG, type Backup } from "./format";
+import type { PickedFile } from "./files";
+import { APP_TAG, SIZE_LIMIT, type Backup } from "./format";
 import { between, inSteps, type Pace } from "./pace";
 
 const BYTES_A_STEP = 256 * 1024;
@@ -24,6 +25,16 @@ const OutlineSchema = v.object({
   calendarPrefs: ListSchema,
   settings: SettingsSchema,
 });
+
+/** A file over the limit is refused unread. Rejects if the device cannot read the file. */
+export async function readPicked(file: PickedFile, pace?: Pace): Promise<Result<Backup, Fault>> {
+  try {
+    if (file.size > SIZE_LIMIT) return fail({ cause: "tooLarge" });
+    return await readBackup(await file.read(), pace);
+  } finally {
+    file.discard();
+  }
+}
 
 /** Checks a file's bytes. It gives a backup that is safe to store, or the first fault. */
 export async function readBackup(bytes: Uint8Array, pace?: Pace): Promise<Result<Backup, Fault>> {

@@ -1,0 +1,8 @@
+import type { Translate } from "@/lib/i18n/translate";
+
+import { ask } from "../ui/dialog";
+
+/** For what must not be missed: it stays until it is closed. */
+export async function tell(t: Translate, title: string, message: string): Promise<void> {
+  await ask({ title, message, choices: [], cancel: t("common.close") });
+}

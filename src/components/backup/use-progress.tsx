@@ -1,0 +1,87 @@
+import { useState } from "react";
+import { ActivityIndicator, View } from "react-native";
+
+import type { Pace } from "@/lib/backup/pace";
+import { createCell, type Readable } from "@/lib/cell";
+import { framePace } from "@/lib/live/backup";
+import { useCell } from "@/lib/live/hooks";
+import { useLook, type Look } from "@/lib/live/look";
+import { GUTTER } from "@/lib/theme";
+
+import { Card } from "../ui/card";
+import { Layer } from "../ui/layer";
+import { themedStyles } from "../ui/styles";
+import { Text } from "../ui/text";
+
+const WORK_MS = 100;
+
+type Progress = { label: string; done?: number } | undefined;
+
+/** What a flow of questions and long steps needs from the screen that starts it. */
+export type FlowTools = Pick<Look, "t" | "format"> & {
+  /** Covers the screen while `work` runs. If it calls `pace`, a bar shows how far it is. */
+  working: <Value>(label: string, work: (pace: Pace) => Promise<Value>) => Promise<Value>;
+};
+
+/** Render `progress` anywhere. A flow carries on if its screen goes away. */
+export function useProgress() {
+  const { t, format } = useLook();
+  const [shown] = useState(() => createCell<Progress>(undefined));
+  const tools: FlowTools = {
+    t,
+    format,
+    working(label, work) {
+      shown.set({ label });
+      // The first rest draws the cover, before any step that cannot be interrupted.
+      return framePace(WORK_MS)(0)
+        .then(() => work(framePace(WORK_MS, (done) => shown.set({ label, done }))))
+        .finally(() => shown.set(undefined));
+    },
+  };
+  return { tools, progress: <ProgressLayer shown={shown} /> };
+}
+
+function ProgressLayer({ shown }: { shown: Readable<Progress> }) {
+  const { palette } = useLook();
+  const styles = useStyles();
+  const progress = useCell(shown, (value) => value);
+  if (!progress) return null;
+
+  const percent = progress.done === undefined ? undefined : Math.round(progress.done * 100);
+  return (
+    <Layer label={progress.label} onClose={() => {}}>
+      <View style={styles.frame}>
+        <Card
+          accessible
+          role="progressbar"
+          aria-label={progress.label}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={styles.card}
+        >
+          <View style={styles.line}>
+            <ActivityIndicator aria-hidden color={palette.accent} />
+            <Text variant="strong" style={styles.label}>
+              {progress.label}
+            </Text>
+          </View>
+          {percent !== undefined && (
+            <View style={styles.track}>
+              <View style={[styles.bar, { width: `${percent}%` }]} />
+            </View>
+          )}
+        </Card>
+      </View>
+    </Layer>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  frame: { flex: 1, justifyContent: "center", padding: GUTTER },
+  card: { width: "100%", maxWidth: 380, alignSelf: "center", padding: GUTTER },
+  line: { flexDirection: "row", alignItems: "center", gap: 12 },
+  label: { flex: 1 },
+  track: { borderRadius: 3, overflow: "hidden", backgroundColor: palette.hairline },
+  bar: { height: 6, backgroundColor: palette.accent },
+}));

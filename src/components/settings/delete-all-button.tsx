@@ -1,0 +1,39 @@
+import { eraseAllData } from "@/lib/live/backup";
+import { presentTranslator } from "@/lib/live/settings";
+
+import { tell } from "../backup/tell";
+import { useProgress } from "../backup/use-progress";
+import { Button } from "../ui/button";
+import { confirm } from "../ui/dialog";
+import { toast } from "../ui/toast";
+
+export function DeleteAllButton() {
+  const { tools, progress } = useProgress();
+  const { t, working } = tools;
+
+  async function deleteAll() {
+    const isSure =
+      (await confirm({
+        title: t("settings.deleteAllTitle"),
+        message: t("settings.deleteAllMeans"),
+        action: t("common.delete"),
+      })) &&
+      (await confirm({
+        title: t("backup.sureTitle"),
+        message: t("backup.noUndo"),
+        action: t("settings.deleteForGood"),
+      }));
+    if (!isSure) return;
+    const result = await working(t("settings.deleting"), eraseAllData);
+    const say = presentTranslator();
+    if (result.ok) toast(say("settings.deleted"));
+    else await tell(say, say("settings.notDeletedTitle"), say("settings.notDeleted"));
+  }
+
+  return (
+    <>
+      <Button kind="danger" label={t("settings.deleteAll")} onPress={deleteAll} />
+      {progress}
+    </>
+  );
+}

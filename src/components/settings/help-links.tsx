@@ -1,0 +1,27 @@
+import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+
+import { useLook } from "@/lib/live/look";
+
+import { RowCard } from "../ui/card";
+import { Icon } from "../ui/icon";
+import { Row } from "../ui/row";
+
+export function HelpLinks() {
+  const { t } = useLook();
+  const chevron = <Icon icon={ChevronRight} tone="muted" />;
+  return (
+    <RowCard>
+      <Row
+        title={t("settings.widgets")}
+        trailing={chevron}
+        onPress={() => router.navigate("/widget-how-to")}
+      />
+      <Row
+        title={t("settings.about")}
+        trailing={chevron}
+        onPress={() => router.navigate("/about")}
+      />
+    </RowCard>
+  );
+}

@@ -1,0 +1,49 @@
+import { router } from "expo-router";
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useLook } from "@/lib/live/look";
+
+import { Card } from "../ui/card";
+import { IconButton } from "../ui/icon-button";
+import { Page, PageScroll } from "../ui/page";
+import { Text } from "../ui/text";
+
+/** A page to read, opened from Settings. */
+export function InfoPage({ title, children }: { title: string; children: ReactNode }) {
+  const { t } = useLook();
+  return (
+    <Page>
+      <View style={styles.bar}>
+        <IconButton
+          label={t("settings.back")}
+          icon={ArrowLeft}
+          onPress={() => router.dismissTo("/settings")}
+        />
+      </View>
+      <PageScroll>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {children}
+      </PageScroll>
+    </Page>
+  );
+}
+
+export function InfoCard({ title, text }: { title: string; text: string }) {
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" aria-level={2} variant="strong">
+        {title}
+      </Text>
+      <Text tone="muted">{text}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: 8, paddingTop: 12 },
+  card: { gap: 4 },
+});
