@@ -14,15 +14,16 @@ type Props = {
   entry: Entry;
   /** The date, in as few words as the list around it needs. */
   when: string;
+  /** Shown in place of the line. */
+  words?: ReactNode;
   /** Shown below the line. */
   children?: ReactNode;
 };
 
 /** An entry in a list: its sticker, date and line. A tap opens it. */
-export function EntryRow({ entry, when, children }: Props) {
+export function EntryRow({ entry, when, words, children }: Props) {
   const { t } = useLook();
   const { date, stickerId } = entry;
-  const line = headline(entry);
   return (
     <Touchable onPress={() => openEntry(date)} style={styles.row}>
       {stickerId !== null && (
@@ -34,15 +35,22 @@ export function EntryRow({ entry, when, children }: Props) {
         <Text variant="caption" tone="muted">
           {when}
         </Text>
-        {line !== "" && <Text>{line}</Text>}
-        {line === "" && stickerId !== null && (
-          <Text aria-hidden tone="muted">
-            {stickerName(t, stickerId)}
-          </Text>
-        )}
+        {words ?? <Line entry={entry} />}
         {children}
       </View>
     </Touchable>
+  );
+}
+
+function Line({ entry }: { entry: Entry }) {
+  const { t } = useLook();
+  const line = headline(entry);
+  if (line !== "") return <Text>{line}</Text>;
+  if (entry.stickerId === null) return null;
+  return (
+    <Text aria-hidden tone="muted">
+      {stickerName(t, entry.stickerId)}
+    </Text>
   );
 }
 

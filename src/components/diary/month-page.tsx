@@ -1,17 +1,41 @@
+import { StyleSheet, View } from "react-native";
+
 import type { Month } from "@/lib/dates";
 import type { Months } from "@/lib/diary/months";
+import { useLook } from "@/lib/live/look";
 
 import { DamageNotice } from "../shell/damage-notice";
 import { PageScroll } from "../ui/page";
+import { Text } from "../ui/text";
+import { EmptyDiary } from "./empty-diary";
+import { MonthStickers } from "./month-stickers";
+import { MonthTrends } from "./month-trends";
 import { Planner } from "./planner";
 
-type Props = { months: Months; month: Month; onMonthChange: (month: Month) => void };
+type Props = {
+  months: Months;
+  month: Month;
+  onMonthChange: (month: Month) => void;
+  onChooseSticker: (id: string) => void;
+};
 
-export function MonthPage({ months, month, onMonthChange }: Props) {
+export function MonthPage({ months, month, onMonthChange, onChooseSticker }: Props) {
+  const { t } = useLook();
+  const entries = months[month];
   return (
     <PageScroll>
       <DamageNotice />
-      <Planner months={months} month={month} onMonthChange={onMonthChange} />
+      <View style={styles.planner}>
+        <Planner months={months} month={month} onMonthChange={onMonthChange} />
+        <Text variant="caption" tone="muted" style={styles.hint}>
+          {t("diary.holdHint")}
+        </Text>
+      </View>
+      {entries && <MonthStickers entries={entries} onChoose={onChooseSticker} />}
+      {entries && <MonthTrends month={month} entries={entries} />}
+      {Object.keys(months).length === 0 && <EmptyDiary />}
     </PageScroll>
   );
 }
+
+const styles = StyleSheet.create({ planner: { gap: 8 }, hint: { textAlign: "center" } });

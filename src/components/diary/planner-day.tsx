@@ -3,7 +3,7 @@ import Svg, { Circle } from "react-native-svg";
 
 import type { Day } from "@/lib/dates";
 import type { Entry, Step } from "@/lib/diary/entry";
-import { spokenDay } from "@/lib/diary/spoken-day";
+import { spokenDay } from "@/lib/diary/spoken";
 import { useLook } from "@/lib/live/look";
 
 import { DayCell } from "../dates/day-cell";

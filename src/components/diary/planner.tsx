@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import type { Day, Month } from "@/lib/dates";
+import { headline, type Entry } from "@/lib/diary/entry";
 import { entryOn, writtenMonths, type Months } from "@/lib/diary/months";
 import { useLook } from "@/lib/live/look";
 import { useToday } from "@/lib/live/now";
@@ -12,7 +13,7 @@ import { StickerPicker } from "../stickers/sticker-picker";
 import { usePlaceSticker } from "../stickers/use-place-sticker";
 import { themedStyles } from "../ui/styles";
 import { PlannerDay } from "./planner-day";
-import { usePageWidth } from "./use-page-width";
+import { usePageWidth } from "./measures";
 
 // The page reaches into the gutters, to give the stickers room.
 const MARGIN = 8;
@@ -24,10 +25,8 @@ type Props = { months: Months; month: Month; onMonthChange: (month: Month) => vo
 
 /** A month as a page of a wire-bound planner. */
 export function Planner({ months, month, onMonthChange }: Props) {
-  const { format } = useLook();
   const styles = useStyles();
   const today = useToday();
-  const place = usePlaceSticker();
   const [picking, setPicking] = useState<Day | null>(null);
   const size = Math.min(LARGEST_STICKER, Math.floor((usePageWidth() - 2 * (MARGIN + PADDING)) / 7));
 
@@ -56,14 +55,35 @@ export function Planner({ months, month, onMonthChange }: Props) {
         )}
       />
       {picking !== null && (
-        <StickerPicker
-          title={format.day(picking, "long")}
-          chosen={entryOn(months, picking)?.stickerId ?? null}
-          onChoose={(id) => void place(picking, id)}
+        <StickerForDay
+          date={picking}
+          entry={entryOn(months, picking)}
           onClose={() => setPicking(null)}
         />
       )}
     </View>
+  );
+}
+
+function StickerForDay({
+  date,
+  entry,
+  onClose,
+}: {
+  date: Day;
+  entry?: Entry;
+  onClose: () => void;
+}) {
+  const { format } = useLook();
+  const place = usePlaceSticker();
+  return (
+    <StickerPicker
+      title={format.day(date, "long")}
+      text={entry && headline(entry)}
+      chosen={entry?.stickerId ?? null}
+      onChoose={(id) => void place(date, id)}
+      onClose={onClose}
+    />
   );
 }
 

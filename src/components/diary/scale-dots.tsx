@@ -45,5 +45,11 @@ function Dots({ scale, step }: { scale: "mood" | "energy"; step: Step }) {
 
 const styles = StyleSheet.create({
   scales: { flexDirection: "row", flexWrap: "wrap", columnGap: 16 },
-  scale: { flexDirection: "row", alignItems: "center", gap: 6 },
+  scale: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 6,
+  },
 });

@@ -1,41 +1,101 @@
-import { FlashList } from "@shopify/flash-list";
+import { useIsFocused } from "expo-router";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Months } from "@/lib/diary/months";
-import { latestFirst, underMonths } from "@/lib/diary/timeline";
+import { latestFirst } from "@/lib/diary/timeline";
 import { useLook } from "@/lib/live/look";
-import { GUTTER } from "@/lib/theme";
+import { usePrepareSearch, useSearch } from "@/lib/live/search";
+import type { Found } from "@/lib/search/find";
 
 import { DamageNotice } from "../shell/damage-notice";
-import { SectionTitle } from "../ui/section";
+import { EmptyState } from "../ui/empty-state";
+import { PageScroll } from "../ui/page";
+import { Text } from "../ui/text";
 import { EmptyDiary } from "./empty-diary";
-import { EntryCard } from "./entry-card";
+import { EntryList } from "./entry-list";
+import { SearchBar } from "./search-bar";
+import { StickerBanner } from "./sticker-banner";
+import { StickerIndex } from "./sticker-index";
 
-export function Timeline({ months }: { months: Months }) {
-  const { format } = useLook();
+/** Which days the timeline shows. */
+export type Filter = { query: string; stickerId: string | null };
+
+type Props = { months: Months; filter: Filter; onFilter: (filter: Filter) => void };
+
+export function Timeline(props: Props) {
+  if (Object.keys(props.months).length > 0) return <WrittenDays {...props} />;
   return (
-    <FlashList
-      data={underMonths(latestFirst(months))}
-      keyExtractor={(row) => (typeof row === "string" ? row : row.date)}
-      getItemType={(row) => typeof row}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
-      ListHeaderComponent={<DamageNotice />}
-      ListEmptyComponent={<EmptyDiary />}
-      renderItem={({ item: row }) =>
-        typeof row === "string" ? (
-          <View style={styles.month}>
-            <SectionTitle title={format.month(row)} />
-          </View>
-        ) : (
-          <EntryCard entry={row} />
-        )
-      }
-    />
+    <PageScroll>
+      <DamageNotice />
+      <EmptyDiary />
+    </PageScroll>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: GUTTER, paddingBottom: 88 },
-  month: { paddingTop: 12, paddingBottom: 8 },
-});
+function WrittenDays({ months, filter, onFilter }: Props) {
+  const { stickerId } = filter;
+  const query = useDeferredValue(filter.query);
+  const [isIndexOpen, setIndexOpen] = useState(false);
+  const [hasBegunSearch, setBegunSearch] = useState(false);
+
+  usePrepareSearch(months, useIsFocused() && (hasBegunSearch || query !== ""));
+  const entries = latestFirst(months, stickerId);
+  const found = useSearch(entries, query);
+  const chooseSticker = (id: string | null) => onFilter({ ...filter, stickerId: id });
+
+  return (
+    <>
+      <SearchBar
+        query={filter.query}
+        isFiltered={stickerId !== null}
+        onChange={(typed) => onFilter({ ...filter, query: typed })}
+        onFocus={() => setBegunSearch(true)}
+        onFilter={() => setIndexOpen(true)}
+      />
+      <EntryList
+        entries={found?.entries ?? []}
+        terms={found?.terms ?? []}
+        subject={`${stickerId} ${query}`}
+        header={
+          <View style={styles.header}>
+            <DamageNotice />
+            {stickerId !== null && (
+              <StickerBanner id={stickerId} entries={entries} onClear={() => chooseSticker(null)} />
+            )}
+            <SearchStatus found={found} />
+          </View>
+        }
+      />
+      {isIndexOpen && (
+        <StickerIndex
+          months={months}
+          chosen={stickerId}
+          onChoose={chooseSticker}
+          onClose={() => setIndexOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function SearchStatus({ found }: { found: Found | undefined }) {
+  const { t } = useLook();
+  if (found?.terms.length === 0) return null;
+  const count = found?.entries.length;
+  return (
+    <View role="status" aria-live="polite">
+      {count === 0 ? (
+        <EmptyState title={t("diary.noMatch")} message={t("diary.noMatchHint")} />
+      ) : (
+        <Text variant="label">
+          {count === undefined
+            ? t("diary.searching")
+            : t(found?.isClose ? "diary.foundClose" : "diary.found", { count })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: 12 } });

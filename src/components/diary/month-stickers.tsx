@@ -1,0 +1,52 @@
+import { StyleSheet, View } from "react-native";
+
+import type { Entry } from "@/lib/diary/entry";
+import { countStickers } from "@/lib/diary/sticker-counts";
+import { useLook } from "@/lib/live/look";
+import { spokenSticker } from "@/lib/stickers/label";
+import { TOUCH } from "@/lib/theme";
+
+import { Sticker } from "../stickers/sticker";
+import { Section } from "../ui/section";
+import { Text } from "../ui/text";
+import { Touchable } from "../ui/touchable";
+
+type Props = { entries: readonly Entry[]; onChoose: (id: string) => void };
+
+/** A month's stickers with their counts. Each leads to all of its days. */
+export function MonthStickers({ entries, onChoose }: Props) {
+  const { t } = useLook();
+  const counts = countStickers(entries);
+  if (counts.length === 0) return null;
+  return (
+    <Section title={t("diary.monthStickers")}>
+      <View style={styles.counts}>
+        {counts.map(({ id, count }) => (
+          <Touchable
+            key={id}
+            aria-label={[spokenSticker(t, id), t("diary.days", { count })].join(t("common.comma"))}
+            onPress={() => onChoose(id)}
+            style={styles.count}
+          >
+            <Sticker id={id} size={40} />
+            <Text variant="label" tone="muted">
+              ×{count}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: { flexDirection: "row", flexWrap: "wrap" },
+  count: {
+    minWidth: "20%",
+    minHeight: TOUCH,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 2,
+    paddingEnd: 6,
+  },
+});

@@ -1,0 +1,75 @@
+import Search from "lucide-react-native/icons/search";
+import StickerIcon from "lucide-react-native/icons/sticker";
+import X from "lucide-react-native/icons/x";
+import { StyleSheet, View } from "react-native";
+
+import { useLook } from "@/lib/live/look";
+import { GUTTER, TOUCH } from "@/lib/theme";
+
+import { Field } from "../ui/field";
+import { Icon } from "../ui/icon";
+import { IconButton } from "../ui/icon-button";
+
+type Props = {
+  query: string;
+  isFiltered: boolean;
+  onChange: (query: string) => void;
+  onFocus: () => void;
+  onFilter: () => void;
+};
+
+export function SearchBar({ query, isFiltered, onChange, onFocus, onFilter }: Props) {
+  const { t } = useLook();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.search}>
+        <Field
+          bare
+          label={t("diary.search")}
+          placeholder={t("diary.searchPrompt")}
+          value={query}
+          onChangeText={onChange}
+          onFocus={onFocus}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          style={[styles.field, query !== "" && styles.clearable]}
+        />
+        <View pointerEvents="none" style={styles.start}>
+          <Icon icon={Search} tone="muted" />
+        </View>
+        {query !== "" && (
+          <View style={styles.end}>
+            <IconButton
+              label={t("common.clear", { label: t("diary.search") })}
+              icon={X}
+              tone="muted"
+              onPress={() => onChange("")}
+            />
+          </View>
+        )}
+      </View>
+      <IconButton
+        label={t("diary.byStickers")}
+        icon={StickerIcon}
+        solid={isFiltered}
+        onPress={onFilter}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingBottom: 8,
+  },
+  search: { flex: 1, justifyContent: "center" },
+  field: { paddingLeft: 40 },
+  clearable: { paddingRight: TOUCH },
+  start: { position: "absolute", left: 12 },
+  end: { position: "absolute", right: 0 },
+});

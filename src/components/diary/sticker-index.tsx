@@ -1,0 +1,53 @@
+import { FlashList } from "@shopify/flash-list";
+import Check from "lucide-react-native/icons/check";
+
+import { allEntries, type Months } from "@/lib/diary/months";
+import { spokenCount } from "@/lib/diary/spoken";
+import { countStickers } from "@/lib/diary/sticker-counts";
+import { useLook } from "@/lib/live/look";
+import { stickerName } from "@/lib/stickers/label";
+
+import { Sticker } from "../stickers/sticker";
+import { EmptyState } from "../ui/empty-state";
+import { Icon } from "../ui/icon";
+import { Row } from "../ui/row";
+import { Sheet } from "../ui/sheet";
+
+type Props = {
+  months: Months;
+  chosen: string | null;
+  onChoose: (id: string | null) => void;
+  onClose: () => void;
+};
+
+/** Every sticker in the diary, most used first. Choosing the chosen one again shows all days. */
+export function StickerIndex({ months, chosen, onChoose, onClose }: Props) {
+  const { t, format } = useLook();
+
+  function choose(id: string) {
+    onClose();
+    onChoose(id === chosen ? null : id);
+  }
+
+  return (
+    <Sheet tall list title={t("diary.byStickers")} onClose={onClose}>
+      <FlashList
+        data={countStickers(allEntries(months))}
+        keyExtractor={({ id }) => id}
+        ListEmptyComponent={
+          <EmptyState title={t("diary.noStickers")} message={t("diary.stickerHint")} />
+        }
+        renderItem={({ item }) => (
+          <Row
+            title={stickerName(t, item.id)}
+            detail={spokenCount(t, format, item)}
+            pressed={item.id === chosen}
+            leading={<Sticker id={item.id} size={48} />}
+            trailing={item.id === chosen && <Icon icon={Check} tone="accent" />}
+            onPress={() => choose(item.id)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import Grid3x3 from "lucide-react-native/icons/grid-3x3";
+import { useState } from "react";
+
+import type { Month } from "@/lib/dates";
+import type { Months } from "@/lib/diary/months";
+import { useLook } from "@/lib/live/look";
+
+import { Button } from "../ui/button";
+import { IconButton } from "../ui/icon-button";
+import { usePageWidth, useTextZoom } from "./measures";
+import { YearSheet } from "./year-sheet";
+
+const WIDTH_FOR_WORD = 300;
+
+type Props = { months: Months; month: Month; onChoose: (month: Month) => void };
+
+/** Opens the year sheet. Its word gives way when large text leaves the page's title no room. */
+export function YearButton(props: Props) {
+  const { t } = useLook();
+  const [isOpen, setOpen] = useState(false);
+  const hasRoom = usePageWidth() / useTextZoom() >= WIDTH_FOR_WORD;
+  const button = { label: t("diary.year"), icon: Grid3x3, onPress: () => setOpen(true) };
+  return (
+    <>
+      {hasRoom ? <Button kind="quiet" {...button} /> : <IconButton tone="accentInk" {...button} />}
+      {isOpen && <YearSheet {...props} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { isDay, monthsOf, yearOf, type Month } from "@/lib/dates";
+import type { Months } from "@/lib/diary/months";
+import { spokenMonth } from "@/lib/diary/spoken";
+import { layOutYear } from "@/lib/diary/year-layout";
+import { useLook } from "@/lib/live/look";
+import { useToday } from "@/lib/live/now";
+import { GUTTER } from "@/lib/theme";
+
+import { IconButton } from "../ui/icon-button";
+import { Sheet } from "../ui/sheet";
+import { themedStyles } from "../ui/styles";
+import { Text } from "../ui/text";
+import { Touchable } from "../ui/touchable";
+import { usePageWidth, useTextZoom } from "./measures";
+import { YearDrawing } from "./year-drawing";
+
+const TITLE_HEIGHT = 20;
+const TITLE_GAP = 8;
+
+type Props = {
+  months: Months;
+  /** The month that is open behind the sheet. */
+  month: Month;
+  onChoose: (month: Month) => void;
+  onClose: () => void;
+};
+
+export function YearSheet({ months, month: open, onChoose, onClose }: Props) {
+  const { t, format } = useLook();
+  const styles = useStyles();
+  const today = useToday();
+  const [year, setYear] = useState(yearOf(open));
+
+  const zoom = useTextZoom();
+  const layout = layOutYear(year, {
+    width: usePageWidth() - 2 * GUTTER,
+    titleHeight: TITLE_HEIGHT * zoom + TITLE_GAP,
+    weekStart: format.weekStart,
+  });
+  const entries = monthsOf(year).flatMap((month) => months[month] ?? []);
+
+  function turn(by: number) {
+    if (isDay(`${year + by}-01-01`)) setYear(year + by);
+  }
+
+  function choose(month: Month) {
+    onClose();
+    onChoose(month);
+  }
+
+  return (
+    <Sheet tall title={t("diary.yearSheet")} onClose={onClose}>
+      <View style={styles.header}>
+        <IconButton label={t("diary.previousYear")} icon={ChevronLeft} onPress={() => turn(-1)} />
+        <View aria-live="polite" style={styles.titles}>
+          <Text variant="title">{year}</Text>
+          <Text variant="caption" tone="muted" style={styles.count}>
+            {t("diary.daysWritten", { count: entries.length })}
+          </Text>
+        </View>
+        <IconButton label={t("diary.nextYear")} icon={ChevronRight} onPress={() => turn(1)} />
+      </View>
+      <View>
+        <View pointerEvents="none">
+          <YearDrawing key={year} layout={layout} entries={entries} today={today} />
+        </View>
+        {layout.boxes.map(({ month, ...box }) => (
+          <Touchable
+            key={month}
+            aria-label={spokenMonth(t, format, month, months[month] ?? [])}
+            onPress={() => choose(month)}
+            style={[styles.month, box]}
+          >
+            <View style={styles.name}>
+              <Text variant="label" tone={month === open ? "accentInk" : "ink"} numberOfLines={1}>
+                {format.month(month, zoom > 1.5 ? "monthShort" : "monthLong")}
+              </Text>
+            </View>
+          </Touchable>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  header: { flexDirection: "row", alignItems: "center" },
+  titles: { flex: 1, alignItems: "center" },
+  count: { textAlign: "center" },
+  month: { position: "absolute" },
+  name: { paddingBottom: 2, borderBottomWidth: 1, borderColor: palette.hairline },
+}));

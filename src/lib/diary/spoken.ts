@@ -1,0 +1,36 @@
+import type { Day, Month } from "../dates";
+import type { Format } from "../i18n/format";
+import type { Translate } from "../i18n/translate";
+import { spokenSticker } from "../stickers/label";
+import type { Entry } from "./entry";
+import { countStickers, type StickerCount } from "./sticker-counts";
+
+/** "Monday 3 May, Rain sticker, mood 4 of 5". */
+export function spokenDay(t: Translate, format: Format, date: Day, entry?: Entry): string {
+  const marks: string[] = [];
+  if (entry?.stickerId) marks.push(spokenSticker(t, entry.stickerId));
+  if (entry?.mood) marks.push(t("diary.spokenMood", { step: entry.mood }));
+  if (entry && marks.length === 0) marks.push(t("diary.written"));
+  return [format.day(date, "long"), ...marks].join(t("common.comma"));
+}
+
+/** "May 2027, 12 days written, most often Rain sticker". */
+export function spokenMonth(
+  t: Translate,
+  format: Format,
+  month: Month,
+  entries: readonly Entry[],
+): string {
+  const parts = [format.month(month), t("diary.daysWritten", { count: entries.length })];
+  const [favourite] = countStickers(entries);
+  if (favourite) parts.push(t("diary.mostUsed", { sticker: spokenSticker(t, favourite.id) }));
+  return parts.join(t("common.comma"));
+}
+
+/** "12 days, latest 3 May 2027". */
+export function spokenCount(t: Translate, format: Format, { count, latest }: StickerCount): string {
+  return [
+    t("diary.days", { count }),
+    t("diary.latest", { date: format.day(latest, "medium") }),
+  ].join(t("common.comma"));
+}

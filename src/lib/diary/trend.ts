@@ -1,0 +1,35 @@
+import { dayOfMonth } from "../dates";
+import type { Entry, Scale, Step } from "./entry";
+
+export type Reading = { day: number; step: Step };
+
+export type Trend = {
+  /** Unbroken stretches of recorded days. A day without a value ends one. */
+  stretches: Reading[][];
+  count: number;
+  average: number;
+  low: number;
+  high: number;
+};
+
+/** One scale through a month's entries, which are in date order. None if it was never recorded. */
+export function trendOf(entries: readonly Entry[], scale: Scale): Trend | undefined {
+  const stretches: Reading[][] = [];
+  for (const { date, [scale]: step } of entries) {
+    if (step === null) continue;
+    const day = dayOfMonth(date);
+    const stretch = stretches.at(-1);
+    if (stretch?.at(-1)?.day === day - 1) stretch.push({ day, step });
+    else stretches.push([{ day, step }]);
+  }
+
+  const steps = stretches.flat().map(({ step }) => step);
+  if (steps.length === 0) return undefined;
+  return {
+    stretches,
+    count: steps.length,
+    average: steps.reduce((sum, step) => sum + step, 0) / steps.length,
+    low: Math.min(...steps),
+    high: Math.max(...steps),
+  };
+}

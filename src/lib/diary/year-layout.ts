@@ -1,0 +1,43 @@
+import { monthsOf, weeksOf, type Day, type Month } from "../dates";
+
+const GAP = 22;
+const THREE_COLUMNS_FROM = 500;
+
+export type MonthBox = { month: Month; left: number; top: number; width: number; height: number };
+
+export type YearLayout = {
+  width: number;
+  height: number;
+  /** The side of a day. */
+  cell: number;
+  boxes: MonthBox[];
+  /** Every day of the year, by its centre. */
+  spots: { date: Day; x: number; y: number }[];
+};
+
+type Options = { width: number; titleHeight: number; weekStart: number };
+
+/** Twelve small month grids on one sheet, each under room for its name. */
+export function layOutYear(year: number, { width, titleHeight, weekStart }: Options): YearLayout {
+  const columns = width < THREE_COLUMNS_FROM ? 2 : 3;
+  const boxWidth = (width - GAP * (columns - 1)) / columns;
+  const cell = boxWidth / 7;
+  const layout: YearLayout = { width, height: 0, cell, boxes: [], spots: [] };
+
+  let top = 0;
+  monthsOf(year).forEach((month, index) => {
+    if (index > 0 && index % columns === 0) top = layout.height + GAP;
+    const left = (index % columns) * (boxWidth + GAP);
+    const weeks = weeksOf(month, weekStart);
+    const height = titleHeight + weeks.length * cell;
+    layout.boxes.push({ month, left, top, width: boxWidth, height });
+    layout.height = Math.max(layout.height, top + height);
+    weeks.forEach((week, row) =>
+      week.forEach((date, column) => {
+        const y = top + titleHeight + (row + 0.5) * cell;
+        if (date) layout.spots.push({ date, x: left + (column + 0.5) * cell, y });
+      }),
+    );
+  });
+  return layout;
+}
