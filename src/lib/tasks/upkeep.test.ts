@@ -1,0 +1,191 @@
+import { describe, expect, test } from "bun:test";
+
+import { taskOf } from "../../../scripts/samples/tasks";
+import { createFakeClock } from "../../../tests/fakes/services";
+import { openTasks } from "../../../tests/fakes/tasks";
+import { addDays } from "../dates";
+import { ok } from "../result";
+import { groupByPage } from "./pages";
+import type { Task } from "./task";
+
+const TODAY = "2027-01-27";
+const AT_FOUR = "2027-01-27T16:00:00.000Z";
+
+function reminded(id: string, fields: Partial<Task> = {}): Task {
+  return taskOf({ id, dueDate: TODAY, time: "16:00", reminderOffsetMin: 0, ...fields });
+}
+
+describe("a reminder's time", () => {
+  test.each([
+    ["is the task's own at an offset of 0", "Europe/London", {}, AT_FOUR],
+    ["is 09:00 without a time", "UTC", { dueDate: "2027-01-28", time: null }, "2027-01-28T09:00"],
+    [
+      "can fall on the day before",
+      "UTC",
+      { dueDate: "2027-01-28", time: "00:05", reminderOffsetMin: 10 },
+      "2027-01-27T23:55",
+    ],
+    [
+      "moves forward out of a daylight-saving gap",
+      "America/New_York",
+      { dueDate: "2027-03-14", time: "02:30" },
+      "2027-03-14T07:30",
+    ],
+  ])("%s", async (_, zone, fields, at) => {
+    const app = await openTasks([reminded("a", fields)], createFakeClock(undefined, zone));
+    expect((await app.scheduled()).a).toStartWith(at);
+    expect(app.find("a")).toMatchObject({
+      notificationId: "a",
+      reminderAt: (await app.scheduled()).a,
+    });
+  });
+
+  test("is not scheduled once it has passed", async () => {
+    const app = await openTasks([reminded("a", { time: "12:00" })]);
+    expect(await app.scheduled()).toEqual({});
+    expect(app.find("a")).toMatchObject({
+      reminderAt: "2027-01-27T12:00:00.000Z",
+      notificationId: null,
+    });
+  });
+
+  test("at either end of the calendar leaves the task readable", async () => {
+    const app = await openTasks(
+      [
+        reminded("first", { dueDate: "1000-01-01", reminderOffsetMin: 500_000 }),
+        reminded("last", { dueDate: "9999-12-31", time: "23:59" }),
+      ],
+      createFakeClock(undefined, "Pacific/Honolulu"),
+    );
+    await app.restart();
+    expect(app.all()).toHaveLength(2);
+  });
+});
+
+test("a notification has the title and when it is due, never the notes", async () => {
+  const app = await openTasks([reminded("a", { title: "<b>%{when}</b>", notes: "Secret" })]);
+  expect(app.notifier.scheduled.get("a")).toMatchObject({ title: "<b>%{when}</b>" });
+  expect(app.notifier.scheduled.get("a").body).toMatch(/^Due Wed,? 27 Jan, 16:00$/);
+  expect(JSON.stringify([...app.notifier.scheduled])).not.toContain("Secret");
+});
+
+test("only the nearest 60 are scheduled, and the next follows when there is room", async () => {
+  const app = await openTasks(
+    Array.from({ length: 62 }, (_, n) => reminded(`t${n}`, { dueDate: addDays(TODAY, 61 - n) })),
+  );
+  const waiting = async () => {
+    const scheduled = await app.scheduled();
+    return app.all().filter(({ id, done }) => !done && !(id in scheduled));
+  };
+  expect(await waiting()).toMatchObject([
+    { id: "t0", notificationId: null },
+    { id: "t1", notificationId: null },
+  ]);
+  await app.tasks.setDone("t30", true);
+  expect(await waiting()).toMatchObject([{ id: "t0" }]);
+});
+
+test("rollover is stored in one pass after months away, and is not an edit", async () => {
+  const task = taskOf({ id: "a", list: "future", dueDate: "2027-03-10" });
+  const app = await openTasks([task]);
+  app.clock.set("2027-08-01T08:00:00Z");
+  await app.restart();
+  expect(app.all()).toEqual([{ ...task, list: "today" }]);
+});
+
+test("tasks that replace the store's are scheduled afresh, and then it rests", async () => {
+  const app = await openTasks([reminded("old")]);
+  const stale = { notificationId: "elsewhere", reminderAt: "2020-01-01T00:00:00.000Z" };
+  const incoming = [reminded("open", stale), reminded("done", { ...stale, done: true })];
+  await app.store.update((next) => ok((next.tasks = groupByPage(incoming))));
+  expect(await app.scheduled()).toEqual({ open: AT_FOUR });
+  expect(app.all()).toEqual([
+    { ...incoming[0], notificationId: "open", reminderAt: AT_FOUR },
+    { ...incoming[1], notificationId: null, reminderAt: null },
+  ]);
+
+  app.storage.heal();
+  app.notifier.calls.length = 0;
+  await app.upkeep.sync();
+  await app.upkeep.sync();
+  expect([app.storage.writes, app.notifier.calls]).toEqual([[], []]);
+});
+
+test("erasing everything cancels every reminder, but merely loading again does not", async () => {
+  const app = await openTasks([reminded("a")]);
+  app.storage.delayMs = 1;
+  await app.store.open();
+  await app.upkeep.sync();
+  expect(app.notifier.calls).not.toContain("cancel a");
+  await app.store.erase();
+  expect(await app.scheduled()).toEqual({});
+});
+
+test("a reminder that has just come due is left to arrive, unless its task is ticked", async () => {
+  const app = await openTasks([reminded("a")]);
+  app.clock.set("2027-01-27T16:05:00Z");
+  await app.restart();
+  expect(await app.scheduled()).toEqual({ a: AT_FOUR });
+  await app.tasks.setDone("a", true);
+  expect(await app.scheduled()).toEqual({});
+});
+
+describe("a page that failed to load", () => {
+  const tasks = [reminded("lost", { order: 0 }), reminded("seen", { order: 50 })];
+
+  test("keeps its reminders while the others follow their tasks", async () => {
+    const app = await openTasks(tasks);
+    app.storage.failsToRead = (key) => key.includes("tasks/0");
+    await app.restart();
+    await app.tasks.remove("seen");
+    expect(await app.scheduled()).toEqual({ lost: AT_FOUR });
+  });
+
+  test("is not written to by rollover", async () => {
+    const app = await openTasks([taskOf({ order: 0, list: "month", dueDate: "2027-01-28" })]);
+    const [[key, text]] = app.storage.values;
+    app.storage.values.set(key, text.replace("[", "[7,"));
+    await app.restart();
+    app.clock.set("2027-01-28T12:00:00Z");
+    await app.upkeep.sync();
+    expect(app.store.get().damage).toEqual({ "tasks/0": "corrupt" });
+    expect(app.storage.writes).toEqual([]);
+  });
+});
+
+describe("when the device fails", () => {
+  test("to schedule, the old time is dropped, it is said, and it is tried again", async () => {
+    const app = await openTasks([reminded("a")]);
+    app.notifier.fails = (call) => call === "schedule a";
+    await app.save("a", { time: "18:00" });
+    expect(await app.scheduled()).toEqual({});
+    expect([app.upkeep.obstacle.get(), app.find("a").notificationId]).toEqual(["failing", null]);
+    app.notifier.fails = () => false;
+    expect(await app.scheduled()).toEqual({ a: "2027-01-27T18:00:00.000Z" });
+    expect(app.upkeep.obstacle.get()).toBeUndefined();
+  });
+
+  test("to cancel, it is tried again", async () => {
+    const app = await openTasks([reminded("a")]);
+    app.notifier.fails = (call) => call === "cancel a";
+    await app.tasks.remove("a");
+    expect(await app.scheduled()).toEqual({ a: AT_FOUR });
+    app.notifier.fails = () => false;
+    expect(await app.scheduled()).toEqual({});
+  });
+
+  test("at every call, tasks still roll over", async () => {
+    const app = await openTasks([reminded("a", { list: "month", dueDate: "2027-01-28" })]);
+    app.notifier.fails = () => true;
+    app.clock.set("2027-01-28T12:00:00Z");
+    await app.restart();
+    expect([app.upkeep.obstacle.get(), app.find("a").list]).toEqual(["failing", "today"]);
+  });
+
+  test("to write, reminders are scheduled all the same", async () => {
+    const app = await openTasks([reminded("a")]);
+    app.storage.failsToWrite = () => true;
+    app.clock.set("2027-01-27T12:00:00Z", "Europe/Berlin");
+    expect(await app.scheduled()).toEqual({ a: "2027-01-27T15:00:00.000Z" });
+  });
+});
