@@ -30,6 +30,8 @@ export function TaskEditor({ task, list = "today" }: { task?: Task; list?: TaskL
   const [start] = useState(() => (task ? fieldsOf(task, today) : { ...BLANK_TASK, list }));
   const form = useForm({
     defaultValues: start,
+    // Otherwise a bad title would hide what is wrong with the dates.
+    criteriaMode: "all",
     resolver: valibotResolver(fieldsSchema(task, today)),
   });
   const { isDirty, errors } = useFormState({ control: form.control });

@@ -22,6 +22,8 @@ export function TaskRow({ task }: { task: Task }) {
   const facts = useTaskFacts(task);
   const { setDone, remove } = useTaskActions();
   const swipeable = useRef<SwipeableMethods>(null);
+  // In a browser the end of a drag is also a click on the row.
+  const isSwiping = useRef(false);
 
   async function swipeAway() {
     if (!(await remove(task.id))) swipeable.current?.close();
@@ -34,6 +36,8 @@ export function TaskRow({ task }: { task: Task }) {
       ref={swipeable}
       rightThreshold={SWIPE_DISTANCE}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => void (isSwiping.current = true)}
+      onSwipeableClose={() => void (isSwiping.current = false)}
       onSwipeableWillOpen={() => void swipeAway()}
       renderRightActions={() => (
         <View style={styles.behind}>
@@ -46,10 +50,14 @@ export function TaskRow({ task }: { task: Task }) {
       <Checkable
         label={task.title}
         checked={task.done}
-        onChange={(done) => setDone(task.id, done)}
+        onChange={(done) => isSwiping.current || setDone(task.id, done)}
         style={styles.box}
       />
-      <Touchable aria-label={facts.spoken} onPress={() => openTask(task.id)} style={styles.opener}>
+      <Touchable
+        aria-label={facts.spoken}
+        onPress={() => isSwiping.current || openTask(task.id)}
+        style={styles.opener}
+      >
         <TaskWords task={task} facts={facts} />
       </Touchable>
     </Swipeable>
