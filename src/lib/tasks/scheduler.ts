@@ -4,7 +4,7 @@ import type { Reminder } from "./reminder";
 import type { Task } from "./task";
 
 /** iOS keeps 64 notifications. */
-export const SCHEDULE_LIMIT = 60;
+const SCHEDULE_LIMIT = 60;
 /** Without exact alarms Android delivers up to an hour late. */
 const LATE_MS = 3_600_000;
 
