@@ -130,7 +130,7 @@ test("repeat dates are future days, and one that midnight overtakes is named", a
   expect(await storedTasks()).toMatchObject([{ repeatDates: ["2027-01-30"] }]);
 });
 
-test("the time picker keeps its hands while the screen changes behind it", async () => {
+test("a picked time is kept across midnight in any zone, and a cancelled one is not", async () => {
   phone.zone = "Pacific/Auckland";
   jest.setSystemTime(Date.parse("2027-01-27T10:59:00Z"));
   await launch("/task/new");

@@ -69,6 +69,17 @@ test("a notification has the title and when it is due, never the notes", async (
   expect(JSON.stringify([...app.notifier.scheduled])).not.toContain("Secret");
 });
 
+test("a new title reaches the notification, and new notes need no call", async () => {
+  const app = await openTasks([reminded("a")]);
+  app.notifier.calls.length = 0;
+  for (const fields of [{ notes: "Green" }, { title: "Bins" }]) {
+    await app.save("a", fields);
+    await app.upkeep.sync();
+  }
+  expect(app.notifier.calls).toEqual(["schedule a"]);
+  expect(app.notifier.scheduled.get("a").title).toBe("Bins");
+});
+
 test("only the nearest 60 are scheduled, and the next follows when there is room", async () => {
   const app = await openTasks(
     Array.from({ length: 62 }, (_, n) => reminded(`t${n}`, { dueDate: addDays(TODAY, 61 - n) })),
