@@ -6,7 +6,7 @@ import { excess } from "./text";
 // The pieces that stored records and backup files are checked with. Each message is a cause code.
 // Loading runs these on every field of the diary, so each is a single step and not a pipe.
 
-const STAMP = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?(?:Z|[+-]\d\d:\d\d)$/;
+const STAMP = /^.{10}[T ](?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?(?:Z|[+-]\d\d:?\d\d)$/;
 const ID_LIMIT = 200;
 
 export const DaySchema = textWhere<Day>(isDay, "date");
@@ -24,7 +24,7 @@ export function textUpTo(limit: number) {
 }
 
 export function canonicalStamp(stamp: Stamp): Stamp {
-  return isCanonical(stamp) ? stamp : stampOf(Date.parse(stamp));
+  return isCanonical(stamp) ? stamp : stampOf(instantOf(stamp));
 }
 
 function textWhere<Text extends string>(holds: (text: string) => boolean, cause: string) {
@@ -36,9 +36,14 @@ function isWellFormedStamp(text: string): boolean {
 }
 
 function isCanonical(stamp: string): boolean {
-  return stamp.length === 24 && stamp[23] === "Z";
+  return stamp.length === 24 && stamp[10] === "T" && stamp[23] === "Z";
+}
+
+// Engines agree only on the form with a `T` and a colon in the offset.
+function instantOf(stamp: string): number {
+  return Date.parse(stamp.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"));
 }
 
 function convertsCleanly(stamp: string): boolean {
-  return !Number.isNaN(Date.parse(stamp)) && isWellFormedStamp(canonicalStamp(stamp));
+  return !Number.isNaN(instantOf(stamp)) && isWellFormedStamp(canonicalStamp(stamp));
 }

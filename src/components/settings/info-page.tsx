@@ -38,12 +38,16 @@ export function InfoCard({ title, text }: { title: string; text: string }) {
       <Text role="heading" aria-level={2} variant="strong">
         {title}
       </Text>
-      <Text tone="muted">{text}</Text>
+      {text.split("\n").map((paragraph) => (
+        <Text key={paragraph} tone="muted">
+          {paragraph}
+        </Text>
+      ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: 8, paddingTop: 12 },
-  card: { gap: 4 },
+  card: { gap: 8 },
 });

@@ -1,6 +1,6 @@
 import { createCell } from "../cell";
 import { todayOn, type Day } from "../dates";
-import { unsavedFields, withForm } from "../diary/draft";
+import { unsavedFields } from "../diary/draft";
 import type { Drafts } from "../diary/drafts";
 import { BLANK, changedFields, type Entry } from "../diary/entry";
 import { entryOn } from "../diary/months";
@@ -76,9 +76,10 @@ export function createSafetyCopy(services: Services, drafts: Drafts, place: Copy
     // A day written again after the loss must neither hide the lost entry nor be lost itself.
     const rewritten = rewrittenDays(store.get().data, backup);
     for (const entry of rewritten) {
-      drafts.change(entry.date, (draft) =>
-        withForm(undefined, { ...changedFields(BLANK, entry), ...unsavedFields(entry, draft) }),
-      );
+      drafts.change(entry.date, (draft) => ({
+        blind: true,
+        form: { ...changedFields(BLANK, entry), ...unsavedFields(entry, draft) },
+      }));
     }
     await drafts.flush();
     if (rewritten.length > 0 && drafts.get().atRisk) return fail("writeFailed");

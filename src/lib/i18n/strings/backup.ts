@@ -56,7 +56,7 @@ export const backup = defineStrings({
     restoring: "Restoring…",
     restored: "Safety copy restored",
     keptAsDraft:
-      "Where you had written a day again, its earlier entry is back and your new writing is an unsaved draft. Saving the draft writes over that entry's text.",
+      "Where you had written a day again, its earlier entry is back and your new writing is an unsaved draft. Saving the draft keeps both texts.",
     notRestored: "Not restored",
     fileFailed:
       "The safety copy could not be read. Nothing has changed. Try again, or import a backup that you exported.",
@@ -151,7 +151,7 @@ export const backup = defineStrings({
     restoring: "Restaurando…",
     restored: "Copia de emergencia restaurada",
     keptAsDraft:
-      "En los días que habías vuelto a escribir, la entrada anterior ha vuelto y lo nuevo queda como borrador. Si lo guardas, sustituirá el texto de esa entrada.",
+      "En los días que habías vuelto a escribir, la entrada anterior ha vuelto y lo nuevo queda como borrador. Si lo guardas, se conservan los dos textos.",
     notRestored: "No se ha restaurado",
     fileFailed:
       "No se ha podido leer la copia de emergencia. No ha cambiado nada. Vuelve a intentarlo o importa una copia que hayas exportado.",
@@ -246,7 +246,7 @@ export const backup = defineStrings({
     restoring: "Kopie wird geladen …",
     restored: "Notfallkopie geladen",
     keptAsDraft:
-      "Wo du einen Tag neu geschrieben hast, ist der frühere Eintrag zurück und dein neuer Text ein Entwurf. Speicherst du ihn, ersetzt er den Text des Eintrags.",
+      "Wo du einen Tag neu geschrieben hast, ist der frühere Eintrag zurück und dein neuer Text ein Entwurf. Speicherst du ihn, bleiben beide Texte erhalten.",
     notRestored: "Nicht geladen",
     fileFailed:
       "Die Notfallkopie ließ sich nicht lesen. Es wurde nichts geändert. Versuche es erneut oder importiere ein exportiertes Backup.",
@@ -343,7 +343,7 @@ export const backup = defineStrings({
     restoring: "Restauration…",
     restored: "Copie de secours restaurée",
     keptAsDraft:
-      "Pour les jours que vous aviez réécrits, l’entrée précédente est revenue et votre nouveau texte est un brouillon. L’enregistrer remplacera le texte de cette entrée.",
+      "Pour les jours que vous aviez réécrits, l’entrée précédente est revenue et votre nouveau texte est un brouillon. L’enregistrer conserve les deux textes.",
     notRestored: "Échec de la restauration",
     fileFailed:
       "La copie de secours est illisible. Rien n’a changé. Réessayez, ou importez une sauvegarde que vous avez exportée.",
@@ -437,7 +437,7 @@ export const backup = defineStrings({
     restoring: "復元中…",
     restored: "予備コピーを復元しました",
     keptAsDraft:
-      "書き直した日は以前の日記に戻し、新しい内容を下書きとして残しました。下書きを保存すると、その日記の文章は上書きされます。",
+      "書き直した日は以前の日記に戻し、新しい内容を下書きとして残しました。下書きを保存すると、両方の文章が残ります。",
     notRestored: "復元できませんでした",
     fileFailed:
       "予備コピーを読み込めませんでした。データは変更していません。もう一度試すか、書き出したバックアップを読み込んでください。",

@@ -1,0 +1,34 @@
+import { expect, test } from "bun:test";
+import { readFileSync } from "node:fs";
+
+import { openServices } from "../../../tests/fakes/services";
+import { createFakeStorage } from "../../../tests/fakes/storage";
+import { backupOf } from "./format";
+import { importBackup } from "./import";
+import { readBackup } from "./read";
+
+// People hold data in these forms. Add fixtures for a new format; never change these.
+const BACKUP = readFileSync("tests/fixtures/backup-v1.json");
+const STORAGE = JSON.parse(readFileSync("tests/fixtures/storage-v1.json", "utf8"));
+const { entries, tasks, calendarPrefs, settings, exportedAt } = JSON.parse(BACKUP.toString());
+
+test("storage written by the first release opens whole", async () => {
+  const { store } = await openServices({ storage: createFakeStorage(STORAGE) });
+  const { status, damage, data } = store.get();
+  expect([status, damage]).toEqual(["ready", {}]);
+  expect(backupOf(data, 0)).toMatchObject({ entries, tasks, calendarPrefs, settings });
+  expect(data.drafts).toEqual({
+    "2027-01-26": { line: "Not saved yet", form: { body: "Half a thought" } },
+  });
+});
+
+test("a backup written by the first release imports whole", async () => {
+  const app = await openServices();
+  await importBackup(app, (await readBackup(BACKUP)).value, "replace");
+  expect(backupOf(app.store.get().data, 0)).toMatchObject({
+    entries,
+    tasks,
+    calendarPrefs,
+    settings: { ...settings, lastExportAt: exportedAt },
+  });
+});

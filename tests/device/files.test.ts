@@ -1,0 +1,56 @@
+import { deviceFiles } from "@/lib/device/files";
+
+import { files } from "../fakes/files";
+
+const { copyPlace } = deviceFiles;
+const [OLD, NEW] = [Buffer.from("the old copy"), Buffer.from("the new copy")];
+const outgoing = [{ name: "backup.json", mimeType: "application/json", bytes: NEW }];
+
+test("a kill at any step of writing the safety copy leaves the old one or the new one", async () => {
+  const found = [];
+  for (let changes = 0; changes <= 4; changes++) {
+    files.reset();
+    copyPlace.write("2027-01-26", OLD);
+    files.changesLeft = changes;
+    try {
+      copyPlace.write("2027-01-27", NEW);
+    } catch {}
+    files.changesLeft = Infinity;
+    found.push(await copyPlace.read(copyPlace.day()));
+
+    copyPlace.write("2027-01-28", NEW);
+    expect(files.under("documents")).toEqual(["safety-copy/2027-01-28.json"]);
+  }
+  expect(found).toEqual([OLD, OLD, OLD, NEW, NEW]);
+});
+
+test.each(["throws", "silently"])("a full disk (%s) leaves no half-written file", async (how) => {
+  copyPlace.write("2027-01-26", OLD);
+  files.diskFull = how;
+  expect(() => copyPlace.write("2027-01-27", NEW)).toThrow();
+  await expect(deviceFiles.share(outgoing)).rejects.toThrow();
+  expect([...files.contents.values()]).toEqual([OLD]);
+  expect(files.shared).toEqual([]);
+});
+
+test("a copy written after the clock was set back replaces the later-dated one", () => {
+  copyPlace.write("2037-01-01", OLD);
+  copyPlace.write("2027-01-27", NEW);
+  expect(copyPlace.day()).toBe("2027-01-27");
+});
+
+test("a second pick while the first is open is ignored", async () => {
+  files.toPick = NEW;
+  const [first, second] = await Promise.all([deviceFiles.pick(), deviceFiles.pick()]);
+  expect([first.size, second]).toEqual([NEW.length, undefined]);
+});
+
+test("clearing the cache removes shared and picked files, and no others", async () => {
+  files.contents.set("file:///cache/font.ttf", OLD);
+  files.toPick = NEW;
+  await deviceFiles.pick();
+  await deviceFiles.share(outgoing);
+  expect(files.under("cache")).toHaveLength(3);
+  deviceFiles.clearCache();
+  expect(files.under("cache")).toEqual(["font.ttf"]);
+});

@@ -1,0 +1,73 @@
+import fc from "fast-check";
+
+import { backupOf, type Backup } from "@/lib/backup/format";
+import { addDays, stampOf } from "@/lib/dates";
+import { BLANK, revise, STEPS } from "@/lib/diary/entry";
+import { defaultSettings } from "@/lib/settings";
+import { emptyData } from "@/lib/storage/documents";
+
+import { storedValues, type Content } from "../../scripts/samples/stored";
+import { taskOf } from "../../scripts/samples/tasks";
+import { openServices } from "./services";
+import { createFakeStorage } from "./storage";
+
+export const EXPORTED_AT = "2027-01-05T18:00:00.000Z";
+
+export function backupWith({ settings, ...lists }: Content = {}): Backup {
+  const empty = emptyData({ ...defaultSettings("en"), ...settings });
+  return { ...backupOf(empty, Date.parse(EXPORTED_AT)), ...lists };
+}
+
+export function bytesOf(json: unknown): Uint8Array {
+  return Buffer.from(typeof json === "string" ? json : JSON.stringify(json));
+}
+
+export async function servicesHolding(content: Content) {
+  return openServices({ storage: createFakeStorage(await storedValues(content)) });
+}
+
+// Few dates, ids and stamps, so that two diaries often meet on them. Text includes lone surrogates.
+const text = fc.oneof(
+  fc.string({ unit: "binary" }),
+  fc.constantFrom("a\r\nb", "\ud83d", "\ufeffx", '"\\', "%{name}"),
+);
+const stamp = fc.nat(2).map((late) => Date.parse("2026-12-01T00:00:00Z") + late);
+const entry = fc
+  .record({
+    date: fc.nat(11).map((step) => addDays("2026-10-25", step * 8)),
+    id: fc.nat(11),
+    now: stamp,
+    fields: fc.record({
+      summary: text.map((line) => `Line ${line}`),
+      body: text,
+      mood: fc.option(fc.constantFrom(...STEPS)),
+      gratitude: fc.array(text, { maxLength: 3 }),
+      stickerId: fc.constantFrom(null, "rain", "from-a-later-release"),
+    }),
+  })
+  .map(({ date, id, now, fields }) =>
+    revise(undefined, { ...BLANK, ...fields }, { date, now, newId: () => `entry-${id}` }),
+  );
+const task = fc
+  .record({
+    id: fc.nat(7).map((id) => `task-${id}`),
+    order: fc.integer({ min: -60, max: 120 }),
+    notes: text,
+    done: fc.boolean(),
+    updatedAt: stamp.map(stampOf),
+  })
+  .map(taskOf);
+
+export const anyContent = fc.record({
+  entries: fc
+    .uniqueArray(entry, {
+      comparator: (one, other) => one.date === other.date || one.id === other.id,
+    })
+    .map((entries) => entries.sort((one, other) => one.date.localeCompare(other.date))),
+  tasks: fc.uniqueArray(task, { selector: ({ id }) => id }),
+  calendarPrefs: fc.subarray([{ calendarId: "17", visible: false }]),
+  settings: fc.record({
+    theme: fc.constantFrom("dark", "sepia"),
+    language: fc.constantFrom("en", "ja"),
+  }),
+});

@@ -1,0 +1,191 @@
+import { screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
+
+import { allTasks } from "@/lib/tasks/pages";
+
+import { entryOf } from "../../scripts/samples/entries";
+import { taskOf } from "../../scripts/samples/tasks";
+import { backupWith, bytesOf } from "../fakes/backups";
+import { files } from "../fakes/files";
+import { notifications } from "../fakes/notifications";
+import { phone } from "../fakes/phone";
+import { launch, openTab, press, restart, seed, stored, storedEntries, type, wait } from "./app";
+
+const entries = [
+  entryOf("2026-12-01", { summary: "Rainy but calm" }),
+  entryOf("2027-01-02", { body: "Café 🌧️ 散歩", mood: 4 }),
+];
+const reminder = { list: "future", dueDate: "2027-02-10", time: "10:00", reminderOffsetMin: 0 };
+const tasks = [
+  taskOf({ title: "Post the parcel" }),
+  taskOf({ title: "Renew the passport", ...reminder }),
+  taskOf({ title: "Water the fern", ...reminder, done: true }),
+];
+
+/** Presses each button in turn, and gives its work the frames that it waits for. */
+async function answer(...names: string[]) {
+  for (const name of names) {
+    await press(name);
+    await wait(200);
+  }
+}
+
+async function share(button = "Export JSON") {
+  await answer(button);
+  if (Platform.OS === "android") await answer("Share");
+}
+
+test("acceptance 9: export, delete all data and Replace bring everything back", async () => {
+  notifications.permission = "granted";
+  await seed({ entries, tasks });
+  await launch("/settings");
+  await share();
+  expect(files.shared).toMatchObject([
+    { name: "diary-backup-2027-01-27.json", mimeType: "application/json" },
+  ]);
+  expect(screen.getByText("Last export: 27 January 2027")).toBeOnTheScreen();
+  await wait(6000);
+  expect(files.under("documents")).toHaveLength(1);
+
+  await answer("Delete all data", "Delete", "Delete everything");
+  await wait(6000);
+  expect([phone.storage.values.size, files.contents.size]).toEqual([0, 0]);
+  expect(notifications.scheduled()).toEqual([]);
+
+  files.toPick = bytesOf(files.shared[0].text);
+  await answer("Import JSON");
+  expect(screen.getByText(/holds 2 entries and 3 tasks/)).toBeOnTheScreen();
+  await answer("Replace", "Replace", "Replace everything");
+  expect(await storedEntries()).toEqual(entries);
+  expect(allTasks((await stored()).tasks)).toMatchObject(tasks.map(({ id }) => ({ id })));
+  expect(notifications.scheduled()).toMatchObject([{ title: "Renew the passport" }]);
+  expect(files.under("cache")).toEqual([]);
+});
+
+test("acceptance 10: a file without schemaVersion is refused and nothing changes", async () => {
+  await seed({ entries });
+  await launch("/settings");
+  files.toPick = bytesOf({ ...backupWith(), schemaVersion: undefined });
+  await answer("Import JSON");
+  expect(screen.getByText("This file isn't a valid backup")).toBeOnTheScreen();
+  expect(screen.getByText("schemaVersion is missing")).toBeOnTheScreen();
+  await answer("Close");
+  expect(phone.storage.writes).toEqual([]);
+});
+
+test("backing out of the picker or of any question changes nothing", async () => {
+  await seed({ entries });
+  await launch("/settings");
+  await answer("Import JSON");
+  files.toPick = bytesOf(backupWith({ entries: [{ ...entries[0], summary: "Theirs" }] }));
+  await answer("Import JSON");
+  expect(screen.getByText(/Here it overwrites 1 entry, and removes 1 entry/)).toBeOnTheScreen();
+  await answer("Cancel", "Import JSON", "Replace", "Cancel");
+  await answer("Import JSON", "Replace", "Replace", "Cancel");
+  await answer("Delete all data", "Cancel", "Delete all data", "Delete", "Cancel");
+  expect(phone.storage.writes).toEqual([]);
+});
+
+test("an empty diary imports, and says why when it cannot", async () => {
+  await launch("/diary");
+  files.toPick = bytesOf(backupWith({ entries, settings: { language: "es" } }));
+  files.failsToRead = true;
+  await answer("Import JSON");
+  expect(screen.getByText(/could not be opened/)).toBeOnTheScreen();
+
+  files.failsToRead = false;
+  phone.storage.capacity = 100;
+  await answer("Close", "Import JSON", "Merge");
+  expect(screen.getByText(/does not fit in the storage/)).toBeOnTheScreen();
+
+  phone.storage.heal();
+  await answer("Close", "Import JSON", "Replace", "Replace", "Replace everything");
+  expect(screen.getByText("Rainy but calm")).toBeOnTheScreen();
+  expect(screen.getByText("Copia restaurada")).toBeOnTheScreen();
+});
+
+test("a slow import shows that it is working", async () => {
+  await launch("/settings");
+  files.toPick = bytesOf(backupWith({ entries }));
+  await answer("Import JSON");
+  phone.storage.delayMs = 500;
+  await answer("Merge");
+  expect(screen.getByRole("progressbar", { name: "Importing…" })).toBeOnTheScreen();
+  await wait(4000);
+  expect(screen.queryByRole("progressbar")).toBeNull();
+  expect(screen.getByText("Backup merged")).toBeOnTheScreen();
+});
+
+test.each([{ diskFull: "throws" }, { failsToShare: true }])(
+  "an export with %j shows an error and is not counted",
+  async (fault) => {
+    await launch("/settings");
+    Object.assign(files, fault);
+    await share();
+    expect(screen.getByText("Not exported")).toBeOnTheScreen();
+    await answer("Close");
+    expect((await stored()).settings.lastExportAt).toBeNull();
+  },
+);
+
+if (Platform.OS === "android") {
+  test("an export can be saved to a folder, and counts only if one was chosen", async () => {
+    await launch("/settings");
+    files.choosesFolder = false;
+    await answer("Export JSON", "Save to a folder");
+    expect(screen.getByText("Not exported yet")).toBeOnTheScreen();
+    expect(screen.queryByText("Not exported")).toBeNull();
+    files.choosesFolder = true;
+    await answer("Export JSON", "Save to a folder");
+    expect(files.under("chosen-folder")).toEqual(["diary-backup-2027-01-27.json"]);
+    expect(screen.getByText("Last export: 27 January 2027")).toBeOnTheScreen();
+  });
+}
+
+test("damaged text can be shared, and an export says what it lacks", async () => {
+  phone.storage.values.set("diary:entries/2026-03@0", '[{"summary":"Still legible');
+  await launch("/settings");
+  await share("Share the damaged text");
+  expect(files.shared[0].text).toContain("Still legible");
+  await answer("Export JSON");
+  expect(screen.getByText(/is not in it: March 2026/)).toBeOnTheScreen();
+  await share("Export anyway");
+  expect(files.shared[1].name).toBe("diary-backup-2027-01-27-incomplete.json");
+});
+
+test("the banner stays dismissed for a week, and goes with an export, whose file is cleared", async () => {
+  await seed({ entries });
+  await launch();
+  await press("Dismiss");
+  await restart();
+  expect(screen.queryByText("Back up your diary")).toBeNull();
+
+  jest.setSystemTime(Date.parse("2027-02-03T12:01:00Z"));
+  await restart();
+  expect(screen.getByText("Back up your diary")).toBeOnTheScreen();
+  await share();
+  expect(screen.queryByText("Back up your diary")).toBeNull();
+  expect(files.under("cache")).toHaveLength(1);
+  await restart();
+  expect(files.under("cache")).toEqual([]);
+});
+
+test("the safety copy waits for a pause, and is offered when storage comes up empty", async () => {
+  await seed({ entries });
+  await launch();
+  expect(files.under("documents")).toEqual([]);
+  await wait(6000);
+
+  phone.storage.values.clear();
+  await restart();
+  await type("One line", "Where did it all go");
+  await press("Save");
+  await wait(6000);
+  await restart();
+  expect(screen.getByText(/kept a safety copy on 27 January 2027/)).toBeOnTheScreen();
+  await answer("Delete the copy", "Cancel", "Restore");
+  expect(screen.queryByText("Some of your data is missing")).toBeNull();
+  await openTab("Diary");
+  expect(screen.getByText("Rainy but calm")).toBeOnTheScreen();
+  expect(await storedEntries()).toMatchObject([...entries, { summary: "Where did it all go" }]);
+});
