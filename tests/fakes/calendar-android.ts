@@ -74,6 +74,8 @@ export const androidCalendar = nativeModule({
     const row = rowWithId(id);
     if (instanceStartDate) return insertException(row, millis(instanceStartDate));
     if (!row) throw new Error(`Event with id '${id}' could not be deleted`);
+    // A row that the server knows is only marked as deleted, and still hides its occurrence.
+    if (row.original && !row.unsynced) return void (row.cancelled = true);
     // Changed occurrences that the server knows outlive their series until the next sync.
     removeRows(
       (other) =>

@@ -49,7 +49,8 @@ type Seed = Partial<Omit<Row, "start" | "end">> & { start: string; end?: string 
 
 function factorySettings() {
   return {
-    permission: "undetermined" as "undetermined" | "granted" | "denied",
+    /** After `deniedOnce`, Android would still ask again. */
+    permission: "undetermined" as "undetermined" | "granted" | "denied" | "deniedOnce",
     /** What the user answers when the system asks. */
     answer: "granted" as "granted" | "denied",
     calendars: [
@@ -118,8 +119,8 @@ export function removeRows(isRemoved: (row: Row) => boolean) {
 /** Every occurrence that starts by `until`, less those that another row stands in for. */
 export function occurrences(until: number): Occurrence[] {
   const replaced = new Set(
-    systemCalendar.rows.flatMap(({ original, unsynced }) =>
-      original && !unsynced ? [`${original.id} ${original.start}`] : [],
+    systemCalendar.rows.flatMap(({ original }) =>
+      original && !rowWithId(original.id)?.unsynced ? [`${original.id} ${original.start}`] : [],
     ),
   );
   return systemCalendar.rows
@@ -135,7 +136,7 @@ export function occurrences(until: number): Occurrence[] {
 /** A native module: it logs, delays and fails as the test asks, and needs permission. */
 export function nativeModule(functions: Record<string, (...values: never[]) => unknown>) {
   const permission = () => ({
-    status: systemCalendar.permission,
+    status: systemCalendar.permission.replace("Once", ""),
     granted: systemCalendar.permission === "granted",
     canAskAgain: systemCalendar.permission !== "denied",
   });

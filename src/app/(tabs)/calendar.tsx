@@ -1,12 +1,5 @@
-import { Page } from "@/components/ui/page";
-import { PageHeader } from "@/components/ui/page-header";
-import { useLook } from "@/lib/live/look";
+import { CalendarPage } from "@/components/calendar/calendar-page";
 
 export default function CalendarRoute() {
-  const { t } = useLook();
-  return (
-    <Page>
-      <PageHeader title={t("shell.calendar")} />
-    </Page>
-  );
+  return <CalendarPage />;
 }

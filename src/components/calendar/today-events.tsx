@@ -1,3 +1,24 @@
+import { eventsOn } from "@/lib/calendar/event";
+import { upcomingFeed } from "@/lib/live/calendar";
+import { useCell } from "@/lib/live/hooks";
+import { useLook } from "@/lib/live/look";
+import { useToday } from "@/lib/live/now";
+
+import { Section } from "../ui/section";
+import { EventList } from "./event-list";
+import { ReadFailure } from "./read-failure";
+
 export function TodayEvents() {
-  return null;
+  const { t } = useLook();
+  const today = useToday();
+  const feed = useCell(upcomingFeed, (value) => value);
+  const events = eventsOn(feed.events, today);
+  if (events.length === 0 && !feed.failed) return null;
+
+  return (
+    <Section title={t("calendar.events")}>
+      {feed.failed && <ReadFailure />}
+      {events.length > 0 && <EventList date={today} events={events} calendars={feed.calendars} />}
+    </Section>
+  );
 }

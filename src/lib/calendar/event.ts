@@ -1,5 +1,7 @@
-import { addDays, type Day } from "../dates";
+import { addDays, instantAt, wallClock, type Day } from "../dates";
 import type { Tag } from "./tag";
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const FREQUENCIES = ["daily", "weekly", "monthly", "yearly"] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
@@ -20,8 +22,11 @@ export type Calendar = {
 /** Both days are included. */
 export type DayRange = { firstDay: Day; lastDay: Day };
 
+/** An all-day span runs from local midnight to the midnight after its last day. */
+export type Span = DayRange & { start: number; end: number; allDay: boolean };
+
 /** One occurrence, as the system calendar has it. */
-export type CalendarEvent = DayRange & {
+export type CalendarEvent = Span & {
   key: string;
   /** The occurrences of a system series share it. */
   id: string;
@@ -30,10 +35,6 @@ export type CalendarEvent = DayRange & {
   title: string;
   /** Without the tag. */
   notes: string;
-  /** Instants. An all-day event runs from local midnight to the midnight after its last day. */
-  start: number;
-  end: number;
-  allDay: boolean;
   /** Always `#RRGGBB`. */
   color: string;
   /** The system series it belongs to. iOS names none for an occurrence changed on its own. */
@@ -43,7 +44,19 @@ export type CalendarEvent = DayRange & {
 };
 
 /** Enough to find an occurrence again, and nothing that a link should not hold. */
-export type EventRef = Pick<CalendarEvent, "id" | "start" | "end">;
+export type EventRef = Pick<CalendarEvent, "id" | "calendarId" | "start" | "end">;
+
+export function timedSpan(start: number, end: number, zone: string): Span {
+  // An event that ends at midnight does not touch the day that begins then.
+  const lastDay = wallClock(Math.max(start, end - 1), zone).date;
+  return { allDay: false, start, end, firstDay: wallClock(start, zone).date, lastDay };
+}
+
+export function allDaySpan({ firstDay, lastDay }: DayRange, zone: string): Span {
+  const start = instantAt(firstDay, "00:00", zone);
+  const end = instantAt(addDays(lastDay, 1), "00:00", zone);
+  return { allDay: true, start, end, firstDay, lastDay };
+}
 
 export function touches(event: DayRange, range: DayRange): boolean {
   return event.firstDay <= range.lastDay && event.lastDay >= range.firstDay;

@@ -1,7 +1,19 @@
-import type { Calendar, CalendarEvent, DayRange } from "./event";
+import type { Calendar, CalendarEvent, DayRange, EventRef, Frequency, Span } from "./event";
 
-/** `askable`: the system would still show its question. `blocked`: only its settings can help. */
-export type Permission = "granted" | "askable" | "blocked" | "unavailable";
+/** After `refused` the system would ask again. After `blocked` only its settings can help. */
+export type Permission = "granted" | "unasked" | "refused" | "blocked" | "unavailable";
+
+export type Content = {
+  calendarId: string;
+  title: string;
+  /** With the tag, if there is one. */
+  notes: string;
+  span: Span;
+  frequency?: Frequency;
+};
+
+/** What is left out stays as it is. A frequency needs a span, and an event that is no series. */
+export type Change = Partial<Content>;
 
 /** The device's calendar. Any call rejects if the system does. */
 export type CalendarGateway = {
@@ -10,4 +22,23 @@ export type CalendarGateway = {
   calendars: () => Promise<Calendar[]>;
   /** Every occurrence that touches the range, in order. */
   events: (calendars: readonly Calendar[], range: DayRange) => Promise<CalendarEvent[]>;
+  /** The occurrence as it is now. Only what this returns is safe to change. */
+  find: (calendars: readonly Calendar[], ref: EventRef) => Promise<CalendarEvent | undefined>;
+  hasGuests: (event: EventRef) => Promise<boolean>;
+
+  /** Whether the system can hold a new series of this kind. */
+  canRepeat: (calendar: Calendar, allDay: boolean) => boolean;
+  /** Whether one occurrence can leave a series in this calendar. */
+  canRemoveOccurrence: (calendar: Calendar) => boolean;
+  /** Whether `update` can make this change. If not, the event has to be written anew. */
+  canUpdate: (event: CalendarEvent, change: Change) => boolean;
+
+  /** Takes alarms, location and availability from `like`. Resolves with the id. */
+  create: (content: Content, like?: EventRef) => Promise<string>;
+  /** Changes this occurrence alone. Resolves with its id, which may be a new one. */
+  update: (event: CalendarEvent, change: Change) => Promise<string>;
+  updateSeries: (event: CalendarEvent, change: Pick<Change, "title" | "notes">) => Promise<void>;
+  /** Removes this occurrence alone. Resolves with false if the system kept it all the same. */
+  remove: (event: CalendarEvent) => Promise<boolean>;
+  removeSeries: (event: CalendarEvent) => Promise<void>;
 };

@@ -1,4 +1,5 @@
 import type { CalendarPref } from "../settings";
+import type { Calendar } from "./event";
 
 /** A calendar shows unless it was hidden. */
 export function isShown(prefs: readonly CalendarPref[], calendarId: string): boolean {
@@ -7,4 +8,11 @@ export function isShown(prefs: readonly CalendarPref[], calendarId: string): boo
 
 export function withChoice(prefs: readonly CalendarPref[], choice: CalendarPref): CalendarPref[] {
   return [...prefs.filter((pref) => pref.calendarId !== choice.calendarId), choice];
+}
+
+/** Where a new event goes: a calendar that shows, and of those the system's own choice. */
+export function defaultCalendar(calendars: readonly Calendar[], prefs: readonly CalendarPref[]) {
+  const writable = calendars.filter((calendar) => calendar.writable);
+  const shown = writable.filter(({ id }) => isShown(prefs, id));
+  return shown.find(({ primary }) => primary) ?? shown[0] ?? writable[0];
 }

@@ -1,4 +1,4 @@
-import { isDay } from "../dates";
+import { isDay, type Day } from "../dates";
 import { FREQUENCIES, type DayRange, type Frequency } from "./event";
 
 /** Marks separate events as one repeat. Its days say where to look for the others. */
@@ -19,6 +19,13 @@ export function withTag(notes: string, tag: Tag | undefined): string {
   return `${notes}\n\n[diary-repeat ${tag.id} ${tag.repeat} ${tag.firstDay} ${tag.lastDay}]`.trim();
 }
 
-export function tagIdFrom(uuid: string): string {
-  return uuid.slice(-12);
+export function newTag(uuid: string, repeat: Tag["repeat"], day: Day): Tag {
+  return { id: uuid.slice(-12), repeat, firstDay: day, lastDay: day };
+}
+
+/** The same object, if it already covers the days. */
+export function covering(tag: Tag, days: readonly Day[]): Tag {
+  const firstDay = days.reduce((a, b) => (a < b ? a : b), tag.firstDay);
+  const lastDay = days.reduce((a, b) => (a > b ? a : b), tag.lastDay);
+  return firstDay === tag.firstDay && lastDay === tag.lastDay ? tag : { ...tag, firstDay, lastDay };
 }

@@ -2,33 +2,37 @@ import * as System from "expo-calendar/legacy";
 import { Platform } from "react-native";
 
 import {
+  allDaySpan,
+  DAY_MS,
   FREQUENCIES,
   inOrder,
+  timedSpan,
   touches,
   type Calendar,
   type CalendarEvent,
   type DayRange,
+  type EventRef,
+  type Span,
 } from "../calendar/event";
 import { splitTag } from "../calendar/tag";
-import { addDays, instantAt, utcMidnight, wallClock } from "../dates";
+import { utcMidnight } from "../dates";
 import { deviceClock } from "./locale";
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
+export const IS_ANDROID = Platform.OS === "android";
 
 const GREY = "#8E8E93";
 // Android returns only the events that lie wholly inside the range asked for.
-const ANDROID_MARGIN = 70 * DAY_MS;
+const ANDROID_MARGIN = 18 * 7 * DAY_MS;
 // iOS silently cuts a range after four years.
 const LONGEST_QUERY = 3 * 365 * DAY_MS;
 
 export async function readCalendars(): Promise<Calendar[]> {
   // Without the entity type iOS also demands access to Reminders.
   const all = await System.getCalendarsAsync(System.EntityTypes.EVENT);
-  // iOS throws if no calendar is writable, and then there is no default to mark.
-  const main =
-    Platform.OS === "ios"
-      ? await System.getDefaultCalendarAsync().catch(() => undefined)
-      : all.find((calendar) => calendar.isPrimary && !isLocal(calendar));
+  const main = IS_ANDROID
+    ? all.find((calendar) => calendar.isPrimary && !isLocal(calendar))
+    : // It throws if no calendar is writable.
+      await System.getDefaultCalendarAsync().catch(() => undefined);
   return all
     // Android returns no events from a calendar that is switched off in the system.
     .filter((calendar) => calendar.isVisible !== false && calendar.isSynced !== false)
@@ -51,15 +55,15 @@ export async function readEvents(
   const zone = deviceClock.zone();
   const ids = calendars.map(({ id }) => id);
   // A day more on each side covers every time zone.
-  const [from, to] = [
-    utcMidnight(range.firstDay) - DAY_MS,
-    utcMidnight(range.lastDay) + 2 * DAY_MS,
-  ];
+  const from = utcMidnight(range.firstDay) - DAY_MS;
+  const to = utcMidnight(range.lastDay) + 2 * DAY_MS;
+  const margin = IS_ANDROID ? ANDROID_MARGIN : 0;
   const events = new Map<string, CalendarEvent>();
   for (let start = from; start < to; start += LONGEST_QUERY) {
-    for (const row of await readRows(ids, start, Math.min(to, start + LONGEST_QUERY))) {
+    const end = Math.min(to, start + LONGEST_QUERY);
+    for (const row of await readRows(ids, start - margin, end + margin)) {
       const calendar = calendars.find(({ id }) => id === row.calendarId);
-      if (!calendar || row.status === System.EventStatus.CANCELED) continue;
+      if (!calendar || instantOf(row.startDate) > to || instantOf(row.endDate) < from) continue;
       const event = toEvent(row, calendar, zone);
       if (touches(event, range)) events.set(event.key, event);
     }
@@ -67,41 +71,52 @@ export async function readEvents(
   return inOrder([...events.values()]);
 }
 
-/** The library's own records of the occurrences between two instants. */
-export async function readRows(ids: string[], from: number, to: number): Promise<System.Event[]> {
-  const margin = Platform.OS === "android" ? ANDROID_MARGIN : 0;
-  const rows = await System.getEventsAsync(ids, new Date(from - margin), new Date(to + margin));
-  return rows.filter((row) => instantOf(row.startDate) <= to && instantOf(row.endDate) >= from);
+export async function findEvent(
+  calendars: readonly Calendar[],
+  ref: EventRef,
+): Promise<CalendarEvent | undefined> {
+  const calendar = calendars.find(({ id }) => id === ref.calendarId);
+  const row = calendar && (await findRow(ref));
+  if (!row) return undefined;
+  const event = toEvent(row, calendar, deviceClock.zone());
+  if (!IS_ANDROID || event.series) return event;
+  // A series given as a list of dates shows no rule. Like any series, it is stored without an end.
+  const { endDate } = await System.getEventAsync(row.id);
+  return endDate ? event : { ...event, series: { id: row.id, frequency: "other" } };
 }
 
-export function toEvent(row: System.Event, calendar: Calendar, zone: string): CalendarEvent {
-  const times = timesOf(row, zone);
+/** The library's own record of one occurrence. */
+export async function findRow(ref: EventRef): Promise<System.Event | undefined> {
+  const rows = await readRows([ref.calendarId], ref.start - DAY_MS, ref.end + DAY_MS);
+  return rows.find(
+    (row) => row.id === ref.id && spanOf(row, deviceClock.zone()).start === ref.start,
+  );
+}
+
+export async function readRows(ids: string[], from: number, to: number): Promise<System.Event[]> {
+  const rows = await System.getEventsAsync(ids, new Date(from), new Date(to));
+  return rows.filter((row) => row.status !== System.EventStatus.CANCELED);
+}
+
+function toEvent(row: System.Event, calendar: Calendar, zone: string): CalendarEvent {
+  const span = spanOf(row, zone);
   return {
-    key: `${row.id}@${times.start}`,
+    key: `${row.id}@${span.start}`,
     id: row.id,
     calendarId: calendar.id,
     title: row.title ?? "",
     color: calendar.color,
     series: seriesOf(row),
     ...splitTag(row.notes ?? ""),
-    ...times,
+    ...span,
   };
 }
 
-export function timesOf({ startDate, endDate, allDay }: System.Event, zone: string) {
-  const [start, end] = [instantOf(startDate), instantOf(endDate)];
+function spanOf({ startDate, endDate, allDay }: System.Event, zone: string): Span {
   // Android keeps all-day events at UTC midnights; iOS moves them to the present zone.
-  const dayZone = allDay && Platform.OS === "android" ? "utc" : zone;
-  const firstDay = wallClock(start, dayZone).date;
-  // An event that ends at midnight does not touch the day that begins then.
-  const lastDay = wallClock(Math.max(start, end - 1), dayZone).date;
-  return {
-    allDay,
-    firstDay,
-    lastDay,
-    start: allDay ? instantAt(firstDay, "00:00", zone) : start,
-    end: allDay ? instantAt(addDays(lastDay, 1), "00:00", zone) : end,
-  };
+  const dayZone = allDay && IS_ANDROID ? "utc" : zone;
+  const span = timedSpan(instantOf(startDate), instantOf(endDate), dayZone);
+  return allDay ? allDaySpan(span, zone) : span;
 }
 
 export function instantOf(date: string | Date): number {

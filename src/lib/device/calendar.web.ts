@@ -6,6 +6,16 @@ export const deviceCalendar: CalendarGateway = {
   requestPermission: refuse,
   calendars: refuse,
   events: refuse,
+  find: refuse,
+  hasGuests: refuse,
+  canRepeat: () => false,
+  canRemoveOccurrence: () => false,
+  canUpdate: () => false,
+  create: refuse,
+  update: refuse,
+  updateSeries: refuse,
+  remove: refuse,
+  removeSeries: refuse,
 };
 
 function refuse(): Promise<never> {

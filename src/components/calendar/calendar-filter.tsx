@@ -1,0 +1,87 @@
+import ListFilter from "lucide-react-native/icons/list-filter";
+import { useState } from "react";
+
+import type { Calendar } from "@/lib/calendar/event";
+import { isShown } from "@/lib/calendar/prefs";
+import { chooseCalendars } from "@/lib/live/calendar";
+import { useData } from "@/lib/live/hooks";
+import { useLook } from "@/lib/live/look";
+import type { WriteError } from "@/lib/store";
+
+import { Button } from "../ui/button";
+import { RowCard } from "../ui/card";
+import { CheckRow } from "../ui/check-row";
+import { IconButton } from "../ui/icon-button";
+import { Notice } from "../ui/notice";
+import { Sheet } from "../ui/sheet";
+import { useToastFailure } from "../ui/use-toast-failure";
+import { ColorDot } from "./color-dot";
+
+type Props = { calendars: readonly Calendar[] };
+
+export function CalendarFilter({ calendars }: Props) {
+  const { t } = useLook();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton label={t("calendar.filter")} icon={ListFilter} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet title={t("calendar.filter")} onClose={() => setOpen(false)}>
+          <Choices calendars={calendars} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** Always said, since choices imported from another phone can hide the wrong calendar. */
+export function HiddenNotice({ calendars }: Props) {
+  const { t } = useLook();
+  const toastFailure = useToastFailure();
+  const prefs = useData((data) => data.calendarPrefs);
+  const hidden = calendars.filter(({ id }) => !isShown(prefs, id));
+  if (hidden.length === 0) return null;
+
+  async function showAll() {
+    toastFailure(
+      await chooseCalendars(hidden.map(({ id }) => ({ calendarId: id, visible: true }))),
+    );
+  }
+
+  const key = hidden.length === calendars.length ? "calendar.allHidden" : "calendar.hidden";
+  return (
+    <Notice message={t(key, { count: hidden.length })}>
+      <Button kind="quiet" label={t("calendar.showAll")} onPress={showAll} />
+    </Notice>
+  );
+}
+
+function Choices({ calendars }: Props) {
+  const { t } = useLook();
+  const prefs = useData((data) => data.calendarPrefs);
+  const [error, setError] = useState<WriteError>();
+
+  async function choose(calendarId: string, visible: boolean) {
+    const result = await chooseCalendars([{ calendarId, visible }]);
+    setError(result.ok ? undefined : result.error);
+  }
+
+  if (calendars.length === 0) return <Notice message={t("calendar.noCalendars")} />;
+  return (
+    <>
+      {error && <Notice kind="error" message={t(`errors.${error}`)} />}
+      <RowCard>
+        {calendars.map(({ id, title, account, color }) => (
+          <CheckRow
+            key={id}
+            title={title || t("calendar.untitled")}
+            detail={account || undefined}
+            checked={isShown(prefs, id)}
+            onChange={(visible) => choose(id, visible)}
+            trailing={<ColorDot color={color} size={14} />}
+          />
+        ))}
+      </RowCard>
+    </>
+  );
+}

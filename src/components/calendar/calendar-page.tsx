@@ -1,0 +1,60 @@
+import { useFocusEffect } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
+import { useCallback, useState } from "react";
+
+import { monthOf, type Day } from "@/lib/dates";
+import { monthFeed, watchMonth } from "@/lib/live/calendar";
+import { useCell } from "@/lib/live/hooks";
+import { useLook } from "@/lib/live/look";
+import { useToday } from "@/lib/live/now";
+
+import { IconButton } from "../ui/icon-button";
+import { Page, PageScroll } from "../ui/page";
+import { PageHeader } from "../ui/page-header";
+import { AccessCard } from "./access-card";
+import { CalendarFilter, HiddenNotice } from "./calendar-filter";
+import { EventMonth } from "./event-month";
+import { openNewEvent } from "./open-event";
+import { ReadFailure } from "./read-failure";
+
+export function CalendarPage() {
+  const { t } = useLook();
+  const today = useToday();
+  const [chosen, choose] = useState<Day>();
+  const selected = chosen ?? today;
+  const month = monthOf(selected);
+  const feed = useCell(monthFeed, (value) => value);
+  const { permission, calendars } = feed;
+  useFocusEffect(useCallback(() => watchMonth(month), [month]));
+
+  return (
+    <Page>
+      <PageHeader title={t("shell.calendar")}>
+        {permission === "granted" && (
+          <>
+            <CalendarFilter calendars={calendars} />
+            <IconButton
+              solid
+              label={t("calendar.newEvent")}
+              icon={Plus}
+              onPress={() => openNewEvent(selected)}
+            />
+          </>
+        )}
+      </PageHeader>
+      <PageScroll>
+        {feed.failed && <ReadFailure />}
+        <HiddenNotice calendars={calendars} />
+        {permission === "granted" ? (
+          <EventMonth
+            feed={feed}
+            selected={selected}
+            onSelect={(date) => choose(date === today ? undefined : date)}
+          />
+        ) : (
+          permission !== "unknown" && <AccessCard permission={permission} />
+        )}
+      </PageScroll>
+    </Page>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Calendar, CalendarEvent } from "@/lib/calendar/event";
+import { hoursOn } from "@/lib/calendar/labels";
+import type { Day } from "@/lib/dates";
+import { useCell } from "@/lib/live/hooks";
+import { useLook } from "@/lib/live/look";
+import { now } from "@/lib/live/now";
+import { excerpt, LINE_LIMIT } from "@/lib/text";
+
+import { RowCard } from "../ui/card";
+import { Row } from "../ui/row";
+import { ColorDot } from "./color-dot";
+import { openEvent } from "./open-event";
+
+type Props = { date: Day; events: readonly CalendarEvent[]; calendars: readonly Calendar[] };
+
+export function EventList({ date, events, calendars }: Props) {
+  const { t, format } = useLook();
+  const zone = useCell(now, (clock) => clock.zone);
+
+  function detailOf(event: CalendarEvent): string {
+    const calendar = calendars.find(({ id }) => id === event.calendarId);
+    return [hoursOn(date, event, zone, { t, format }), calendar?.title].filter(Boolean).join(" · ");
+  }
+
+  return (
+    <RowCard>
+      {events.map((event) => (
+        <Row
+          key={event.key}
+          title={excerpt(event.title, LINE_LIMIT) || t("calendar.untitled")}
+          detail={detailOf(event)}
+          leading={<ColorDot color={event.color} />}
+          onPress={() => openEvent(event)}
+        />
+      ))}
+    </RowCard>
+  );
+}

@@ -1,0 +1,69 @@
+import { reachOf, type Edit, type Scope } from "@/lib/calendar/edit";
+import type { CalendarEvent } from "@/lib/calendar/event";
+import type { Report } from "@/lib/calendar/steps";
+import type { Day } from "@/lib/dates";
+import type { Look } from "@/lib/live/look";
+
+import { ask } from "../ui/dialog";
+
+export async function askWhichToChange(
+  event: CalendarEvent,
+  edit: Edit,
+  { t, format }: Look,
+): Promise<Scope | undefined> {
+  const title = t("calendar.changeTitle");
+  const one = { value: "one", label: t("calendar.one"), kind: "soft" } as const;
+  const all = { value: "all", label: t("calendar.all"), kind: "soft" } as const;
+  switch (reachOf(event, edit)) {
+    case "single":
+      return "one";
+    case "either":
+      return ask<Scope>({ title, choices: [one, all] });
+    case "one":
+      return ask({ title, message: t("calendar.changeOne"), choices: [one] });
+    case "dates":
+      return ask({ title, message: t("calendar.changeDates"), choices: [all] });
+    case "replace":
+      return ask({
+        title,
+        message: t("calendar.changeRepeat", {
+          date: format.day(edit.after.startDay, "dayMonthYear"),
+        }),
+        choices: [{ value: "all", label: t("calendar.replace"), kind: "danger" }],
+      });
+  }
+}
+
+export function askWhichToDelete({ series, tag }: CalendarEvent, { t }: Look) {
+  const title = t("calendar.deleteTitle");
+  const one = { value: "one", label: t("calendar.one"), kind: "danger" } as const;
+  const all = { value: "all", label: t("calendar.all"), kind: "danger" } as const;
+  if (!series && !tag) {
+    const choices = [{ ...one, label: t("common.delete") }];
+    return ask<Scope>({ title, message: t("calendar.deleteSingle"), choices });
+  }
+  if (series && series.id === undefined) {
+    return ask<Scope>({ title, message: t("calendar.deleteDetached"), choices: [one] });
+  }
+  return ask<Scope>({ title, message: t("calendar.deleteRepeat"), choices: [one, all] });
+}
+
+/** Says what was left undone, if anything was. */
+export async function tellShortfall({ written, missed, doubled }: Report, { t, format }: Look) {
+  const list = (dates: Day[]) =>
+    [...new Set(dates)]
+      .sort()
+      .map((date) => format.day(date, "medium"))
+      .join(" · ");
+  const lines = [
+    missed.length > 0 && t("calendar.partial", { written: list(written), missed: list(missed) }),
+    doubled && t("calendar.doubled"),
+  ].filter(Boolean);
+  if (lines.length === 0) return;
+  await ask({
+    title: t("calendar.partialTitle"),
+    message: lines.join("\n\n"),
+    choices: [],
+    cancel: t("common.close"),
+  });
+}

@@ -1,0 +1,60 @@
+import { useController, useFormContext, useWatch } from "react-hook-form";
+
+import type { Calendar, CalendarEvent } from "@/lib/calendar/event";
+import { REPEATS, type EventForm } from "@/lib/calendar/form";
+import { REPEAT_LIMIT } from "@/lib/dates";
+import { events } from "@/lib/live/calendar";
+import { useLook } from "@/lib/live/look";
+
+import { RepeatDatesField } from "../dates/repeat-dates-field";
+import { Labelled } from "../ui/labelled";
+import { SelectField } from "../ui/select-field";
+import { Text } from "../ui/text";
+
+type Props = { calendars: readonly Calendar[]; event?: CalendarEvent; before: EventForm };
+
+export function RepeatFields({ calendars, event, before }: Props) {
+  const { t, format } = useLook();
+  const { control } = useFormContext<EventForm>();
+  const { field: repeat } = useController({ control, name: "repeat" });
+  const { field: dates, fieldState } = useController({ control, name: "dates" });
+  const [startDay, allDay, calendarId] = useWatch({
+    control,
+    name: ["startDay", "allDay", "calendarId"],
+  });
+
+  // A series that cannot be reached from this occurrence cannot be replaced from it either.
+  const offered = event?.series && event.series.id === undefined ? [] : REPEATS;
+  const choices = before.repeat === "other" ? [before.repeat, ...offered] : offered;
+  const planned = { repeat: repeat.value, dates: [], startDay, allDay, calendarId };
+  const lastDay =
+    repeat.value === before.repeat
+      ? event?.tag?.lastDay
+      : events.separateDays(planned, calendars).at(-1);
+
+  return (
+    <>
+      <Labelled>
+        <SelectField
+          label={t("calendar.repeat")}
+          options={choices.map((value) => ({ value, label: t(`calendar.${value}`) }))}
+          value={repeat.value}
+          onChange={repeat.onChange}
+        />
+        {lastDay !== undefined && repeat.value !== "custom" && (
+          <Text variant="caption" tone="muted">
+            {t("calendar.separate", { date: format.day(lastDay, "dayMonthYear") })}
+          </Text>
+        )}
+      </Labelled>
+      {repeat.value === "custom" && (
+        <RepeatDatesField
+          label={t("calendar.dates")}
+          value={dates.value}
+          error={fieldState.error && t("calendar.needsDates", { limit: REPEAT_LIMIT })}
+          onChange={dates.onChange}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { useFormContext, useFormState, useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { startingAt, type EventForm, type FormTimes } from "@/lib/calendar/form";
+import { useLook } from "@/lib/live/look";
+
+import { DateField } from "../dates/date-field";
+import { TimeField } from "../dates/time-field";
+import { RowCard } from "../ui/card";
+import { CheckRow } from "../ui/check-row";
+
+const NAMES = ["allDay", "startDay", "startTime", "endDay", "endTime"] as const;
+
+export function TimeFields() {
+  const { t, textScale } = useLook();
+  const { control, setValue, trigger } = useFormContext<EventForm>();
+  const [allDay, startDay, startTime, endDay, endTime] = useWatch({ control, name: NAMES });
+  const { errors } = useFormState({ control, name: "endDay" });
+  const times = { allDay, startDay, startTime, endDay, endTime };
+
+  function change(part: Partial<FormTimes>) {
+    const next = { ...times, ...part };
+    for (const name of NAMES) setValue(name, next[name], { shouldDirty: true });
+    void trigger("endDay");
+  }
+
+  // With large text on a narrow screen, the time wraps below its date.
+  const [wide, narrow] = [150, 110].map((width) => ({ flexGrow: 1, flexBasis: width * textScale }));
+  return (
+    <>
+      <RowCard>
+        <CheckRow
+          title={t("calendar.allDay")}
+          checked={allDay}
+          onChange={(checked) => change({ allDay: checked })}
+        />
+      </RowCard>
+      <View style={styles.pair}>
+        <View style={wide}>
+          <DateField
+            label={t("calendar.start")}
+            value={startDay}
+            onChange={(date) => change(startingAt(times, date))}
+          />
+        </View>
+        {!allDay && (
+          <View style={narrow}>
+            <TimeField
+              label={t("calendar.startTime")}
+              value={startTime}
+              onChange={(time) => change(startingAt(times, startDay, time))}
+            />
+          </View>
+        )}
+      </View>
+      <View style={styles.pair}>
+        <View style={wide}>
+          <DateField
+            label={t("calendar.end")}
+            value={endDay}
+            error={errors.endDay && t("calendar.needsOrder")}
+            onChange={(date) => change({ endDay: date })}
+          />
+        </View>
+        {!allDay && (
+          <View style={narrow}>
+            <TimeField
+              label={t("calendar.endTime")}
+              value={endTime}
+              onChange={(time) => change({ endTime: time })}
+            />
+          </View>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ pair: { flexDirection: "row", flexWrap: "wrap", gap: 8 } });

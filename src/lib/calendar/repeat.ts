@@ -1,0 +1,20 @@
+import { addDays, addMonths, isDay, monthOf, REPEAT_LIMIT, yearOf, type Day } from "../dates";
+import type { Frequency } from "./event";
+
+// Android expands every series on the phone as far ahead as any app asks about.
+const YEARS_AHEAD = 10;
+
+/** The further days of a repeat that has to be written as separate events. */
+export function repeatDays(first: Day, frequency: Frequency, today: Day): Day[] {
+  const lastYear = Math.max(yearOf(first), yearOf(today)) + YEARS_AHEAD;
+  // As in a system series, a month that lacks the day is skipped.
+  return Array.from({ length: 2 * REPEAT_LIMIT }, (_, index) => step(first, frequency, index + 1))
+    .filter((day) => isDay(day) && yearOf(day) <= lastYear)
+    .slice(0, REPEAT_LIMIT - 1);
+}
+
+function step(first: Day, frequency: Frequency, count: number): string {
+  if (frequency === "daily") return addDays(first, count);
+  if (frequency === "weekly") return addDays(first, 7 * count);
+  return addMonths(monthOf(first), frequency === "monthly" ? count : 12 * count) + first.slice(7);
+}

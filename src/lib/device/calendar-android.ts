@@ -1,0 +1,77 @@
+import * as System from "expo-calendar/legacy";
+
+import { DAY_MS, type Span } from "../calendar/event";
+import type { Change } from "../calendar/gateway";
+import { stampOf, utcMidnight } from "../dates";
+import { instantOf, readRows } from "./calendar-read";
+import { commonDetails, type Details, type Writer } from "./calendar-writer";
+
+const NEARBY = 35 * DAY_MS;
+const UTC = { timeZone: "UTC", endTimeZone: "UTC" };
+
+export const androidWriter: Writer = {
+  // The library gives an all-day series a duration that the system cannot parse.
+  canRepeat: (calendar, allDay) => !allDay && !calendar.local,
+  // The system ties a cancelled occurrence to its series by the id that a server gave it.
+  canRemoveOccurrence: (calendar) => !calendar.local,
+  // An update ignores the calendar, and goes to the row that the id names: a whole series.
+  canUpdate: (event, change) => change.calendarId === undefined && event.series?.id !== event.id,
+
+  creation: (content, like) => ({
+    ...(like && {
+      location: like.location,
+      alarms: like.alarms,
+      availability: like.availability,
+      accessLevel: like.accessLevel,
+    }),
+    ...commonDetails(content),
+    ...dates(content.span),
+  }),
+
+  update,
+  updateSeries: update,
+
+  async removeOccurrence(row) {
+    if (!row.originalId) return cancel(row.id, row.startDate, row);
+    // It has a row of its own, and deleting that can bring back the occurrence that it replaced.
+    const before = await startsNear(row.originalId, row);
+    await System.deleteEventAsync(row.id);
+    const returned = (await startsNear(row.originalId, row)).find((at) => !before.includes(at));
+    return returned === undefined || cancel(row.originalId, returned, row);
+  },
+};
+
+/** An update keeps what it is not given, except for the alarms and the time zone. */
+function update(row: System.Event, change: Change): Promise<string> {
+  const takesDeviceZone = change.span && (row.allDay || change.frequency);
+  return System.updateEventAsync(row.id, {
+    alarms: row.alarms,
+    ...(!takesDeviceZone && {
+      timeZone: row.timeZone,
+      endTimeZone: row.endTimeZone ?? row.timeZone,
+    }),
+    ...commonDetails(change),
+    ...(change.span && dates(change.span)),
+  });
+}
+
+/** The library reports success whatever the system did, so the result is read back. */
+async function cancel(id: string, start: string | Date, near: System.Event): Promise<boolean> {
+  await System.deleteEventAsync(id, { instanceStartDate: start, futureEvents: false });
+  // A series that has not synced yet now loses all its occurrences, until it is written again.
+  if ((await startsNear(id, near)).length === 0) await update(await System.getEventAsync(id), {});
+  return !(await startsNear(id, near)).includes(start);
+}
+
+async function startsNear(id: string, { calendarId, startDate, endDate }: System.Event) {
+  const from = instantOf(startDate) - NEARBY;
+  const rows = await readRows([calendarId], from, instantOf(endDate) + NEARBY);
+  return rows.filter((row) => row.id === id).map((row) => row.startDate);
+}
+
+/** An all-day event runs from UTC midnight to the UTC midnight after its last day. */
+function dates({ allDay, start, end, firstDay, lastDay }: Span): Details {
+  if (!allDay) return { allDay, startDate: stampOf(start), endDate: stampOf(end) };
+  const endDate = stampOf(utcMidnight(lastDay) + DAY_MS);
+  return { allDay, startDate: stampOf(utcMidnight(firstDay)), endDate, ...UTC };
+}
