@@ -1,5 +1,6 @@
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import type { Calendar } from "@/lib/calendar/event";
 import { isShown } from "@/lib/calendar/prefs";
@@ -14,6 +15,7 @@ import { CheckRow } from "../ui/check-row";
 import { IconButton } from "../ui/icon-button";
 import { Notice } from "../ui/notice";
 import { Sheet } from "../ui/sheet";
+import { Text } from "../ui/text";
 import { useToastFailure } from "../ui/use-toast-failure";
 import { ColorDot } from "./color-dot";
 
@@ -50,9 +52,12 @@ export function HiddenNotice({ calendars }: Props) {
 
   const key = hidden.length === calendars.length ? "calendar.allHidden" : "calendar.hidden";
   return (
-    <Notice message={t(key, { count: hidden.length })}>
+    <View style={styles.hidden}>
+      <Text variant="caption" tone="muted" style={styles.words}>
+        {t(key, { count: hidden.length })}
+      </Text>
       <Button kind="quiet" label={t("calendar.showAll")} onPress={showAll} />
-    </Notice>
+    </View>
   );
 }
 
@@ -85,3 +90,8 @@ function Choices({ calendars }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: { flexDirection: "row", alignItems: "center", marginBottom: -16 },
+  words: { flex: 1 },
+});

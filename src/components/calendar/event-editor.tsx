@@ -31,7 +31,7 @@ export function EventEditor({ calendars, event, before }: Props) {
   const zone = useCell(now, (clock) => clock.zone);
   const form = useForm<EventForm>({
     defaultValues: before,
-    resolver: valibotResolver(eventSchema(before, zone)),
+    resolver: valibotResolver(eventSchema(before, zone), { abortPipeEarly: false }),
   });
   const { isDirty, errors } = useFormState({ control: form.control });
   const leave = useLeaveGuard(isDirty);

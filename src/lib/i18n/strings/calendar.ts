@@ -97,7 +97,7 @@ export const calendar = defineStrings({
     access:
       "Para mostrar y editar tus eventos, la app necesita acceso completo al calendario de este dispositivo. No envía nada a ninguna parte. El diario y las tareas funcionan sin él.",
     allow: "Permitir acceso",
-    openSettings: "Abrir Ajustes",
+    openSettings: "Abrir ajustes del sistema",
     phoneTitle: "El calendario del sistema necesita la app para el móvil",
     phone:
       "Un navegador no puede acceder a tu calendario. El diario y las tareas sí funcionan aquí.",

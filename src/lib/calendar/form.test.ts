@@ -1,0 +1,49 @@
+import { expect, test } from "bun:test";
+import * as v from "valibot";
+
+import { blankForm, eventSchema, spanOf, startingAt, type EventForm } from "./form";
+
+const ZONE = "America/New_York";
+const NOW = { date: "2027-01-27", time: "12:20" };
+const FORM = { ...blankForm("1", "2027-03-13", NOW), title: "Choir" };
+
+function faults(values: Partial<EventForm>) {
+  const { issues = [] } = v.safeParse(eventSchema(FORM, ZONE), { ...FORM, ...values });
+  return issues.map((issue) => `${v.getDotPath(issue)}: ${issue.message}`);
+}
+
+test("a new event takes the next full hour today, and 09:00 on other days", () => {
+  expect(blankForm("1", NOW.date, NOW)).toMatchObject({ startTime: "13:00", endTime: "14:00" });
+  expect(FORM).toMatchObject({ startTime: "09:00", endTime: "10:00" });
+  expect(blankForm("1", NOW.date, { ...NOW, time: "23:30" })).toMatchObject({
+    startTime: "23:00",
+    endDay: "2027-01-28",
+    endTime: "00:00",
+  });
+});
+
+test("the end may equal the start but not precede it", () => {
+  expect(faults({ endTime: "09:00" })).toEqual([]);
+  expect(faults({ endTime: "08:59" })).toEqual(["endDay: order"]);
+  expect(faults({ endTime: "08:59", allDay: true })).toEqual([]);
+  expect(faults({ endDay: "2027-03-12", allDay: true })).toEqual(["endDay: order"]);
+});
+
+test("a custom repeat takes 1 to 50 dates besides its start", () => {
+  const dates = Array.from({ length: 51 }, (_, index) => `${2030 + index}-01-01`);
+  expect(faults({ repeat: "custom", dates: [FORM.startDay] })).toEqual(["dates: required"]);
+  expect(faults({ repeat: "custom", dates: dates.slice(1) })).toEqual([]);
+  expect(faults({ repeat: "custom", dates })).toEqual(["dates: tooMany"]);
+});
+
+test("the end follows the start by the wall clock, across daylight saving", () => {
+  const moved = startingAt(FORM, "2027-03-14", "23:30");
+  expect(moved).toMatchObject({ endDay: "2027-03-15", endTime: "00:30" });
+  expect(spanOf(startingAt(FORM, "2027-03-14"), ZONE).start).toBe(Date.parse("2027-03-14T13:00Z"));
+});
+
+test("a repeat that lands in the daylight-saving gap does not end before it starts", () => {
+  const night = { ...FORM, startTime: "02:30", endTime: "03:00" };
+  const { start, end } = spanOf(startingAt(night, "2027-03-14"), ZONE);
+  expect([start, end]).toEqual([Date.parse("2027-03-14T07:30Z"), start]);
+});
