@@ -6,7 +6,7 @@ export const DAY_MS = 86_400_000;
 
 const UNITS = { daily: "days", weekly: "weeks", monthly: "months", yearly: "years" } as const;
 
-export type Rule = {
+type Rule = {
   frequency: keyof typeof UNITS;
   interval?: number;
   /** Days of a weekly rule; 1 is Monday. */

@@ -31,7 +31,9 @@ export function EventEditor({ calendars, event, before }: Props) {
   const zone = useCell(now, (clock) => clock.zone);
   const form = useForm<EventForm>({
     defaultValues: before,
-    resolver: valibotResolver(eventSchema(before, zone), { abortPipeEarly: false }),
+    // Otherwise a missing title would hide the checks that span several fields.
+    criteriaMode: "all",
+    resolver: valibotResolver(eventSchema(before, zone)),
   });
   const { isDirty, errors } = useFormState({ control: form.control });
   const leave = useLeaveGuard(isDirty);
