@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { backupOf, type Backup } from "@/lib/backup/format";
 import { addDays, stampOf } from "@/lib/dates";

@@ -1,5 +1,5 @@
 import { expect, test } from "bun:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { entryOf, sampleEntries } from "../../../scripts/samples/entries";
 import { taskOf } from "../../../scripts/samples/tasks";

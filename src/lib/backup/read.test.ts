@@ -1,5 +1,5 @@
 import { describe, expect, mock, test } from "bun:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { anyContent, backupWith, bytesOf } from "../../../tests/fakes/backups";
 import { entryOf } from "../../../scripts/samples/entries";

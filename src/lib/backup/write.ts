@@ -3,31 +3,12 @@ import { between, inSteps, type Pace } from "./pace";
 
 const RECORDS_A_STEP = 50;
 
+/** Each record as UTF-8 JSON. */
+type Lines = Record<"entries" | "tasks", Uint8Array[]>;
+
 /** A backup as UTF-8 JSON with one record on each line, which a person can read and compare. */
 export async function writeBackup(backup: Backup, pace?: Pace): Promise<Uint8Array<ArrayBuffer>> {
-  const { entries, tasks, calendarPrefs, settings, ...heading } = backup;
-  const encoder = new TextEncoder();
-  const chunks: Uint8Array[] = [];
-
-  function add(text: string) {
-    chunks.push(encoder.encode(text));
-  }
-
-  async function addList(name: string, records: readonly object[], listPace?: Pace) {
-    add(`"${name}":[`);
-    await inSteps(records.length, RECORDS_A_STEP, listPace, (start, end) => {
-      const lines = records.slice(start, end).map((record) => JSON.stringify(record));
-      add(`${start === 0 ? "" : ","}\n${lines.join(",\n")}`);
-    });
-    add("\n],\n");
-  }
-
-  add(`${JSON.stringify(heading).slice(0, -1)},\n`);
-  await addList("entries", entries, between(pace, 0, 0.9));
-  await addList("tasks", tasks, between(pace, 0.9, 1));
-  await addList("calendarPrefs", calendarPrefs);
-  add(`"settings":${JSON.stringify(settings)}}\n`);
-  return joined(chunks);
+  return joined(piecesOf(backup, await linesOf(backup, pace)));
 }
 
 /** One file, unless import would refuse it for its size: then several, each a backup of its own. */
@@ -36,25 +17,66 @@ export async function writeWithinLimit(
   pace?: Pace,
   limit = SIZE_LIMIT,
 ): Promise<Uint8Array<ArrayBuffer>[]> {
-  const bytes = await writeBackup(backup, pace);
-  const { entries, tasks } = backup;
-  if (bytes.length <= limit || entries.length + tasks.length <= 1) return [bytes];
+  function filesOf({ entries, tasks }: Lines): Uint8Array<ArrayBuffer>[] {
+    const pieces = piecesOf(backup, { entries, tasks });
+    if (sizeOf(pieces) <= limit || entries.length + tasks.length <= 1) return [joined(pieces)];
+    const [entryCut, taskCut] = [Math.ceil(entries.length / 2), Math.floor(tasks.length / 2)];
+    return [
+      ...filesOf({ entries: entries.slice(0, entryCut), tasks: tasks.slice(0, taskCut) }),
+      ...filesOf({ entries: entries.slice(entryCut), tasks: tasks.slice(taskCut) }),
+    ];
+  }
+  return filesOf(await linesOf(backup, pace));
+}
 
-  const [entryCut, taskCut] = [Math.ceil(entries.length / 2), Math.floor(tasks.length / 2)];
-  const first = { ...backup, entries: entries.slice(0, entryCut), tasks: tasks.slice(0, taskCut) };
-  const second = { ...backup, entries: entries.slice(entryCut), tasks: tasks.slice(taskCut) };
+async function linesOf({ entries, tasks }: Backup, pace?: Pace): Promise<Lines> {
+  return {
+    entries: await encodeEach(entries, between(pace, 0, 0.9)),
+    tasks: await encodeEach(tasks, between(pace, 0.9, 1)),
+  };
+}
+
+async function encodeEach(records: readonly object[], pace?: Pace): Promise<Uint8Array[]> {
+  const encoder = new TextEncoder();
+  const lines: Uint8Array[] = [];
+  await inSteps(records.length, RECORDS_A_STEP, pace, (start, end) => {
+    for (const record of records.slice(start, end)) {
+      lines.push(encoder.encode(JSON.stringify(record)));
+    }
+  });
+  return lines;
+}
+
+function piecesOf(backup: Backup, { entries, tasks }: Lines): Uint8Array[] {
+  const { app, schemaVersion, exportedAt, calendarPrefs, settings } = backup;
+  const encoder = new TextEncoder();
+  const comma = encoder.encode(",\n");
+  const heading = JSON.stringify({ app, schemaVersion, exportedAt }).slice(0, -1);
+  const ending = JSON.stringify({ calendarPrefs, settings }).slice(1);
+
+  function listed(lines: readonly Uint8Array[]): Uint8Array[] {
+    return lines.flatMap((line, index) => (index === 0 ? [line] : [comma, line]));
+  }
+
   return [
-    ...(await writeWithinLimit(first, between(pace, 0, 0.5), limit)),
-    ...(await writeWithinLimit(second, between(pace, 0.5, 1), limit)),
+    encoder.encode(`${heading},\n"entries":[\n`),
+    ...listed(entries),
+    encoder.encode('\n],\n"tasks":[\n'),
+    ...listed(tasks),
+    encoder.encode(`\n],\n${ending}\n`),
   ];
 }
 
-function joined(chunks: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+function sizeOf(pieces: readonly Uint8Array[]): number {
+  return pieces.reduce((sum, piece) => sum + piece.length, 0);
+}
+
+function joined(pieces: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
+  const bytes = new Uint8Array(sizeOf(pieces));
   let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
+  for (const piece of pieces) {
+    bytes.set(piece, offset);
+    offset += piece.length;
   }
   return bytes;
 }
