@@ -92,6 +92,6 @@ function Choices({ calendars }: Props) {
 }
 
 const styles = StyleSheet.create({
-  hidden: { flexDirection: "row", alignItems: "center", marginBottom: -16 },
-  words: { flex: 1 },
+  hidden: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", marginBottom: -16 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });
