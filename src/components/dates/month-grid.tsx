@@ -53,8 +53,9 @@ export function MonthGrid({ month, onMonthChange, marked, ruled = false, renderD
       </View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false}>
+          {/* New rows for each month, or in a browser a swipe's release would click the new day. */}
           {weeksOf(month, format.weekStart).map((week, row) => (
-            <View key={row} style={styles.week}>
+            <View key={`${month} ${row}`} style={styles.week}>
               {week.map((date, column) => (
                 <View key={column} style={pick(styles, "slot", { ruled: ruled && column > 0 })}>
                   {date && renderDay(date)}
