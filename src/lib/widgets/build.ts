@@ -1,0 +1,161 @@
+import type { CalendarEvent } from "../calendar/event";
+import { addDays, instantAt, monthOf, stampOf, wallClock, type Day } from "../dates";
+import { headline } from "../diary/entry";
+import { entryOn } from "../diary/months";
+import { createFormat, type Format, type Region } from "../i18n/format";
+import { translatorFor, type Translate } from "../i18n/translate";
+import { stickerTilt } from "../stickers/art";
+import { findSticker } from "../stickers/catalogue";
+import { spokenSticker, stickerName } from "../stickers/label";
+import { documentName, splitName } from "../storage/documents";
+import type { State } from "../store";
+import { openTasksOn } from "../tasks/lists";
+import type { Task } from "../tasks/task";
+import { excerpt, LINE_LIMIT } from "../text";
+import { UNKNOWN_STICKER, type WidgetKind } from "./kinds";
+import { blankFrame, spoken, type Frame, type WidgetSnapshot, type Words } from "./snapshot";
+
+const DAYS_AHEAD = 14;
+/** A very full calendar ends the snapshot sooner, so that it stays one small stored value. */
+const FRAME_LIMIT = 150;
+const EVENT_COUNT = 3;
+const TASK_COUNT = 4;
+
+export type Sources = {
+  state: Pick<State, "status" | "data" | "damage">;
+  /** The events are in order. */
+  calendar: {
+    access: "unknown" | "granted" | "missing" | "unavailable";
+    events: readonly CalendarEvent[];
+  };
+  now: number;
+  zone: string;
+  region: Region;
+  /** Supplies the line of a month that did not load. */
+  previous?: WidgetSnapshot;
+};
+
+/** A day, and the means to write about it. */
+type Page = Sources & { date: Day; spokenDate: string; t: Translate; format: Format };
+
+/**
+ * Everything the widgets will show until the app next runs: a frame for now, for each midnight
+ * and for the end of each event on show, and a last one that asks for the app to be opened.
+ */
+export function buildSnapshot(sources: Sources): WidgetSnapshot {
+  const { state, calendar, now, zone, region } = sources;
+  const t = translatorFor(state.data.settings.language);
+  const format = createFormat(state.data.settings.language, region);
+  const events = calendar.access === "granted" ? calendar.events : [];
+  const frames: Frame[] = [];
+  let from = now;
+  let { date } = wallClock(now, zone);
+
+  for (let day = 0; day < DAYS_AHEAD && frames.length < FRAME_LIMIT; day++) {
+    const page = { ...sources, date, spokenDate: format.day(date, "long"), t, format };
+    const daily = {
+      date,
+      dateLabel: format.day(date, "short"),
+      ...diaryOf(page),
+      ...tasksOf(page),
+    };
+    date = addDays(date, 1);
+    const midnight = instantAt(date, "00:00", zone);
+
+    while (from < midnight && frames.length < FRAME_LIMIT) {
+      const next = events.filter(({ end }) => end > from).slice(0, EVENT_COUNT);
+      frames.push({ from, ...daily, ...calendarOf(page, next) });
+      from = Math.min(midnight, ...next.map(({ end }) => end));
+    }
+  }
+  return { updatedAt: stampOf(now), frames: [...frames, blankFrame(t, from)] };
+}
+
+function diaryOf(page: Page): Pick<Frame, "todaySummary" | "stickerId" | "stickerTilt" | "diary"> {
+  const { state, previous, date, t } = page;
+  const entry = entryOn(state.data.entries, date);
+  const isDamaged = documentName("entries", monthOf(date)) in state.damage;
+  const kept =
+    !entry && isDamaged ? previous?.frames.find((frame) => frame.date === date) : undefined;
+  const line = entry ? headline(entry) : (kept?.todaySummary ?? "");
+  const id = (entry ?? kept)?.stickerId ?? null;
+  const sticker = id === null ? "" : spokenSticker(t, id);
+
+  function message(): string {
+    if (line !== "") return "";
+    if (id !== null) return stickerName(t, id);
+    if (entry) return t("widgets.diaryWordless");
+    return t(isDamaged || state.status !== "ready" ? "widgets.unreadable" : "widgets.diaryEmpty");
+  }
+
+  return {
+    todaySummary: line,
+    stickerId: id === null || findSticker(id) ? id : UNKNOWN_STICKER,
+    stickerTilt: stickerTilt(date),
+    diary: wordsFor(page, "diary", message(), [sticker, line]),
+  };
+}
+
+function tasksOf(page: Page): Pick<Frame, "topTasks" | "tasks"> {
+  const { state, date, t } = page;
+  const topTasks = openTasksOn(state.data.tasks, date)
+    .slice(0, TASK_COUNT)
+    .map((task) => ({ title: task.title, time: timeOf(page, task) }));
+  const isWhole =
+    state.status === "ready" &&
+    Object.keys(state.damage).every((name) => splitName(name).section !== "tasks");
+  const message =
+    topTasks.length > 0 ? "" : t(isWhole ? "widgets.tasksEmpty" : "widgets.unreadable");
+  const rows = topTasks.flatMap(({ title, time }) => [title, time]);
+  return { topTasks, tasks: wordsFor(page, "tasks", message, rows) };
+}
+
+function timeOf({ date, t, format }: Page, { dueDate, time }: Task): string {
+  if (dueDate !== null && dueDate < date) return t("widgets.overdue");
+  if (dueDate !== null && dueDate > date) return format.day(dueDate, "short");
+  return time === null ? "" : format.time(time);
+}
+
+const NO_EVENTS = {
+  granted: "widgets.calendarEmpty",
+  missing: "widgets.calendarAccess",
+  unknown: "widgets.unreadable",
+  unavailable: "widgets.unreadable",
+} as const;
+
+function calendarOf(
+  page: Page,
+  events: readonly CalendarEvent[],
+): Pick<Frame, "nextEvents" | "needsCalendarAccess" | "calendar"> {
+  const { calendar, t } = page;
+  const nextEvents = events.map((event) => ({
+    title: excerpt(event.title, LINE_LIMIT) || t("widgets.untitled"),
+    start: startOf(page, event),
+    color: event.color,
+  }));
+  const message = events.length > 0 ? "" : t(NO_EVENTS[calendar.access]);
+  const rows = nextEvents.flatMap(({ title, start }) => [title, start]);
+  return {
+    nextEvents,
+    needsCalendarAccess: calendar.access === "missing",
+    calendar: wordsFor(page, "calendar", message, rows),
+  };
+}
+
+function startOf({ date, zone, t, format }: Page, event: CalendarEvent): string {
+  const { firstDay, allDay, start } = event;
+  if (allDay) return firstDay > date ? format.day(firstDay, "short") : t("widgets.allDay");
+  if (firstDay < date) return t("widgets.now");
+  const time = format.time(wallClock(start, zone).time);
+  return firstDay > date ? `${format.day(firstDay, "short")} ${time}` : time;
+}
+
+function wordsFor(
+  { t, spokenDate }: Page,
+  kind: WidgetKind,
+  message: string,
+  content: string[],
+): Words {
+  const title = t(`widgets.${kind}`);
+  return { title, message, spoken: spoken([title, spokenDate, spoken(content) || message]) };
+}

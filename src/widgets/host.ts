@@ -1,0 +1,4 @@
+import type { WidgetHost } from "@/lib/widgets/snapshot";
+
+/** A browser has no widgets. */
+export const widgetHost: WidgetHost | undefined = undefined;

@@ -1,0 +1,2 @@
+/** Only Android runs JavaScript to draw a widget. */
+export function registerWidgetTask(): void {}
