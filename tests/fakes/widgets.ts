@@ -13,7 +13,6 @@ function factorySettings() {
     defaults: new Map<string, string>(),
     /** iOS: the defaults as WidgetKit last read them. */
     reloaded: new Map<string, string>(),
-    reloads: 0,
     isBroken: false,
   };
 }
@@ -51,7 +50,6 @@ export const extensionStorageModule = {
   reloadWidget(kind?: string) {
     if (kind !== undefined) return;
     homeScreen.reloaded = new Map(homeScreen.defaults);
-    homeScreen.reloads++;
   },
 };
 
