@@ -152,10 +152,10 @@ test("each event says when it is, and gives way to the next when it ends", () =>
   });
   const rows = (time) =>
     at(snapshot, time).nextEvents.map(({ title, start }) => `${title}: ${start}`);
-  expect(rows(NOON)).toEqual(["Ferry: Now", "Market: All day", "Untitled event: 19:00"]);
+  expect(rows(NOON)).toEqual(["Ferry: Now", "Market: All day", "No title: 19:00"]);
   expect(rows("2027-01-27T13:00:00Z")).toEqual([
     "Market: All day",
-    "Untitled event: 19:00",
+    "No title: 19:00",
     "Trip: Fri 29 Jan",
   ]);
   expect(rows("2027-01-30T09:00:00Z")).toEqual(["Trip: All day"]);

@@ -129,7 +129,7 @@ function calendarOf(
 ): Pick<Frame, "nextEvents" | "needsCalendarAccess" | "calendar"> {
   const { calendar, t } = page;
   const nextEvents = events.map((event) => ({
-    title: excerpt(event.title, LINE_LIMIT) || t("widgets.untitled"),
+    title: excerpt(event.title, LINE_LIMIT) || t("calendar.untitled"),
     start: startOf(page, event),
     color: event.color,
   }));
@@ -144,7 +144,7 @@ function calendarOf(
 
 function startOf({ date, zone, t, format }: Page, event: CalendarEvent): string {
   const { firstDay, allDay, start } = event;
-  if (allDay) return firstDay > date ? format.day(firstDay, "short") : t("widgets.allDay");
+  if (allDay) return firstDay > date ? format.day(firstDay, "short") : t("calendar.allDay");
   if (firstDay < date) return t("widgets.now");
   const time = format.time(wallClock(start, zone).time);
   return firstDay > date ? `${format.day(firstDay, "short")} ${time}` : time;
