@@ -99,6 +99,7 @@ test("a month of 1917 is three taps away", async ({ page }) => {
   await openDiary(page, "Calendar");
   await monthTitle(page).click();
   await expectAccessible(page);
+  await expect(button(page, "1917")).toBeInViewport();
   await button(page, "1917").click();
   await button(page, "September 1917").click();
   await button(page, "Wednesday 19 September, written").click();

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { isDay, monthOf, monthsOf, yearOf, type Month } from "@/lib/dates";
 import { useLook } from "@/lib/live/look";
@@ -44,16 +44,15 @@ export function MonthChooser({ month, marked, onChoose, onClose }: Props) {
           selectTextOnFocus
           style={styles.yearField}
         />
-        <ScrollView horizontal keyboardShouldPersistTaps="handled">
-          {years.map((offered) => (
-            <Button
-              key={offered}
-              kind={isYear && offered === year ? "soft" : "quiet"}
-              label={String(offered)}
-              onPress={() => setTyped(String(offered))}
-            />
-          ))}
-        </ScrollView>
+        {years.map((offered) => (
+          <Button
+            key={offered}
+            kind={isYear && offered === year ? "soft" : "quiet"}
+            label={String(offered)}
+            onPress={() => setTyped(String(offered))}
+            style={styles.year}
+          />
+        ))}
       </View>
       {!isYear && (
         <Text variant="caption" tone="muted">
@@ -80,7 +79,9 @@ export function MonthChooser({ month, marked, onChoose, onClose }: Props) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  years: { flexDirection: "row", alignItems: "center", gap: 8 },
+  years: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 4 },
+  // The same for a chosen year, so that choosing one does not wrap the rows anew.
+  year: { paddingHorizontal: 12 },
   yearField: { width: 92, textAlign: "center" },
   months: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   month: {

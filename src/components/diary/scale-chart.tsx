@@ -11,7 +11,7 @@ import { dotColour } from "./dot-colour";
 import { Dots } from "./dots";
 import { useTextZoom } from "./measures";
 
-export const BAR_OPACITY = 0.3;
+export const BAR_OPACITY = 0.4;
 
 const STEP_HEIGHT = 20;
 const AXIS_WIDTH = 16;

@@ -11,8 +11,8 @@ import { StickerPaths } from "../stickers/sticker";
 import { dotColour } from "./dot-colour";
 import { Dots, type Dot } from "./dots";
 
-// Stickers overlap a little, as they would on paper.
-const OVERSIZE = 1.12;
+// A drawing does not fill its box, so the box may be larger than the day.
+const OVERSIZE = 1.05;
 
 type Props = { layout: YearLayout; entries: readonly Entry[]; today: Day };
 
