@@ -3,7 +3,7 @@ import { monthsOf, weeksOf, type Day, type Month } from "../dates";
 const GAP = 22;
 const THREE_COLUMNS_FROM = 500;
 
-export type MonthBox = { month: Month; left: number; top: number; width: number; height: number };
+type MonthBox = { month: Month; left: number; top: number; width: number; height: number };
 
 export type YearLayout = {
   width: number;
