@@ -140,6 +140,7 @@ test("a slow save changes only its own day, although another was opened meanwhil
   phone.storage.delayMs = 2000;
   await press("Save");
   act(() => router.setParams({ date: "2017-11-21" }));
+  phone.storage.delayMs = 0;
   await wait(10_000);
   expect(screen).toHavePathname("/entry/2017-11-21");
   expect(field("One line")).toHaveDisplayValue("Untouched");
