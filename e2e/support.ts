@@ -1,7 +1,10 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { test as base, expect, type Page } from "@playwright/test";
 
-import { memoryStorage, openStore, storedValues, type Content } from "../scripts/samples/stored";
+import { tab } from "../scripts/preview";
+import { memoryStorage, openStore } from "../scripts/samples/stored";
+
+export { button, field, seed } from "../scripts/preview";
 
 /** Every journey starts at noon on this day, and fails on an uncaught error or a request outward. */
 export const TODAY = "2027-01-27";
@@ -20,31 +23,14 @@ export const test = base.extend({
   },
 });
 
-/** Puts content in the browser's storage. Call it before `page.goto`. */
-export async function seed(page: Page, content: Content) {
-  await page.goto("/metadata.json");
-  await page.evaluate(
-    (values) => void Object.assign(localStorage, values),
-    await storedValues(content),
-  );
-}
-
 /** What a reload would find. */
 export async function stored(page: Page) {
   const values = new Map(await page.evaluate(() => Object.entries(localStorage)));
   return (await openStore(memoryStorage(values))).get().data;
 }
 
-export function button(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
-
-export function field(page: Page, name: string) {
-  return page.getByRole("textbox", { name, exact: true });
-}
-
 export function openTab(page: Page, name: string) {
-  return page.getByRole("tab", { name, exact: true }).click();
+  return tab(page, name).click();
 }
 
 export async function expectAccessible(page: Page) {
