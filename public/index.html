@@ -23,8 +23,7 @@
       textarea {
         field-sizing: content;
       }
-      :focus-visible,
-      div:has(> input[type="checkbox"]:focus-visible) {
+      :where(:focus-visible, div:has(> input[type="checkbox"]:focus-visible)) {
         outline: 2px solid var(--accent);
         outline-offset: -1px;
       }

@@ -83,5 +83,6 @@ test("a grid holds each day of its month once, under its weekday", () => {
 
 test("a stamp moves forward even when the clock went back", () => {
   expect(nextStamp(0, "2027-01-01T00:00:00.000Z")).toBe("2027-01-01T00:00:00.001Z");
+  expect(nextStamp(0, "9999-12-31T23:59:59.999Z")).toBe("9999-12-31T23:59:59.999Z");
   expect(nextStamp(5000, stampOf(1000))).toBe(stampOf(5000));
 });

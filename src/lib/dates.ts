@@ -14,6 +14,9 @@ export type Stamp = string;
 /** The most custom repeat dates that a task or an event can have. */
 export const REPEAT_LIMIT = 50;
 
+// A later one would have a five-digit year, and would not load again.
+const LAST_INSTANT = Date.parse("9999-12-31T23:59:59.999Z");
+
 const DAY = /^[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
 const TIME = /^(?:[01]\d|2[0-3]):[0-5]\d$/;
 
@@ -59,7 +62,7 @@ export function addMonths(month: Month, months: number): Month {
 }
 
 /** 0 is Sunday. */
-export function weekdayOf(date: Day): number {
+function weekdayOf(date: Day): number {
   return new Date(utcMidnight(date)).getUTCDay();
 }
 
@@ -98,7 +101,7 @@ export function stampOf(instant: number): Stamp {
 
 /** Always later than `previous`, so a clock set back cannot make an edit lose a merge. */
 export function nextStamp(now: number, previous: Stamp): Stamp {
-  return stampOf(Math.max(now, Date.parse(previous) + 1));
+  return stampOf(Math.min(Math.max(now, Date.parse(previous) + 1), LAST_INSTANT));
 }
 
 // Without a locale Luxon asks the system for one, and may write other digits than 0–9.
