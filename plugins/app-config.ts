@@ -85,7 +85,7 @@ export function appConfig(): ExpoConfig {
     },
     web: { output: "single", favicon: image("favicon") },
     plugins: [
-      "expo-router",
+      ["expo-router", { sitemap: false }],
       [
         "expo-splash-screen",
         {
