@@ -139,6 +139,7 @@ export function createExpoNotifications(platform: string) {
       return identifier;
     }),
     cancelScheduledNotificationAsync: jest.fn(async (identifier: string) => cancel(identifier)),
+    dismissAllNotificationsAsync: jest.fn(async () => notifications.shown.clear()),
     getAllScheduledNotificationsAsync: jest.fn(async () =>
       // The platforms describe a trigger each in their own way, and iOS leaves the date out.
       [...notifications.alarms.values()].map(({ request }) => ({ ...request, trigger: {} })),

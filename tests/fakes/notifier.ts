@@ -47,6 +47,7 @@ export function createFakeNotifier(clock: Clock) {
       note(`cancel ${taskId}`);
       state.scheduled.delete(taskId);
     },
+    clearDelivered: async () => note("clearDelivered"),
     listen: () => () => {},
   };
 

@@ -48,8 +48,10 @@ test("acceptance 9: export, delete all data and Replace bring everything back", 
   await wait(6000);
   expect(files.under("documents")).toHaveLength(1);
 
+  notifications.shown.set("earlier", { identifier: "earlier", content: { title: "An old task" } });
   await answer("Delete all data", "Delete", "Delete everything");
   await wait(6000);
+  expect(notifications.shown.size).toBe(0);
   expect([...phone.storage.values.keys()].filter(isOurs)).toEqual([]);
   expect([...phone.storage.values.values()].join()).not.toContain("Post the parcel");
   expect(files.contents.size).toBe(0);

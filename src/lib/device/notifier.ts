@@ -50,6 +50,8 @@ export const deviceNotifier: Notifier = {
 
   cancel: (taskId) => Notifications.cancelScheduledNotificationAsync(taskId),
 
+  clearDelivered: () => Notifications.dismissAllNotificationsAsync(),
+
   listen(onTap) {
     function report({ notification: { request } }: Notifications.NotificationResponse) {
       Notifications.clearLastNotificationResponse();

@@ -7,5 +7,6 @@ export const deviceNotifier: Notifier = {
   pending: async () => [],
   schedule: () => Promise.reject(new Error("A browser cannot schedule notifications")),
   cancel: async () => {},
+  clearDelivered: async () => {},
   listen: () => () => {},
 };

@@ -3,6 +3,7 @@ import type { Pace } from "../backup/pace";
 import { createSafetyCopy } from "../backup/safety-copy";
 import { stampOf } from "../dates";
 import { deviceFiles } from "../device/files";
+import { deviceNotifier } from "../device/notifier";
 import { ok } from "../result";
 import { drafts } from "./diary";
 import { foregrounds } from "./now";
@@ -16,6 +17,8 @@ export const files = deviceFiles;
 export const safetyCopy = createSafetyCopy(services, drafts, files.copyPlace);
 
 export function eraseAllData() {
+  // A delivered reminder still shows its task's title.
+  deviceNotifier.clearDelivered().catch(() => undefined);
   return eraseEverything(store, drafts, safetyCopy, files);
 }
 

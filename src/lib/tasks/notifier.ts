@@ -13,6 +13,8 @@ export type Notifier = {
   /** Replaces the task's earlier notification, if it has one. */
   schedule: (notification: Pending & { title: string; body: string }) => Promise<void>;
   cancel: (taskId: string) => Promise<void>;
+  /** Takes the reminders that have already gone off out of the system's list. */
+  clearDelivered: () => Promise<void>;
   /** Shows notifications while the app is open and reports taps, even the one that started it. */
   listen: (onTap: (taskId: string) => void) => () => void;
 };
