@@ -31,11 +31,18 @@ export const SettingsSchema = v.object({
   schemaVersion: v.literal(SCHEMA_VERSION, "choice"),
 });
 
+/** Anything that a later release wrote. */
+export const NewerSchema = v.object({
+  schemaVersion: v.pipe(v.number(), v.gtValue(SCHEMA_VERSION)),
+});
+
 export const CalendarPrefSchema = v.object({ calendarId: IdSchema, visible: v.boolean("boolean") });
 
 /** What this device remembers about itself. It is not part of a backup. */
 export const DeviceNotesSchema = v.object({
   backupBannerDismissedAt: v.optional(StampSchema),
+  /** Documents whose damaged text has been shared, so exports no longer warn of them. */
+  sharedDamage: v.optional(v.array(v.string())),
   /** Stored before the first safety copy, so a copy without it has outlived its storage. */
   safetyCopy: v.optional(
     v.object({

@@ -1,4 +1,4 @@
-import { damagedTextFile, deliverExport, prepareExport } from "@/lib/backup/export";
+import { deliverDamagedText, deliverExport, prepareExport } from "@/lib/backup/export";
 import type { Deliver } from "@/lib/backup/files";
 import type { Translate } from "@/lib/i18n/translate";
 import { files } from "@/lib/live/backup";
@@ -37,9 +37,9 @@ export async function runExport({ t, format, working }: FlowTools): Promise<void
 export async function shareDamagedText(t: Translate): Promise<void> {
   const deliver = await chooseWay(t);
   if (!deliver) return;
-  await damagedTextFile(services)
-    .then((file) => deliver([file]))
-    .catch(() => tell(t, t("backup.notExported"), t("backup.cannotShare")));
+  await deliverDamagedText(services, deliver).catch(() =>
+    tell(t, t("backup.notExported"), t("backup.cannotShare")),
+  );
 }
 
 function goOn(title: string, message: string, label: string) {

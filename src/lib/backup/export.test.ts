@@ -4,7 +4,7 @@ import { entryOf, sampleEntries } from "../../../scripts/samples/entries";
 import { sampleTasks } from "../../../scripts/samples/tasks";
 import { backupWith, servicesHolding } from "../../../tests/fakes/backups";
 import { openServices } from "../../../tests/fakes/services";
-import { damagedTextFile, deliverExport, prepareExport } from "./export";
+import { deliverDamagedText, deliverExport, prepareExport } from "./export";
 import { readBackup } from "./read";
 import { writeBackup, writeWithinLimit } from "./write";
 
@@ -49,14 +49,30 @@ test("an export without a month that cannot be read says so, also in its name", 
   expect((await prepareExport(app)).missing).toEqual([]);
 });
 
-test("damaged text can be shared before and after a save replaces it", async () => {
+async function appWithDamage() {
   const { storage } = await openServices();
   storage.values.set("diary:entries/2027-01@0", '[{"summary":"Still legible');
-  const app = await openServices({ storage });
-  const expected = '# entries/2027-01\n\n[{"summary":"Still legible\n';
-  expect(Buffer.from((await damagedTextFile(app)).bytes).toString()).toBe(expected);
+  return openServices({ storage });
+}
+
+test("damaged text can be shared before and after a save replaces it", async () => {
+  const app = await appWithDamage();
+  const shared = [];
+  const deliver = async ([file]) => shared.push(Buffer.from(file.bytes).toString()) > 0;
+  await deliverDamagedText(app, deliver);
   await app.diary.save("2027-01-27", { summary: "New" });
-  expect(Buffer.from((await damagedTextFile(app)).bytes).toString()).toBe(expected);
+  await deliverDamagedText(app, deliver);
+  const expected = '# entries/2027-01\n\n[{"summary":"Still legible\n';
+  expect(shared).toEqual([expected, expected]);
+});
+
+test("after a save replaces a damaged month, exports are incomplete until its text is shared", async () => {
+  const app = await appWithDamage();
+  await app.diary.save("2027-01-27", { summary: "New" });
+  await deliverDamagedText(app, async () => false);
+  expect((await prepareExport(app)).missing).toEqual(["entries/2027-01"]);
+  await deliverDamagedText(app, async () => true);
+  expect((await prepareExport(app)).missing).toEqual([]);
 });
 
 test("a diary over the size limit comes as several backups that together hold all of it", async () => {

@@ -18,8 +18,11 @@ export type Export = {
 
 export async function prepareExport({ store, clock }: Services, pace?: Pace): Promise<Export> {
   await store.reread();
-  const { data, damage } = store.get();
-  const missing = Object.keys(damage).filter((name) => EXPORTED.includes(splitName(name).section));
+  const { data, damage, rescued } = store.get();
+  const unshared = rescued.filter((name) => !data.device.sharedDamage?.includes(name));
+  const missing = [...new Set([...Object.keys(damage), ...unshared])].filter((name) =>
+    EXPORTED.includes(splitName(name).section),
+  );
   const backup = backupOf(data, clock.now());
   const stem = `diary-backup-${todayOn(clock)}${missing.length > 0 ? "-incomplete" : ""}`;
   const parts = await writeWithinLimit(backup, pace);
@@ -53,8 +56,17 @@ export function damagedNames({ damage, rescued }: Pick<State, "damage" | "rescue
   return [...new Set([...rescued, ...corrupt])];
 }
 
-/** Rejects if storage cannot be read. */
-export async function damagedTextFile({ store, clock }: Services): Promise<OutgoingFile> {
+/** Rejects if storage cannot be read or the file cannot be handed over. */
+export async function deliverDamagedText(services: Services, deliver: Deliver): Promise<void> {
+  const { store } = services;
+  if (!(await deliver([await damagedTextFile(services)]))) return;
+  await store.update((next) => {
+    next.device.sharedDamage = damagedNames(store.get());
+    return ok(undefined);
+  });
+}
+
+async function damagedTextFile({ store, clock }: Services): Promise<OutgoingFile> {
   const sections = (await store.damagedText()).map(({ name, text }) => `# ${name}\n\n${text}\n`);
   return {
     name: `diary-damaged-text-${todayOn(clock)}.txt`,

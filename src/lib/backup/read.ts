@@ -3,7 +3,7 @@ import * as v from "valibot";
 import { EntrySchema, isBlank } from "../diary/entry";
 import { fail, ok, type Result } from "../result";
 import { canonicalStamp, StampSchema } from "../schema";
-import { CalendarPrefSchema, SCHEMA_VERSION, SettingsSchema } from "../settings";
+import { CalendarPrefSchema, NewerSchema, SCHEMA_VERSION, SettingsSchema } from "../settings";
 import { TaskSchema } from "../tasks/task";
 import { faultOf, type Fault, type List } from "./fault";
 import type { PickedFile } from "./files";
@@ -14,7 +14,6 @@ const BYTES_A_STEP = 256 * 1024;
 const RECORDS_A_STEP = 200;
 
 const OursSchema = v.object({ app: v.literal(APP_TAG) });
-const NewerSchema = v.object({ schemaVersion: v.pipe(v.number(), v.gtValue(SCHEMA_VERSION)) });
 const ListSchema = v.custom<unknown[]>(Array.isArray, "list");
 const OutlineSchema = v.object({
   ...OursSchema.entries,

@@ -7,7 +7,7 @@ import { entriesOfMonth, type Months } from "../diary/months";
 import {
   CalendarPrefSchema,
   DeviceNotesSchema,
-  SCHEMA_VERSION,
+  NewerSchema,
   SettingsSchema,
   type CalendarPref,
   type DeviceNotes,
@@ -31,8 +31,6 @@ export type Data = {
 // A shelf holds one document for each of its keys, such as `entries/2027-01`.
 const SHELVES = ["entries", "tasks", "drafts"] as const;
 const SINGLES = ["calendarPrefs", "settings", "device"] as const;
-
-const NewerSchema = v.object({ schemaVersion: v.pipe(v.number(), v.gtValue(SCHEMA_VERSION)) });
 
 export function emptyData(settings: Settings): Data {
   return { entries: {}, tasks: {}, drafts: {}, calendarPrefs: [], settings, device: {} };
