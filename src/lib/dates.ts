@@ -11,6 +11,9 @@ export type Time = string;
 /** An instant as `toISOString()` writes it, so these also compare as text. */
 export type Stamp = string;
 
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
 /** The most custom repeat dates that a task or an event can have. */
 export const REPEAT_LIMIT = 50;
 

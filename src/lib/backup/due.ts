@@ -1,7 +1,6 @@
-import { stampOf, type Stamp } from "../dates";
+import { DAY_MS, stampOf, type Stamp } from "../dates";
 import type { Data } from "../storage/documents";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const DUE_AFTER_MS = 30 * DAY_MS;
 const DISMISSED_FOR_MS = 7 * DAY_MS;
 

@@ -1,8 +1,6 @@
 import { addDays, instantAt, wallClock, type Day } from "../dates";
 import type { Tag } from "./tag";
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
-
 export const FREQUENCIES = ["daily", "weekly", "monthly", "yearly"] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
 

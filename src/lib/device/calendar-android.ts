@@ -1,8 +1,8 @@
 import * as System from "expo-calendar/legacy";
 
-import { DAY_MS, type Span } from "../calendar/event";
+import type { Span } from "../calendar/event";
 import type { Change } from "../calendar/gateway";
-import { stampOf, utcMidnight } from "../dates";
+import { DAY_MS, stampOf, utcMidnight } from "../dates";
 import { instantOf, readRows } from "./calendar-read";
 import { commonDetails, type Details, type Writer } from "./calendar-writer";
 

@@ -3,7 +3,6 @@ import { Platform } from "react-native";
 
 import {
   allDaySpan,
-  DAY_MS,
   FREQUENCIES,
   inOrder,
   timedSpan,
@@ -15,7 +14,7 @@ import {
   type Span,
 } from "../calendar/event";
 import { splitTag } from "../calendar/tag";
-import { utcMidnight } from "../dates";
+import { DAY_MS, utcMidnight } from "../dates";
 import { deviceClock } from "./locale";
 
 export const IS_ANDROID = Platform.OS === "android";

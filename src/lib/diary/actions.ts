@@ -3,7 +3,7 @@ import * as v from "valibot";
 import { todayOn, type Day } from "../dates";
 import { fail, ok, type Result } from "../result";
 import type { Services, WriteError } from "../store";
-import { BLANK, FieldsSchema, revise, type Entry, type Fields } from "./entry";
+import { BLANK, FieldsSchema, revise, textsOf, type Entry, type Fields } from "./entry";
 import { entryOn, setDay } from "./months";
 
 export type DiaryError = WriteError | "future" | "tooLong" | "occupied";
@@ -68,8 +68,4 @@ function keepingDisplaced(entry: Entry, changes: Partial<Fields>): Partial<Field
   const kept = textsOf(next);
   const displaced = textsOf(entry).filter((old) => !kept.some((text) => text.includes(old)));
   return { ...changes, body: [next.body, ...displaced].join("\n\n") };
-}
-
-function textsOf({ summary, body, gratitude, reflection }: Fields): string[] {
-  return [summary, body, ...gratitude, reflection];
 }

@@ -10,7 +10,7 @@ export const SCALES = ["mood", "energy", "focus"] as const;
 export const GRATITUDE_ITEMS = 3;
 const EXCERPT_LENGTH = 120;
 
-export const StepSchema = v.nullable(v.picklist(STEPS, "scale"));
+const StepSchema = v.nullable(v.picklist(STEPS, "scale"));
 
 /** What the diarist writes. The form, the store and import all check it with this. */
 export const FieldsSchema = v.object({
@@ -108,6 +108,11 @@ export function headline(entry: Entry): string {
   if (hasText(entry.summary)) return entry.summary;
   const text = [entry.body, entry.reflection, ...entry.gratitude].find(hasText) ?? "";
   return excerpt(text.trim(), EXCERPT_LENGTH);
+}
+
+/** What was written on a day, in the order of its page. */
+export function textsOf({ summary, body, gratitude, reflection }: Fields): string[] {
+  return [summary, body, ...gratitude, reflection];
 }
 
 function kindOf(fields: Fields): "oneLine" | "full" {

@@ -7,7 +7,7 @@ import { SECTIONS } from "./sections";
 
 type Sections = typeof SECTIONS;
 
-export type StringKey =
+type StringKey =
   | {
       [Name in keyof Sections]: `${Name}.${keyof Sections[Name]["en"] & string}`;
     }[keyof Sections]

@@ -1,9 +1,7 @@
 import { createCell } from "../cell";
-import { wallClock, type Day } from "../dates";
+import { MINUTE_MS, wallClock, type Day } from "../dates";
 import { deviceClock } from "../device/locale";
 import { useCell } from "./hooks";
-
-const MINUTE = 60_000;
 
 /** The wall clock, to the minute. It also follows a change of the clock or of the time zone. */
 export const now = createCell(read());
@@ -23,7 +21,7 @@ export function startClock(): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function tick() {
     refreshNow();
-    timer = setTimeout(tick, MINUTE - (deviceClock.now() % MINUTE));
+    timer = setTimeout(tick, MINUTE_MS - (deviceClock.now() % MINUTE_MS));
   }
   tick();
   return () => clearTimeout(timer);

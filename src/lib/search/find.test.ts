@@ -3,11 +3,11 @@ import * as fc from "fast-check";
 
 import { entryOf } from "../../../scripts/samples/entries";
 import { addDays } from "../dates";
-import type { Entry, Fields } from "../diary/entry";
+import { textsOf, type Entry, type Fields } from "../diary/entry";
 import { fold } from "../fold";
 import { findDays } from "./find";
 import { createWordIndex } from "./word-index";
-import { termsOf, textsOf } from "./words";
+import { termsOf } from "./words";
 
 const NAMES = { rainbow: "Rainbow", tea: "Thé" };
 

@@ -1,8 +1,7 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
-import { headline, type Entry } from "../diary/entry";
+import { headline, textsOf, type Entry } from "../diary/entry";
 import { fold } from "../fold";
-import { textsOf } from "./words";
 
 /** A line of a result, as stretches of the diarist's own text that do or do not match. */
 export type Passage = { text: string; isMatch: boolean }[];

@@ -1,6 +1,6 @@
-import type { Entry } from "../diary/entry";
+import { textsOf, type Entry } from "../diary/entry";
 import { fold } from "../fold";
-import { textsOf, wordsOf } from "./words";
+import { wordsOf } from "./words";
 
 export type WordIndex = ReturnType<typeof createWordIndex>;
 

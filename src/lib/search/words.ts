@@ -1,13 +1,7 @@
-import type { Entry } from "../diary/entry";
 import { fold } from "../fold";
 
 // Runs of an alphabet, or of katakana. The rest of Japanese has no word ends to find.
 const WORD = /[a-z\u00df-\u1fff]{3,}|[\u30a1-\u30fa\u30fc]{3,}/g;
-
-/** What was written on a day, in the order of its page. */
-export function textsOf({ summary, body, gratitude, reflection }: Entry): string[] {
-  return [summary, body, ...gratitude, reflection];
-}
 
 /** The folded parts of a query, each of which must match. */
 export function termsOf(query: string): string[] {

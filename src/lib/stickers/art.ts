@@ -1,9 +1,8 @@
+import { DAY_MS, utcMidnight, type Day } from "../dates";
 import generated from "./art.generated.json";
 import { layersMarkup, STICKER_BOX, withDieCut, type StickerLayer } from "./layers";
 
-export { STICKER_BOX, type StickerLayer };
-
-const DAY_MS = 86_400_000;
+export { STICKER_BOX };
 
 const LAYERS = new Map(Object.entries(generated).map(([id, drawing]) => [id, withDieCut(drawing)]));
 
@@ -28,11 +27,10 @@ export function stickerSvg(id: string): string {
 }
 
 /**
- * Degrees from -6 to 6 for a YYYY-MM-DD date. Stepping by 5 through the 13 angles keeps a day at
+ * Degrees from -6 to 6. Stepping by 5 through the 13 angles keeps a day at
  * least 4° from the days beside, above and below it in a month grid.
  */
-export function stickerTilt(date: string): number {
-  const day = Math.floor(Date.parse(date) / DAY_MS);
-  if (Number.isNaN(day)) return 0;
+export function stickerTilt(date: Day): number {
+  const day = utcMidnight(date) / DAY_MS;
   return ((((day * 5) % 13) + 13) % 13) - 6;
 }

@@ -88,7 +88,7 @@ const IDS = {
 
 const SHEET_ORDER: SheetId[] = ["feelings", "weather", "people", "home", "work", "outings"];
 
-export type SheetId = keyof typeof IDS;
+type SheetId = keyof typeof IDS;
 export type StickerId = (typeof IDS)[SheetId][number];
 export type Sticker = { id: string; emojiOrAsset: string; labelKey: string };
 export type Sheet = { id: SheetId; stickers: Sticker[] };

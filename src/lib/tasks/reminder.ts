@@ -1,7 +1,6 @@
-import { instantAt } from "../dates";
+import { MINUTE_MS, instantAt } from "../dates";
 import type { Task } from "./task";
 
-const MINUTE = 60_000;
 const DEFAULT_TIME = "09:00";
 
 /** An open task's reminder, past or to come. */
@@ -13,5 +12,5 @@ export function reminderInstant(
   zone: string,
 ): number | null {
   if (dueDate === null || reminderOffsetMin === null) return null;
-  return instantAt(dueDate, time ?? DEFAULT_TIME, zone) - reminderOffsetMin * MINUTE;
+  return instantAt(dueDate, time ?? DEFAULT_TIME, zone) - reminderOffsetMin * MINUTE_MS;
 }
