@@ -1,0 +1,184 @@
+import { expect, type Page } from "@playwright/test";
+
+import { addDays, type Day } from "@/lib/dates";
+import { allEntries } from "@/lib/diary/months";
+import { allTasks } from "@/lib/tasks/pages";
+
+import { PHONE } from "../scripts/browser";
+import { button, field, openTab, stored, test } from "./support";
+
+const LONG_BODY = "Walked the coast path — “slowly”, 散歩 🌧️ <b>%{name}</b>.\n\n".repeat(80).trim();
+
+// The flight sets the zone, which Chromium lets only one session do.
+test.use({ timezoneId: "" });
+
+test("a month of writing, with a flight and a new language, arrives whole on a new device", async ({
+  page,
+  browser,
+  baseURL,
+}) => {
+  const device = await page.context().newCDPSession(page);
+  const flyTo = (timezoneId: string) =>
+    device.send("Emulation.setTimezoneOverride", { timezoneId });
+  const lines = new Map<Day, string>();
+
+  async function writeLine(date: Day, line: string, label = "One line") {
+    await expect(field(page, label)).toHaveValue("");
+    await field(page, label).fill(line);
+    await field(page, label).press("Enter");
+    lines.set(date, line);
+    await expect.poll(() => storedLines(page)).toEqual(lines);
+  }
+
+  async function writeEvenings(first: Day, days: number, label?: string) {
+    for (let day = 0; day < days; day++) {
+      const date = addDays(first, day);
+      await waitUntil(page, `${date}T21:00Z`);
+      await writeLine(date, `Evening of ${date}`, label);
+    }
+  }
+
+  await test.step("a first line, a sticker and two tasks", async () => {
+    await flyTo("Europe/London");
+    await page.goto("/");
+    await writeLine("2027-01-27", "Rainy but calm");
+    await button(page, "Rain").click();
+    await openTab(page, "Tasks");
+    await addTask(page, "Post the parcel", / 28 January/);
+    await addTask(page, "Renew the passport", / 20 February/, { nextMonth: true });
+    await openTab(page, "Today");
+    await expect(page.getByRole("checkbox")).toHaveCount(0);
+    await writeEvenings("2027-01-28", 4);
+    await page.getByRole("checkbox", { name: /^Post the parcel.*overdue/ }).click();
+  });
+
+  await test.step("a long entry, interrupted by a restart", async () => {
+    await writeEvenings("2027-02-01", 1);
+    await button(page, "Write more").click();
+    await field(page, "Body").fill(LONG_BODY);
+    await button(page, /^Mood 4 of 5/).click();
+    await page.reload();
+    await expect(field(page, "Body")).toHaveValue(LONG_BODY);
+    await field(page, "Gratitude 2").fill("Dry socks");
+    await button(page, "Save").click();
+    await expect(page).toHaveURL("/");
+  });
+
+  await test.step("three missed days, two of them filled in", async () => {
+    await writeEvenings("2027-02-05", 1);
+    await openTab(page, "Diary");
+    await page.getByRole("radio", { name: "Calendar" }).click();
+    await button(page, "Tuesday 2 February").click({ delay: 900 });
+    await button(page, "Tired").click();
+    await button(page, "Wednesday 3 February").click();
+    await field(page, "One line").fill("In bed all day");
+    await button(page, "Save").click();
+    await button(page, "Thursday 4 February").click();
+    await button(page, "Close").click();
+    lines.set("2027-02-02", "").set("2027-02-03", "In bed all day");
+    await openTab(page, "Today");
+  });
+
+  await test.step("a line across midnight, and one for yesterday", async () => {
+    await waitUntil(page, "2027-02-06T23:58Z");
+    await field(page, "One line").fill("Home just before");
+    await waitUntil(page, "2027-02-07T00:01Z");
+    await expect(page.getByText(/You began this line on Saturday 6 February/)).toBeVisible();
+    await field(page, "One line").pressSequentially(" midnight");
+    await button(page, "Save").click();
+    await expect(page.getByText("Nothing yet today")).toBeVisible();
+
+    await waitUntil(page, "2027-02-08T01:30Z");
+    await button(page, "Write for yesterday").click();
+    await field(page, "One line").fill("A late Sunday");
+    await button(page, "Save").click();
+    await expect(page).toHaveURL("/");
+    lines.set("2027-02-06", "Home just before midnight").set("2027-02-07", "A late Sunday");
+    await writeEvenings("2027-02-08", 5);
+  });
+
+  await test.step("a flight west over the date line", async () => {
+    await flyTo("Pacific/Auckland");
+    await waitUntil(page, "2027-02-14T20:00Z");
+    await writeLine("2027-02-15", "Monday in Auckland");
+    await flyTo("Pacific/Honolulu");
+    await waitUntil(page, "2027-02-15T05:00Z");
+    await expect(page.getByRole("heading", { name: "14 February" })).toBeVisible();
+    await writeLine("2027-02-14", "Sunday again in Honolulu");
+    await openTab(page, "Diary");
+    await button(page, "Monday 15 February, written").click();
+    await field(page, "Reflection").fill("Written from the day before");
+    await button(page, "Save").click();
+    await openTab(page, "Today");
+    await flyTo("Europe/London");
+    await writeEvenings("2027-02-16", 5);
+    await expect(page.getByRole("checkbox", { name: /^Renew the passport/ })).toBeVisible();
+  });
+
+  await test.step("a week in Spanish, until the diary asks for a backup", async () => {
+    await openTab(page, "Settings");
+    await button(page, "Language, English").click();
+    await page.getByRole("radio", { name: "Español" }).click();
+    await openTab(page, "Hoy");
+    await writeEvenings("2027-02-21", 5, "Una línea");
+    await expect(button(page, "Exportar JSON")).toHaveCount(0);
+    await writeEvenings("2027-02-26", 1, "Una línea");
+  });
+
+  const downloading = page.waitForEvent("download");
+  await button(page, "Exportar JSON").click();
+  const backup = await (await downloading).path();
+  await expect(button(page, "Exportar JSON")).toHaveCount(0);
+
+  const moved = await browser.newPage({ ...PHONE, baseURL });
+  await moved.clock.install({ time: "2027-02-27T09:00Z" });
+  await moved.goto("/diary");
+  const choosing = moved.waitForEvent("filechooser");
+  await button(moved, "Import JSON").click();
+  await (await choosing).setFiles(backup);
+  await expect(moved.getByText(/holds 29 entries and 2 tasks/)).toBeVisible();
+  await button(moved, "Replace").click();
+  await button(moved, "Replace").click();
+  await button(moved, "Replace everything").click();
+  await field(moved, "Buscar").fill("socks");
+  await expect(moved.getByTestId("entry-card")).toHaveText([/1 de febrero.*Dry socks/]);
+
+  const [before, after] = await Promise.all([stored(page), stored(moved)]);
+  expect(before.drafts).toEqual({});
+  expect(after.entries).toEqual(before.entries);
+  expect(await storedLines(moved)).toEqual(lines);
+  expect(
+    allEntries(after.entries).filter(({ kind, stickerId }) => kind === "full" || stickerId),
+  ).toMatchObject([
+    { date: "2027-01-27", stickerId: "rain" },
+    { date: "2027-02-01", body: LONG_BODY, mood: 4, gratitude: ["Dry socks"] },
+    { date: "2027-02-02", stickerId: "tired", kind: "oneLine" },
+    { date: "2027-02-15", reflection: "Written from the day before" },
+  ]);
+  expect(allTasks(after.tasks)).toMatchObject([
+    { title: "Post the parcel", done: true },
+    { title: "Renew the passport", done: false, list: "today" },
+  ]);
+  await moved.close();
+});
+
+/** Jumps to just before the instant, and lets the app's next look at the clock happen. */
+async function waitUntil(page: Page, instant: string) {
+  await page.clock.setSystemTime(Date.parse(instant) - 60_000);
+  await page.clock.fastForward(60_000);
+}
+
+async function storedLines(page: Page) {
+  const entries = allEntries((await stored(page)).entries);
+  return new Map(entries.map(({ date, summary }) => [date, summary]));
+}
+
+async function addTask(page: Page, title: string, due: RegExp, { nextMonth = false } = {}) {
+  await button(page, "Add task").click();
+  await field(page, "Title").fill(title);
+  await button(page, "Due date, None").click();
+  if (nextMonth) await button(page, "Next month").click();
+  await page.getByRole("radio", { name: due }).click();
+  await button(page, "Save").click();
+  await expect(page).toHaveURL("/tasks");
+}
