@@ -15,13 +15,20 @@ import {
   pickerResource,
 } from "./native-words";
 import { withAndroidApp } from "./with-android-app";
+import { withIosCaret } from "./with-ios-caret";
 import { withIosPrivacy } from "./with-ios-privacy";
 import { withIosWidgetFiles } from "./with-ios-widget-files";
 import { withPrivateWidgetPictures } from "./with-private-widget-pictures";
 
 const { light, dark } = PALETTES;
 const HALF_HOUR = 30 * 60_000;
-const OWN_PLUGINS = [withAndroidApp, withPrivateWidgetPictures, withIosPrivacy, withIosWidgetFiles];
+const OWN_PLUGINS = [
+  withAndroidApp,
+  withPrivateWidgetPictures,
+  withIosCaret,
+  withIosPrivacy,
+  withIosWidgetFiles,
+];
 
 const ANDROID_WIDGETS: WithAndroidWidgetsParams = {
   widgets: WIDGET_KINDS.map((kind) => ({
