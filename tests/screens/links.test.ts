@@ -1,0 +1,25 @@
+import { act, screen } from "expo-router/testing-library";
+
+import { widgetLink } from "@/lib/widgets/kinds";
+
+import { field, launch, press, type, wait } from "./app";
+
+test("a widget's link opens its tab, but asks before it closes an editor with unsaved text", async () => {
+  const listen = jest.spyOn(jest.requireMock("expo-linking"), "addEventListener");
+  async function tapWidget(kind) {
+    await act(() => listen.mock.calls.at(-1)[1]({ url: widgetLink(kind) }));
+    await wait(500);
+  }
+
+  await launch();
+  await tapWidget("tasks");
+  await press("Add task");
+  await type("Title", "Unsaved words");
+  await tapWidget("diary");
+  await press("Keep editing");
+  expect(field("Title")).toHaveDisplayValue("Unsaved words");
+
+  await tapWidget("diary");
+  await press("Discard");
+  expect(screen).toHavePathname("/diary");
+});
