@@ -48,6 +48,8 @@ export const DeviceNotesSchema = v.object({
     v.object({
       /** Documents that were already damaged when the copy was made or restored. */
       knownDamage: v.array(v.string()),
+      /** Documents whose read has thrown since. iOS then drops their keys, leaving no other trace. */
+      unread: v.optional(v.array(v.string())),
       /** Tells whether anything has changed since the copy. */
       fingerprint: v.optional(v.string()),
     }),

@@ -80,6 +80,21 @@ test("the copy is not replaced while a month cannot be read", async () => {
   expect(place.writes).toBe(1);
 });
 
+test("a month that iOS drops after a failed read is offered back, not copied over", async () => {
+  const { storage, clock, place, start, keyOf } = await phoneWithCopy();
+  clock.set(TOMORROW);
+  storage.failsToRead = (key) => key.includes("2026-12");
+  await start();
+  storage.values.delete(keyOf("entries/2026-12"));
+  storage.heal();
+
+  const app = await start();
+  expect([app.copy.offer.get(), place.writes]).toEqual([TODAY, 1]);
+  await app.copy.restore();
+  expect(allEntries(app.data().entries)).toEqual(entries);
+  expect((await start()).copy.offer.get()).toBeUndefined();
+});
+
 test("after storage came up empty the offer outlasts new writing and restarts", async () => {
   const { app: before, storage, clock, place, start } = await phoneWithCopy();
   storage.values.clear();

@@ -35,6 +35,14 @@ export function createSafetyCopy(services: Services, drafts: Drafts, place: Copy
     const state = store.get();
     const isLost = state.damage.device !== "unreadable" && hasLostData(state);
     offer.set(isLost ? place?.day() : undefined);
+
+    const known = state.data.device.safetyCopy;
+    const unread = Object.keys(state.damage).filter(
+      (name) =>
+        state.damage[name] === "unreadable" && isRecords(name) && !known?.unread?.includes(name),
+    );
+    if (known && unread.length > 0)
+      await note({ ...known, unread: [...(known.unread ?? []), ...unread] });
     return ok(undefined);
   }
 
@@ -118,16 +126,27 @@ export function createSafetyCopy(services: Services, drafts: Drafts, place: Copy
   };
 }
 
-/** Storage has forgotten the copy, or has damage that the copy may predate. */
+/** Storage has forgotten the copy or a document, or has damage that the copy may predate. */
 function hasLostData(state: State): boolean {
-  const known = state.data.device.safetyCopy?.knownDamage;
-  return !known || damagedRecords(state).some((name) => !known.includes(name));
+  const known = state.data.device.safetyCopy;
+  return (
+    !known ||
+    damagedRecords(state).some((name) => !known.knownDamage.includes(name)) ||
+    (known.unread ?? []).some((name) => hasVanished(state, name))
+  );
+}
+
+function hasVanished({ data, damage }: State, name: string): boolean {
+  const { section, key } = splitName(name);
+  return !damage[name] && !(key in (section === "entries" ? data.entries : data.tasks));
 }
 
 function damagedRecords(state: State): string[] {
-  return damagedNames(state).filter((name) =>
-    ["entries", "tasks"].includes(splitName(name).section),
-  );
+  return damagedNames(state).filter(isRecords);
+}
+
+function isRecords(name: string): boolean {
+  return ["entries", "tasks"].includes(splitName(name).section);
 }
 
 /** Every save moves an `updatedAt`, and every delete takes one away. */
