@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
 
 import { dismissToast } from "@/components/ui/toast";
 import { allEntries } from "@/lib/diary/months";
@@ -35,7 +36,7 @@ export async function press(name: string | RegExp, role = "button") {
 }
 
 export function openTab(name: string) {
-  return press(name, "tab");
+  return press(name, Platform.OS === "ios" ? "button" : "tab");
 }
 
 export function field(label: string) {

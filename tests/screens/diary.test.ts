@@ -72,7 +72,7 @@ describe("the timeline", () => {
     await search("rainy");
     await openTab("Today");
     const listed = jest.spyOn(timeline, "latestFirst");
-    const read = jest.spyOn(words, "textsOf");
+    const read = jest.spyOn(words, "wordsOf");
     await type("One line", "A rainy heron");
     await press("Save");
     expect(listed).not.toHaveBeenCalled();
@@ -84,7 +84,7 @@ describe("the timeline", () => {
   });
 
   test("nothing is prepared for search until the field is used", async () => {
-    const read = jest.spyOn(words, "textsOf");
+    const read = jest.spyOn(words, "wordsOf");
     await openDiary("Timeline");
     expect(read).not.toHaveBeenCalled();
     fireEvent(screen.getByLabelText("Search"), "focus");

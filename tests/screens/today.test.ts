@@ -1,11 +1,13 @@
 import { impactAsync } from "expo-haptics";
 import { fireEvent, screen, within } from "expo-router/testing-library";
+import { AccessibilityInfo } from "react-native";
 
 import { entryOf } from "../../scripts/samples/entries";
 import { phone } from "../fakes/phone";
 import {
   field,
   launch,
+  openTab,
   press,
   restart,
   seed,
@@ -51,6 +53,7 @@ describe("the line", () => {
     expect(screen.queryByText("Saved")).toBeNull();
     await wait(5000);
     expect(screen.getByText("Saved")).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Saved");
     expect(screen.queryByText(/^Not saved/)).toBeNull();
   });
 
@@ -120,7 +123,7 @@ describe("midnight", () => {
     await setAppState("active");
     expect(screen.getByRole("heading", { name: "31 December" })).toBeOnTheScreen();
 
-    await press("Diary", "tab");
+    await openTab("Diary");
     await press(/New year/);
     await type("Body", "Twice");
     await press("Save");

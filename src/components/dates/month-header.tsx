@@ -12,6 +12,7 @@ import { Icon } from "../ui/icon";
 import { IconButton } from "../ui/icon-button";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
+import { useAnnouncement } from "../ui/use-announcement";
 import { MonthChooser } from "./month-chooser";
 
 type Props = {
@@ -24,6 +25,7 @@ type Props = {
 export function MonthHeader({ month, marked = [], onTurn, onJump }: Props) {
   const { t, format } = useLook();
   const [isChoosing, setChoosing] = useState(false);
+  useAnnouncement(format.month(month));
 
   function jump(target: Month) {
     setChoosing(false);

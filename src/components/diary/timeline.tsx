@@ -12,6 +12,7 @@ import { DamageNotice } from "../shell/damage-notice";
 import { EmptyState } from "../ui/empty-state";
 import { PageScroll } from "../ui/page";
 import { Text } from "../ui/text";
+import { useAnnouncement } from "../ui/use-announcement";
 import { EmptyDiary } from "./empty-diary";
 import { EntryList } from "./entry-list";
 import { SearchBar } from "./search-bar";
@@ -81,18 +82,20 @@ function WrittenDays({ months, filter, onFilter }: Props) {
 
 function SearchStatus({ found }: { found: Found | undefined }) {
   const { t } = useLook();
-  if (found?.terms.length === 0) return null;
+  const isAsked = found?.terms.length !== 0;
   const count = found?.entries.length;
+  const words =
+    count === undefined
+      ? t("diary.searching")
+      : t(found?.isClose ? "diary.foundClose" : "diary.found", { count });
+  useAnnouncement(isAsked ? words : undefined);
+  if (!isAsked) return null;
   return (
     <View role="status" aria-live="polite">
       {count === 0 ? (
         <EmptyState title={t("diary.noMatch")} message={t("diary.noMatchHint")} />
       ) : (
-        <Text variant="label">
-          {count === undefined
-            ? t("diary.searching")
-            : t(found?.isClose ? "diary.foundClose" : "diary.found", { count })}
-        </Text>
+        <Text variant="label">{words}</Text>
       )}
     </View>
   );

@@ -16,6 +16,7 @@ import { Sheet } from "../ui/sheet";
 import { themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
+import { useAnnouncement } from "../ui/use-announcement";
 import { usePageWidth, useTextZoom } from "./measures";
 import { YearDrawing } from "./year-drawing";
 
@@ -52,6 +53,8 @@ export function YearSheet({ months, month: open, onChoose, onClose }: Props) {
     onClose();
     onChoose(month);
   }
+
+  useAnnouncement(String(year));
 
   return (
     <Sheet tall title={t("diary.yearSheet")} onClose={onClose}>

@@ -4,7 +4,7 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import NotebookText from "lucide-react-native/icons/notebook-text";
 import PenLine from "lucide-react-native/icons/pen-line";
 import Settings from "lucide-react-native/icons/settings";
-import { useWindowDimensions, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 
 import { useLook } from "@/lib/live/look";
 import { PAGE_WIDTH, TOUCH } from "@/lib/theme";
@@ -22,6 +22,8 @@ const TABS = [
   { route: "settings", title: "shell.settings", icon: Settings },
 ] as const;
 
+// iOS gives the role "tab" no trait, so VoiceOver would not say that it can be pressed.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 const LABEL_SIZE = 12;
 const LABEL_GAP = 6;
 
@@ -48,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={route}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isCurrent}
               onPress={() => navigation.navigate(route)}
               style={[styles.tab, { minWidth: (ems[index] ?? 0) * fontSize + LABEL_GAP }]}

@@ -7,6 +7,7 @@ import { useLook } from "@/lib/live/look";
 import { DraftMark } from "../diary/draft-mark";
 import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
+import { useAnnouncement } from "../ui/use-announcement";
 
 type Props = { entry: Entry | undefined; typed: string | undefined };
 
@@ -14,6 +15,7 @@ type Props = { entry: Entry | undefined; typed: string | undefined };
 export function LineStatus({ entry, typed }: Props) {
   const { t } = useLook();
   const isDraft = typed !== undefined && typed.trim() !== (entry?.summary ?? "");
+  useAnnouncement(entry && !isDraft ? t("common.saved") : undefined);
   return (
     <View aria-live="polite" style={styles.status}>
       {isDraft ? (

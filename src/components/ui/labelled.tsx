@@ -2,11 +2,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "./text";
+import { useAnnouncement } from "./use-announcement";
 
 type Props = { label?: string; error?: string; children: ReactNode };
 
 /** A control with its label above and its error below. */
 export function Labelled({ label, error, children }: Props) {
+  useAnnouncement(error);
   return (
     <View style={styles.stack}>
       {label !== undefined && (

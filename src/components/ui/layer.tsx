@@ -16,7 +16,7 @@ export function Layer({ label, onClose, children }: Props) {
 
   const content = (
     <GestureHandlerRootView>
-      <View style={styles.scrim} onAccessibilityEscape={onClose}>
+      <View collapsable={false} style={styles.scrim} onAccessibilityEscape={onClose}>
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}

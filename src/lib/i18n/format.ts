@@ -68,7 +68,7 @@ export function createFormat(language: Language, region: Region) {
     time(time: Time): string {
       const options: Intl.DateTimeFormatOptions = region.uses24Hours
         ? { hour: "2-digit", minute: "2-digit", hourCycle: "h23" }
-        : { hour: "numeric", minute: "2-digit", hour12: true };
+        : { hour: "numeric", minute: "2-digit", hourCycle: "h12" };
       return write("time", options, Date.parse(`${A_SUNDAY}T${time}:00Z`));
     },
 

@@ -1,0 +1,11 @@
+import { useEffect, useRef } from "react";
+import { AccessibilityInfo } from "react-native";
+
+/** Has a phone's screen reader say these words when they change. `aria-live` works only in a browser. */
+export function useAnnouncement(words: string | undefined): void {
+  const said = useRef(words);
+  useEffect(() => {
+    if (words && words !== said.current) AccessibilityInfo.announceForAccessibility(words);
+    said.current = words;
+  }, [words]);
+}
