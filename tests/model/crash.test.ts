@@ -96,9 +96,14 @@ async function live(sequence, tally) {
       const change = await save(date, EMPTY, () => app.diary.remove(date));
       if (!change?.before) return;
       undo = async () => {
-        if (!isAcknowledged(await app.diary.restore(change.before))) return;
-        expect(days.has(date)).toBe(false);
-        days.set(date, before);
+        const since = days.get(date);
+        const result = await app.diary.restore(change.before);
+        if (!isAcknowledged(result)) return;
+        const { summary, body, mood, stickerId, updatedAt } = result.value.after;
+        days.set(date, since ? { summary, body, mood, stickerId, updatedAt } : before);
+        for (const text of [before.summary, before.body, since?.summary, since?.body]) {
+          expect(`${summary} ${body}`.includes(text ?? "")).toBe(true);
+        }
       };
     },
     async undo() {

@@ -6,6 +6,7 @@ import { readPicked } from "@/lib/backup/read";
 import { wallClock } from "@/lib/dates";
 import type { Translate } from "@/lib/i18n/translate";
 import { files } from "@/lib/live/backup";
+import { drafts } from "@/lib/live/diary";
 import { services, store } from "@/lib/live/services";
 import { presentTranslator } from "@/lib/live/settings";
 
@@ -30,7 +31,9 @@ export async function runImport(tools: FlowTools): Promise<void> {
   const mode = await chooseMode(backup, tools);
   if (!mode) return;
 
-  const result = await working(t("backup.importing"), () => importBackup(services, backup, mode));
+  const result = await working(t("backup.importing"), () =>
+    importBackup({ ...services, drafts }, backup, mode),
+  );
   if (!result.ok) return tell(t, t("backup.notImported"), t(`backup.${result.error}`));
   toast(presentTranslator()(`backup.done_${mode}`));
 }

@@ -182,3 +182,17 @@ test("ten years survive a restart on storage that cannot read back a value over 
   await importBackup(app, backupWith({ entries }), "replace");
   expect(allEntries((await afterRestart(app)).entries)).toEqual(entries);
 });
+
+test("a draft typed before an import does not replace the imported words when it is saved", async () => {
+  const app = await openServices();
+  const form = app.writing.openForm("2027-01-27");
+  form.onType({ ...form.values, body: "Draft body" });
+  await importBackup(
+    app,
+    backupWith({ entries: [entryOf("2027-01-27", { body: "Old body" })] }),
+    "merge",
+  );
+  const restarted = await openServices({ storage: app.storage });
+  const { value } = await restarted.writing.saveForm("2027-01-27");
+  expect(value.after.body).toBe("Draft body\n\nOld body");
+});

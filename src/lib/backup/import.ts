@@ -1,5 +1,6 @@
 import { stampOf } from "../dates";
-import { allEntries, groupByMonth } from "../diary/months";
+import type { Drafts } from "../diary/drafts";
+import { allEntries, entryOn, groupByMonth } from "../diary/months";
 import { fail, ok, type Result } from "../result";
 import type { Data } from "../storage/documents";
 import type { Services, State, WriteError } from "../store";
@@ -8,11 +9,13 @@ import { combineEntries, combineTasks, withDistinctIds, type Mode } from "./comb
 import type { Backup } from "./format";
 
 /** Merges or replaces in one write, so a kill or a full disk leaves all the old data or all the new. */
-export function importBackup(
-  services: Services,
+export async function importBackup(
+  services: Services & { drafts: Drafts },
   backup: Backup,
   mode: Mode,
 ): Promise<Result<undefined, WriteError>> {
+  await services.store.reread();
+  await blindDrafts(services.drafts, services.store.get().data, backup, mode);
   return updateWhole(services, (next, saved) => {
     putRecords(next, saved, previewImport(saved, backup, mode), services.newId);
     if (mode === "merge") return;
@@ -21,6 +24,16 @@ export function importBackup(
     Object.assign(next.settings, backup.settings, { lastExportAt: stampOf(exported) });
     next.calendarPrefs = backup.calendarPrefs;
   });
+}
+
+/** A draft was typed without sight of the entry that comes in, so saving it must keep that text. */
+function blindDrafts(drafts: Drafts, data: Data, backup: Backup, mode: Mode): Promise<void> {
+  const drafted = backup.entries.filter(({ date }) => drafts.on(date));
+  const local = drafted.flatMap(({ date }) => entryOn(data.entries, date) ?? []);
+  for (const { date } of combineEntries(local, drafted, mode).taken) {
+    drafts.change(date, (draft) => ({ ...draft, blind: true }));
+  }
+  return drafts.flush();
 }
 
 export type Preview = ReturnType<typeof previewImport>;

@@ -122,13 +122,26 @@ test.each(["2027-01-05", "2026-03-01"])("an entry moves to %s with its id", asyn
   ]);
 });
 
-test("an entry never moves onto another or into the future, and Undo never overwrites", async () => {
+test("an entry never moves onto another or into the future", async () => {
   const { diary } = await open();
-  const { after } = (await diary.save("2027-01-10", { summary: "There" })).value;
+  await diary.save("2027-01-10", { summary: "There" });
   await diary.save(TODAY, { summary: "Here" });
   expect((await diary.save(TODAY, {}, { to: "2027-01-10" })).error).toBe("occupied");
   expect((await diary.save(TODAY, {}, { to: "2027-01-28" })).error).toBe("future");
-  expect((await diary.restore(after)).error).toBe("occupied");
+});
+
+test("undoing a delete after the day was written again keeps both", async () => {
+  const { diary, on } = await open();
+  await diary.save(TODAY, { summary: "Old line", body: "Old body", mood: 2 });
+  const { before } = (await diary.remove(TODAY)).value;
+  await diary.save(TODAY, { summary: "New", stickerId: "sun" });
+  await diary.restore(before);
+  expect(on(TODAY)).toMatchObject({
+    summary: "New",
+    body: "Old body\n\nOld line",
+    mood: 2,
+    stickerId: "sun",
+  });
 });
 
 test("undoing a sticker keeps a line saved since", async () => {

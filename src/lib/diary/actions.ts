@@ -3,7 +3,15 @@ import * as v from "valibot";
 import { todayOn, type Day } from "../dates";
 import { fail, ok, type Result } from "../result";
 import type { Services, WriteError } from "../store";
-import { BLANK, FieldsSchema, revise, textsOf, type Entry, type Fields } from "./entry";
+import {
+  BLANK,
+  changedFields,
+  FieldsSchema,
+  revise,
+  textsOf,
+  type Entry,
+  type Fields,
+} from "./entry";
 import { entryOn, setDay } from "./months";
 
 export type DiaryError = WriteError | "future" | "tooLong" | "occupied";
@@ -30,7 +38,7 @@ export function createDiary({ store, clock, newId }: Services) {
       const changes = blind && before ? keepingDisplaced(before, typed) : typed;
       if (before?.date !== to && to > todayOn(clock)) return fail("future");
       if (to !== date && entryOn(saved.entries, to)) return fail("occupied");
-      if (!v.is(FieldsSchema, { ...BLANK, ...changes })) return fail("tooLong");
+      if (!fits(changes)) return fail("tooLong");
 
       const after = revise(before, changes, { date: to, now: clock.now(), newId });
       if (after === before) return ok({ before, after });
@@ -44,12 +52,16 @@ export function createDiary({ store, clock, newId }: Services) {
     return save(date, BLANK);
   }
 
-  /** Undo for a delete: the entry comes back exactly, unless its day has been written since. */
+  /** Undo for a delete: the entry comes back exactly, under whatever its day has gained since. */
   function restore(entry: Entry): Outcome {
     return store.update<Change, DiaryError>((next, saved) => {
-      if (entryOn(saved.entries, entry.date)) return fail("occupied");
-      setDay(next.entries, saved.entries, entry.date, entry);
-      return ok({ before: undefined, after: entry });
+      const { date } = entry;
+      const before = entryOn(saved.entries, date);
+      const since = before && keepingDisplaced(entry, changedFields(BLANK, before));
+      if (since && !fits(since)) return fail("occupied");
+      const after = since ? revise(entry, since, { date, now: clock.now(), newId }) : entry;
+      setDay(next.entries, saved.entries, date, after);
+      return ok({ before, after });
     });
   }
 
@@ -60,6 +72,10 @@ export function createDiary({ store, clock, newId }: Services) {
   }
 
   return { save, remove, restore, undoSticker };
+}
+
+function fits(changes: Partial<Fields>): boolean {
+  return v.is(FieldsSchema, { ...BLANK, ...changes });
 }
 
 /** The changes, with whatever text they would replace added to the body. */

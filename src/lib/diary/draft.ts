@@ -8,7 +8,7 @@ import { changedFields, fieldsOf, FieldsSchema, type Entry, type Fields } from "
  * limit applies: a draft keeps whatever was typed or pasted.
  */
 export const DraftSchema = v.object({
-  /** Typed while the day's month could not be read. */
+  /** Typed without sight of the day's entry: its month could not be read, or it was imported later. */
   blind: v.optional(v.literal(true)),
   line: v.optional(v.string()),
   form: v.optional(

@@ -98,7 +98,7 @@ test("unsaved text follows the date to an empty day, but not onto another draft"
   expect((await writing.moveDay(TODAY, "2027-01-01")).error).toBe("occupied");
   await writing.moveDay(TODAY, "2027-01-26");
   expect(drafts.on(TODAY)).toBeUndefined();
-  expect(drafts.on("2027-01-26")).toEqual({ form: { summary: "Line", body: "Body" } });
+  expect(drafts.on("2027-01-26")).toEqual({ line: "Line", form: { body: "Body" } });
 });
 
 test("writing on a day that could not be read replaces none of its words", async () => {

@@ -87,7 +87,7 @@ export function createWriting(store: Store, diary: Diary, drafts: Drafts) {
     if (isOccupied(to)) return fail("occupied");
     const moved = await diary.save(from, {}, { to });
     if (!moved.ok) return moved;
-    type(to, withForm(undefined, unsavedFields(moved.value.after, drafts.on(from))));
+    type(to, drafts.on(from));
     drafts.change(from, () => undefined);
     await drafts.flush();
     return ok(undefined);
