@@ -61,8 +61,13 @@ export function createFormat(language: Language, region: Region) {
       return write(style, DAY_STYLES[style], utcMidnight(date));
     },
 
+    /** A day that stands alone. Spanish and French write one in lower case only within a sentence. */
+    title(date: Day, style: keyof typeof DAY_STYLES): string {
+      return capitalised(write(style, DAY_STYLES[style], utcMidnight(date)));
+    },
+
     month(month: Month, style: keyof typeof MONTH_STYLES = "monthYear"): string {
-      return write(style, MONTH_STYLES[style], utcMidnight(`${month}-01`));
+      return capitalised(write(style, MONTH_STYLES[style], utcMidnight(`${month}-01`)));
     },
 
     time(time: Time): string {
@@ -83,4 +88,8 @@ export function createFormat(language: Language, region: Region) {
       );
     },
   };
+}
+
+function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -48,6 +48,7 @@ test("dates follow the language, and the week and the clock follow the device", 
   expect(createFormat("es", american).day("1917-09-16", "dayMonthYear")).toBe(
     "16 de septiembre de 1917",
   );
+  expect(createFormat("fr", british).title("2027-01-27", "long")).toBe("Mercredi 27 janvier");
   expect(createFormat("de", american).weekdayInitials().join("")).toBe("SMDMDFS");
   expect(createFormat("en", british).time("00:05")).toBe("00:05");
   expect(createFormat("en", american).time("00:05")).toMatch(/^12:05\sAM$/);

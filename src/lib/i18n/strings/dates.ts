@@ -28,7 +28,7 @@ export const dates = defineStrings({
     thisMonth: "Dieser Monat",
     year: "Jahr",
     yearHint: "Gib ein vierstelliges Jahr ein.",
-    count: { one: "%{count} Datum", other: "%{count} Daten" },
+    count: { one: "%{count} Tag", other: "%{count} Tage" },
     chosen: "Gewählt: %{chosen} von höchstens %{limit}",
   },
   fr: {

@@ -108,7 +108,7 @@ export const entry = defineStrings({
     gratitude: "感謝したこと",
     gratitudeItem: "感謝 %{number}",
     reflection: "ふりかえり",
-    reflectionPrompt: "この日から何を持ち帰りますか？",
+    reflectionPrompt: "この日の気づきは？",
     draft: "下書き",
     draftAtRisk: "下書き（端末に保存できていません）",
     draftStays: "未保存の文章は、元の日の下書きとして残ります。",

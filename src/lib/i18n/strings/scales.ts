@@ -28,7 +28,7 @@ export const scales = defineStrings({
     mood1: "Fatal",
     mood2: "Bajo",
     mood3: "Normal",
-    mood4: "Bien",
+    mood4: "Bueno",
     mood5: "Genial",
     energy: "Energía",
     energy1: "Por los suelos",

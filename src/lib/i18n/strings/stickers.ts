@@ -72,7 +72,7 @@ export const stickers = defineStrings({
     choose: "Choisir un autocollant",
     offers: "Autocollants suggérés",
     all: "Tous",
-    search: "Chercher un autocollant",
+    search: "Rechercher",
     none: "Aucun autocollant",
     matches: "Résultats",
     noMatch: "Aucun autocollant pour ce mot",

@@ -212,7 +212,7 @@ export const tasks = defineStrings({
     doneGroup: "完了（%{total}）",
     more: { other: "「タスク」にあと%{count}件" },
     overdue: "期限切れ",
-    reminderPassed: "リマインダーの時刻を経過",
+    reminderPassed: "通知時刻を過ぎました",
     hasReminder: "リマインダーあり",
     hasNotes: "メモあり",
     ticked: "タスクを完了しました",

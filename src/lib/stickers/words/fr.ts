@@ -18,7 +18,7 @@ export const fr: Vocabulary = {
       "cœur",
     ],
     excited: [
-      "Enthousiasme",
+      "Entrain",
       "enthousiasme, enthousiaste, hâte, impatient, surexcité, incroyable, trop bien",
       "étoile",
     ],
