@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import { Platform } from "react-native";
 
 import { Gate } from "@/components/shell/gate";
 import { Providers } from "@/components/shell/providers";
@@ -8,7 +9,8 @@ export { CrashPage as ErrorBoundary } from "@/components/shell/crash-page";
 // A link straight into an editor still has the tabs behind it.
 export const unstable_settings = { anchor: "(tabs)" };
 
-const EDITOR = { presentation: "modal" } as const;
+// A browser would take the screen behind a plain modal out of layout, and its list would lose its place.
+const EDITOR = { presentation: Platform.OS === "web" ? "transparentModal" : "modal" } as const;
 
 export default function RootLayout() {
   return (

@@ -11,6 +11,7 @@ const PAIRS = [
   ["accent", "card"],
   ["onAccent", "accent"],
   ["page", "ink"],
+  ["ink", "raised"],
 ];
 
 function luminance(hex) {

@@ -5,6 +5,8 @@ export type Palette = {
   card: string;
   /** Fields and the track of a segmented switch. */
   well: string;
+  /** The chosen segment, which lies on a well. */
+  raised: string;
   ink: string;
   muted: string;
   hairline: string;
@@ -25,6 +27,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     page: "#faf8f5",
     card: "#ffffff",
     well: "#f3efeb",
+    raised: "#ffffff",
     ink: "#302b28",
     muted: "#6b625c",
     hairline: "#e4ded8",
@@ -40,6 +43,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     page: "#171412",
     card: "#211d1a",
     well: "#2a2521",
+    raised: "#463d37",
     ink: "#f3efeb",
     muted: "#aea39c",
     hairline: "#3a332f",
@@ -55,6 +59,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     page: "#f3e9d6",
     card: "#faf3e4",
     well: "#ece0c8",
+    raised: "#faf3e4",
     ink: "#3d2f21",
     muted: "#6a5842",
     hairline: "#ddcdb0",

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { act, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { entryOf } from "../../scripts/samples/entries";
 import { phone } from "../fakes/phone";
@@ -202,4 +202,20 @@ test.each([
   expect(screen.getByText(message)).toBeOnTheScreen();
   await press("Go to Today");
   expect(screen).toHavePathname("/");
+});
+
+test("the second half of a double tap does not answer the question that the first raised", async () => {
+  const tapAt = (timeStamp: number) => ({ timeStamp, nativeEvent: { pageX: 195, pageY: 450 } });
+  const deleteButton = () => screen.getAllByRole("button", { name: "Delete" }).at(-1);
+  await seed({ entries: [entryOf(TODAY, { summary: "Precious" })] });
+  await launch(`/entry/${TODAY}`);
+  for (const [time, entriesLeft] of [
+    [1000, 1],
+    [1120, 1],
+    [2000, 0],
+  ]) {
+    fireEvent.press(deleteButton(), tapAt(time));
+    await wait();
+    expect(await storedEntries()).toHaveLength(entriesLeft);
+  }
 });

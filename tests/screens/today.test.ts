@@ -98,8 +98,11 @@ describe("midnight", () => {
     await wait(120_000);
     expect(screen.getByRole("heading", { name: "28 January" })).toBeOnTheScreen();
     expect(screen.getByText(/You began this line on Wednesday,? 27 January/)).toBeOnTheScreen();
+    await type("One line", "");
+    await type("One line", "Later");
     await press("Save");
-    expect(await storedEntries()).toMatchObject([{ date: TODAY, summary: "Late" }]);
+    expect(screen.getByText(/Saved to Wednesday,? 27 January/)).toBeOnTheScreen();
+    expect(await storedEntries()).toMatchObject([{ date: TODAY, summary: "Later" }]);
     expect(field("One line")).toHaveDisplayValue("");
   });
 

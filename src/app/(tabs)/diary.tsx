@@ -8,10 +8,16 @@ import { YearButton } from "@/components/diary/year-button";
 import { Page } from "@/components/ui/page";
 import { PageHeader } from "@/components/ui/page-header";
 import { monthOf, type Month } from "@/lib/dates";
+import { erasures } from "@/lib/live/backup";
+import { useCell } from "@/lib/live/hooks";
 import { useLook } from "@/lib/live/look";
 import { useToday } from "@/lib/live/now";
 
 export default function DiaryRoute() {
+  return <Diary key={useCell(erasures, (count) => count)} />;
+}
+
+function Diary() {
   const { t } = useLook();
   const today = useToday();
   const months = useEntriesInView();

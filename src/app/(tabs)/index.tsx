@@ -15,7 +15,7 @@ export default function TodayRoute() {
   const today = useToday();
   return (
     <Page>
-      <PageHeader eyebrow={format.day(today, "weekday")} title={format.day(today, "dayMonth")} />
+      <PageHeader eyebrow={format.title(today, "weekday")} title={format.day(today, "dayMonth")} />
       {/* The clearance keeps the stickers and Save above the keyboard too. */}
       <PageScroll clearance={160}>
         <DamageNotice />

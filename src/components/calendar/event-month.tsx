@@ -41,7 +41,7 @@ export function EventMonth({ feed, selected, onSelect }: Props) {
           />
         )}
       />
-      <Section title={format.day(selected, "long")}>
+      <Section title={format.title(selected, "long")}>
         {events.length > 0 ? (
           <EventList date={selected} events={events} calendars={feed.calendars} />
         ) : isRead ? (

@@ -29,21 +29,19 @@ export function MonthChooser({ month, marked, onChoose, onClose }: Props) {
 
   const isYear = isDay(`${typed}-01-01`);
   const year = isYear ? Number(typed) : yearOf(month);
-  const near = [1, 0, -1].map((offset) => yearOf(today) + offset);
-  const years = [...new Set([...near, ...marked.map(yearOf)])].sort((one, other) => other - one);
+  const near = [-1, 0, 1].map((offset) => yearOf(today) + offset);
+  const years = [...new Set([...near, ...marked.map(yearOf)])].sort((one, other) => one - other);
 
   return (
     <Sheet title={t("dates.chooseMonth")} onClose={onClose}>
+      <Field
+        label={t("dates.year")}
+        value={typed}
+        onChangeText={(text) => setTyped(text.normalize("NFKC").trim())}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
       <View style={styles.years}>
-        <Field
-          bare
-          label={t("dates.year")}
-          value={typed}
-          onChangeText={(text) => setTyped(text.normalize("NFKC").trim())}
-          inputMode="numeric"
-          selectTextOnFocus
-          style={styles.yearField}
-        />
         {years.map((offered) => (
           <Button
             key={offered}
@@ -82,7 +80,6 @@ const useStyles = themedStyles((palette) => ({
   years: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 4 },
   // The same for a chosen year, so that choosing one does not wrap the rows anew.
   year: { paddingHorizontal: 12 },
-  yearField: { width: 92, textAlign: "center" },
   months: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   month: {
     flexGrow: 1,

@@ -25,7 +25,7 @@ export function EntryCard({ entry, terms }: Props) {
     <RowCard testID="entry-card" style={styles.card}>
       <EntryRow
         entry={entry}
-        when={format.day(entry.date, isThisYear ? "long" : "full")}
+        when={format.title(entry.date, isThisYear ? "long" : "full")}
         words={terms.length > 0 ? <Matches entry={entry} terms={terms} /> : undefined}
       >
         <ScaleDots entry={entry} />

@@ -7,11 +7,9 @@ import { underMonths, type TimelineRow } from "@/lib/diary/timeline";
 import { useLook } from "@/lib/live/look";
 import { GUTTER } from "@/lib/theme";
 
+import { LONG_LIST } from "../ui/long-list";
 import { SectionTitle } from "../ui/section";
 import { EntryCard } from "./entry-card";
-
-// Left on, it would hold the old first card in place and hide a new one above it.
-const UNANCHORED = { disabled: true };
 
 type Props = {
   entries: readonly Entry[];
@@ -29,12 +27,11 @@ export function EntryList({ entries, terms, subject, header }: Props) {
 
   return (
     <FlashList
+      {...LONG_LIST}
       ref={list}
       data={underMonths(entries)}
       keyExtractor={(row) => (typeof row === "string" ? row : row.date)}
       getItemType={(row) => typeof row}
-      maintainVisibleContentPosition={UNANCHORED}
-      keyboardShouldPersistTaps="handled"
       // In a browser any scroll counts as a drag, also the one back to the top.
       keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       contentContainerStyle={styles.list}

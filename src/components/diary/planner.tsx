@@ -78,7 +78,7 @@ function StickerForDay({
   const place = usePlaceSticker();
   return (
     <StickerPicker
-      title={format.day(date, "long")}
+      title={format.title(date, "long")}
       text={entry && headline(entry)}
       chosen={entry?.stickerId ?? null}
       onChoose={(id) => void place(date, id)}

@@ -10,6 +10,7 @@ import { stickerName } from "@/lib/stickers/label";
 import { Sticker } from "../stickers/sticker";
 import { EmptyState } from "../ui/empty-state";
 import { Icon } from "../ui/icon";
+import { LONG_LIST } from "../ui/long-list";
 import { Row } from "../ui/row";
 import { Sheet } from "../ui/sheet";
 
@@ -32,6 +33,7 @@ export function StickerIndex({ months, chosen, onChoose, onClose }: Props) {
   return (
     <Sheet tall list title={t("diary.byStickers")} onClose={onClose}>
       <FlashList
+        {...LONG_LIST}
         data={countStickers(allEntries(months))}
         keyExtractor={({ id }) => id}
         ListEmptyComponent={

@@ -11,6 +11,8 @@ export function useOfferRestore(): (change: Change) => void {
   const toastFailure = useToastFailure();
   return ({ before, after }) => {
     if (!before || after) return;
-    toast(t("entry.deleted"), () => void diary.restore(before).then(toastFailure));
+    toast(t("entry.deleted"), () => void diary.restore(before).then(toastFailure), {
+      lasting: true,
+    });
   };
 }

@@ -63,7 +63,7 @@ export function EntryDate({ date, onRefuse }: Props) {
       >
         <View style={styles.eyebrow}>
           <Text variant="label" tone="muted">
-            {format.day(date, "weekday")}
+            {format.title(date, "weekday")}
           </Text>
           {isDraft && <DraftMark />}
         </View>

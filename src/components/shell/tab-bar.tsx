@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ListChecks from "lucide-react-native/icons/list-checks";
@@ -10,7 +11,7 @@ import { useLook } from "@/lib/live/look";
 import { PAGE_WIDTH, TOUCH } from "@/lib/theme";
 
 import { Icon } from "../ui/icon";
-import { themedStyles } from "../ui/styles";
+import { hiddenUnless, themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
 
@@ -31,6 +32,7 @@ const LABEL_GAP = 6;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t, language, textScale } = useLook();
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const { width, fontScale } = useWindowDimensions();
 
   const letterWidth = language === "ja" ? 1 : 0.62;
@@ -42,7 +44,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="navigation"
+      style={[styles.bar, { paddingBottom: insets.bottom }, hiddenUnless(isFocused)]}
+    >
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ route, title, icon }, index) => {
           const isCurrent = state.routes[state.index]?.name === route;

@@ -13,6 +13,7 @@ import { GUTTER, PAGE_WIDTH } from "@/lib/theme";
 import { Button } from "../ui/button";
 import { EmptyState } from "../ui/empty-state";
 import { Field } from "../ui/field";
+import { LONG_LIST } from "../ui/long-list";
 import { SectionTitle } from "../ui/section";
 import { Sheet } from "../ui/sheet";
 import { StickerButton } from "./sticker-button";
@@ -72,11 +73,10 @@ export function StickerPicker({ title, text = "", chosen, onChoose, onClose }: P
         />
       </View>
       <FlashList
+        {...LONG_LIST}
         data={rows}
         extraData={chosen}
         getItemType={(row) => typeof row}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           <EmptyState title={t("stickers.noMatch")} message={t("stickers.noMatchHint")} />

@@ -15,6 +15,7 @@ import { GUTTER } from "@/lib/theme";
 import { DamageNotice } from "../shell/damage-notice";
 import { EmptyState } from "../ui/empty-state";
 import { Icon } from "../ui/icon";
+import { LONG_LIST } from "../ui/long-list";
 import { Row } from "../ui/row";
 import { ReminderBanner } from "./reminder-banner";
 import { TaskRow } from "./task-row";
@@ -37,10 +38,10 @@ export function TaskRows({ list }: { list: TaskList }) {
 
   return (
     <FlashList
+      {...LONG_LIST}
       data={rows}
       keyExtractor={(row) => (typeof row === "string" ? row : `task ${row.id}`)}
       getItemType={(row) => (typeof row === "string" ? row : "task")}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View>

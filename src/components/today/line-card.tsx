@@ -8,6 +8,7 @@ import { draftLine } from "@/lib/diary/draft";
 import { drafts, useEntry, writing } from "@/lib/live/diary";
 import { useCell } from "@/lib/live/hooks";
 import { useLook } from "@/lib/live/look";
+import { useToday } from "@/lib/live/now";
 import { LINE_LIMIT } from "@/lib/text";
 
 import { openEntry } from "../diary/open-entry";
@@ -20,12 +21,14 @@ import { Button } from "../ui/button";
 import { Card } from "../ui/card";
 import { Field } from "../ui/field";
 import { Notice } from "../ui/notice";
+import { toast } from "../ui/toast";
 import { EntrySummary } from "./entry-summary";
 import { LineStatus } from "./line-status";
 
 /** A day's line and sticker: all that most days need. */
 export function LineCard({ date }: { date: Day }) {
-  const { t } = useLook();
+  const { t, format } = useLook();
+  const today = useToday();
   const entry = useEntry(date);
   const typed = useCell(drafts, (all) => draftLine(all.drafts[date]));
   const isFocused = useIsFocused();
@@ -45,7 +48,11 @@ export function LineCard({ date }: { date: Day }) {
   async function save() {
     const result = await writing.saveLine(date);
     setError(result.ok ? undefined : result.error);
-    if (result.ok) offerRestore(result.value);
+    if (!result.ok) return;
+    offerRestore(result.value);
+    // The card now turns to the new day, and its empty field must not read as a loss.
+    if (date !== today && result.value.after)
+      toast(t("today.savedTo", { date: format.day(date, "long") }));
   }
 
   return (

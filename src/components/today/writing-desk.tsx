@@ -41,6 +41,7 @@ export function WritingDesk() {
 function LooseEnds({ today, shown }: { today: Day; shown: Day }) {
   const { t, format } = useLook();
   const draftDates = useDraftDates(shown);
+  const atRisk = useCell(drafts, (all) => all.atRisk);
   const yesterday = addDays(today, -1);
   const isNight = useCell(now, ({ time }) => time < NIGHT_ENDS);
   const isYesterdayEmpty = !useEntry(yesterday) && ![shown, ...draftDates].includes(yesterday);
@@ -59,8 +60,9 @@ function LooseEnds({ today, shown }: { today: Day; shown: Day }) {
       {draftDates.map((date) => (
         <Row
           key={date}
-          title={t("today.unsavedDraft")}
-          detail={format.day(date, "full")}
+          title={t(atRisk ? "entry.draftAtRisk" : "today.unsavedDraft")}
+          tone={atRisk ? "danger" : "ink"}
+          detail={format.title(date, "full")}
           leading={<Icon icon={PencilLine} tone="accent" />}
           onPress={() => openEntry(date)}
         />

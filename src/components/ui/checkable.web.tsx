@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useLook } from "@/lib/live/look";
 
 import type { CheckableProps } from "./checkable";
+import { isStrayTap } from "./stray-tap";
 
 // The library's own box is square and white in every theme, and takes no style.
 const BOX =
@@ -15,6 +16,11 @@ export function Checkable({ label, checked, onChange, style, children }: Checkab
   return (
     <label
       ref={(element) => element?.querySelector("input")?.setAttribute("aria-label", label)}
+      onClickCapture={(click) => {
+        if (!isStrayTap(click, label)) return;
+        click.preventDefault();
+        click.stopPropagation();
+      }}
       style={{ display: "contents", cursor: "pointer" }}
     >
       <style href="checkable" precedence="default">

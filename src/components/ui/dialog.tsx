@@ -55,11 +55,13 @@ export function DialogHost() {
   return (
     <Layer key={question.title} label={question.title} onClose={question.onCancel}>
       <View pointerEvents="box-none" style={styles.frame}>
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-          <Text role="heading" aria-level={2} variant="heading">
-            {question.title}
-          </Text>
-          {question.message !== undefined && <Text tone="muted">{question.message}</Text>}
+        <View style={styles.dialog}>
+          <ScrollView style={styles.words} contentContainerStyle={styles.content}>
+            <Text role="heading" aria-level={2} variant="heading">
+              {question.title}
+            </Text>
+            {question.message !== undefined && <Text tone="muted">{question.message}</Text>}
+          </ScrollView>
           {/* The safe answer comes first for the keyboard, and sits last on the screen. */}
           <View style={styles.answers}>
             <Button
@@ -73,16 +75,16 @@ export function DialogHost() {
               ))}
             </View>
           </View>
-        </ScrollView>
+        </View>
       </View>
     </Layer>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  frame: { flex: 1, justifyContent: "center", paddingHorizontal: GUTTER, paddingVertical: 56 },
+  frame: { flex: 1, justifyContent: "center", paddingHorizontal: GUTTER, paddingVertical: 44 },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: "100%",
     maxWidth: 380,
     alignSelf: "center",
@@ -91,7 +93,13 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.hairline,
   },
-  content: { gap: 8, padding: GUTTER },
-  answers: { flexDirection: "column-reverse", gap: 8, marginTop: 12 },
+  words: { flexGrow: 0 },
+  content: { gap: 8, padding: GUTTER, paddingBottom: 8 },
+  answers: {
+    flexDirection: "column-reverse",
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingBottom: GUTTER,
+  },
   choices: { gap: 8 },
 }));

@@ -1,6 +1,6 @@
 import X from "lucide-react-native/icons/x";
 import { useEffect, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useLook } from "@/lib/live/look";
 import { GUTTER } from "@/lib/theme";
@@ -13,6 +13,9 @@ import { Page, PageScroll } from "./page";
 import { Text } from "./text";
 import { dismissToast } from "./toast";
 
+// With less room than this at normal text size, the title does not fit beside Save.
+const TITLED_WIDTH = 290;
+
 type Props = {
   title: string;
   /** Left out for something that can only be read. */
@@ -24,16 +27,21 @@ type Props = {
 
 /** A modal editor. Save sits in the bar at the top, where no keyboard can cover it. */
 export function EditorPage({ title, onSave, error, children }: Props) {
-  const { t } = useLook();
+  const { t, textScale } = useLook();
+  const { width, fontScale } = useWindowDimensions();
   // An Undo from the screen behind would change what the form has just read.
   useEffect(() => dismissToast(), []);
+  const isTight = width / (textScale * fontScale) < TITLED_WIDTH;
+  const heading = (
+    <Text role="heading" variant="label" tone="muted">
+      {title}
+    </Text>
+  );
   return (
     <Page modal>
       <View style={styles.bar}>
         <IconButton label={t("common.close")} icon={X} onPress={goBack} />
-        <Text role="heading" variant="label" tone="muted" style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.title}>{!isTight && heading}</View>
         {onSave && <Button label={t("common.save")} onPress={onSave} />}
       </View>
       {error !== undefined && (
@@ -41,7 +49,10 @@ export function EditorPage({ title, onSave, error, children }: Props) {
           <Notice kind="error" message={error} />
         </View>
       )}
-      <PageScroll clearance={56}>{children}</PageScroll>
+      <PageScroll clearance={56}>
+        {isTight && heading}
+        {children}
+      </PageScroll>
     </Page>
   );
 }

@@ -7,9 +7,10 @@ import { RADIUS } from "@/lib/theme";
 
 import { Labelled } from "./labelled";
 import { pick, themedStyles } from "./styles";
+import { submitOnReturn } from "./submit-on-return";
 import { useTextStyle } from "./text";
 
-export type FieldProps = Omit<TextInputProps, "maxLength"> & {
+export type FieldProps = Omit<TextInputProps, "maxLength" | "onSubmitEditing"> & {
   /** The accessible name. It is also shown, unless `bare`. */
   label: string;
   bare?: boolean;
@@ -20,6 +21,7 @@ export type FieldProps = Omit<TextInputProps, "maxLength"> & {
   /** In code points. Text is never cut; the field says by how much it is over. */
   limit?: number;
   error?: string;
+  onSubmitEditing?: () => void;
   ref?: Ref<TextInput>;
 };
 
@@ -32,6 +34,7 @@ export function Field({
   error,
   multiline = wraps,
   style,
+  onSubmitEditing,
   ...props
 }: FieldProps) {
   const { palette, t } = useLook();
@@ -39,6 +42,8 @@ export function Field({
   const { lineHeight, ...type } = useTextStyle(paper ? "prose" : "body");
   const over = limit === undefined ? 0 : excess(props.value ?? "", limit);
   const problem = over > 0 ? t("common.tooLong", { count: over }) : error;
+  // A long paste into a line must not push the counter off the screen.
+  const isCapped = wraps && over > 0;
 
   return (
     <Labelled label={bare ? undefined : label} error={problem}>
@@ -49,14 +54,17 @@ export function Field({
         selectionHandleColor={palette.accent}
         multiline={multiline}
         // A field that grows lets the page do the scrolling, which is what follows the caret.
-        scrollEnabled={!multiline}
-        {...(wraps && { blurOnSubmit: true, enterKeyHint: "done" })}
+        scrollEnabled={!multiline || isCapped}
+        {...(wraps ? submitOnReturn(onSubmitEditing) : { onSubmitEditing })}
         {...props}
         style={[
           type,
           // iOS sets a single line off-centre if it has a line height.
           multiline && { lineHeight, textAlignVertical: "top" },
-          pick(styles, paper ? "paper" : "box", { invalid: problem !== undefined }),
+          pick(styles, paper ? "paper" : "box", {
+            invalid: problem !== undefined,
+            capped: isCapped,
+          }),
           style,
         ]}
       />
@@ -76,5 +84,6 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.well,
   },
   paper: { padding: 0, outlineWidth: 0 },
+  capped: { maxHeight: 200 },
   invalid: { borderColor: palette.danger },
 }));

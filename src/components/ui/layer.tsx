@@ -1,8 +1,10 @@
-import { useEffect, type ReactNode } from "react";
+import { usePathname } from "expo-router";
+import { useEffect, useState, type ReactNode } from "react";
 import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
 
+import { isStrayTap } from "./stray-tap";
 import { themedStyles } from "./styles";
 
 type Props = { label: string; onClose: () => void; children: ReactNode };
@@ -14,13 +16,20 @@ export function Layer({ label, onClose, children }: Props) {
     if (Platform.OS !== "web") Keyboard.dismiss();
   }, []);
 
+  // It belongs to the screen that it opened on, which a link or the browser's Back can take away.
+  const path = usePathname();
+  const [openedOn] = useState(path);
+  useEffect(() => {
+    if (path !== openedOn) onClose();
+  }, [path, openedOn, onClose]);
+
   const content = (
     <GestureHandlerRootView>
       <View collapsable={false} style={styles.scrim} onAccessibilityEscape={onClose}>
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(tap) => isStrayTap(tap, "scrim") || onClose()}
           style={StyleSheet.absoluteFill}
         />
         {children}

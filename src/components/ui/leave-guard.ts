@@ -2,6 +2,7 @@ import { router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useRef } from "react";
 
+import { guardClosing } from "@/lib/device/window";
 import { useLook } from "@/lib/live/look";
 
 import { ask } from "./dialog";
@@ -27,6 +28,9 @@ export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => void): () =
       isDone.current = true;
     };
   }, []);
+
+  const hasDraft = onDiscard !== undefined;
+  useEffect(() => guardClosing(() => hasChanges && !hasDraft), [hasChanges, hasDraft]);
 
   async function mayLeave(): Promise<boolean> {
     if (isDone.current) return true;

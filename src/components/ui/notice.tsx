@@ -29,19 +29,24 @@ export function Notice({ kind = "info", title, message, onDismiss, children }: P
 
   return (
     <View role={kind === "error" ? "alert" : undefined} style={pick(styles, "notice", kind)}>
-      <View style={styles.row}>
-        <View style={styles.words}>
-          {title !== undefined && (
-            <Text variant="strong" tone={tone}>
-              {title}
-            </Text>
-          )}
-          <Text tone={title === undefined ? tone : "ink"}>{message}</Text>
-        </View>
-        {onDismiss && (
-          <IconButton label={t("common.dismiss")} icon={X} tone="muted" onPress={onDismiss} />
+      <View style={styles.words}>
+        {title !== undefined && (
+          <Text variant="strong" tone={tone} style={onDismiss && styles.besideDismiss}>
+            {title}
+          </Text>
         )}
+        <Text
+          tone={title === undefined ? tone : "ink"}
+          style={onDismiss && title === undefined && styles.besideDismiss}
+        >
+          {message}
+        </Text>
       </View>
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton label={t("common.dismiss")} icon={X} tone="muted" onPress={onDismiss} />
+        </View>
+      )}
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
@@ -51,7 +56,8 @@ const useStyles = themedStyles((palette) => ({
   notice: { borderRadius: RADIUS.card, borderWidth: 1 },
   info: { backgroundColor: palette.well, borderColor: palette.hairline },
   error: { backgroundColor: palette.card, borderColor: palette.danger },
-  row: { flexDirection: "row" },
-  words: { flex: 1, gap: 2, paddingHorizontal: 16, paddingVertical: 12 },
+  dismiss: { position: "absolute", top: 0, end: 0 },
+  besideDismiss: { marginEnd: 28 },
+  words: { gap: 4, paddingHorizontal: 16, paddingVertical: 12 },
   actions: { flexDirection: "row", flexWrap: "wrap", marginTop: -8, paddingHorizontal: 4 },
 }));

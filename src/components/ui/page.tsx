@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GUTTER, PAGE_WIDTH } from "@/lib/theme";
 
-import { themedStyles } from "./styles";
+import { hiddenUnless, themedStyles } from "./styles";
 import { ToastHost } from "./toast";
+import { usePageFocus } from "./use-page-focus";
 
 type Props = {
   /** An editor over the tabs, which has no tab bar below it. */
@@ -20,16 +21,17 @@ export function Page({ modal = false, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const focus = usePageFocus(isFocused);
   // An iOS sheet starts below the status bar.
   const top = modal && Platform.OS === "ios" ? 0 : insets.top;
   return (
     <View
+      {...focus}
       role="main"
       style={[
         styles.page,
         { paddingTop: top, paddingBottom: modal ? insets.bottom : 0 },
-        // A browser keeps other tabs' pages in the document, where the keyboard would reach them.
-        Platform.OS === "web" && !isFocused && styles.away,
+        hiddenUnless(isFocused),
       ]}
     >
       <View style={styles.column}>
@@ -65,7 +67,6 @@ const scroll = StyleSheet.create({
 });
 
 const useStyles = themedStyles((palette) => ({
-  page: { flex: 1, backgroundColor: palette.page },
-  away: { visibility: "hidden" },
+  page: { flex: 1, backgroundColor: palette.page, outlineWidth: 0 },
   column: { flex: 1, width: "100%", maxWidth: PAGE_WIDTH, alignSelf: "center" },
 }));

@@ -57,5 +57,5 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: "transparent",
   },
-  chosen: { backgroundColor: palette.card, borderColor: palette.hairline },
+  chosen: { backgroundColor: palette.raised, borderColor: palette.hairline },
 }));

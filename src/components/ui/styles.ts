@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet, type ViewStyle } from "react-native";
 
 import { useLook } from "@/lib/live/look";
 import type { Palette } from "@/lib/theme";
@@ -27,6 +27,11 @@ export function pick<Sheet extends object, const Choices extends Choice<Sheet>[]
     .split(" ")
     .filter((name): name is NameIn<Choices[number]> & keyof Sheet & string => name in sheet)
     .map((name) => sheet[name]);
+}
+
+/** A browser keeps the screens behind in the document, where the keyboard would reach them. */
+export function hiddenUnless(isInFront: boolean): ViewStyle | undefined {
+  return Platform.OS === "web" && !isInFront ? { visibility: "hidden" } : undefined;
 }
 
 type Choice<Sheet> = (keyof Sheet & string) | Partial<Record<keyof Sheet, boolean>>;

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { createCell } from "@/lib/cell";
@@ -11,59 +11,72 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 
 const SHOWN_MS = 8000;
+// With less room than this at normal text size, a toast at the bottom would cover Save.
+const ROOMY_HEIGHT = 500;
 
-const shown = createCell<{ message: string; undo?: () => void } | undefined>(undefined);
+type Toast = { id: number; message: string; undo?: () => void; lasting: boolean };
 
-/** Says what just happened, with Undo if it can be taken back. It follows the user across screens. */
-export function toast(message: string, undo?: () => void): void {
-  const current = { message, undo };
-  shown.set(current);
+const shown = createCell<readonly Toast[]>([]);
+let lastId = 0;
+
+/**
+ * Says what just happened, with Undo if it can be taken back. It follows the user across screens.
+ * The next toast replaces it unless it is `lasting`, as the only way back to deleted words is.
+ */
+export function toast(message: string, undo?: () => void, { lasting = false } = {}): void {
+  const current = { id: ++lastId, message, undo, lasting };
+  shown.set([...shown.get().filter((other) => other.lasting && !lasting), current]);
   AccessibilityInfo.announceForAccessibility(message);
-  setTimeout(() => shown.get() === current && dismissToast(), SHOWN_MS);
+  setTimeout(() => dismiss(current), SHOWN_MS);
 }
 
 export function dismissToast(): void {
-  shown.set(undefined);
+  shown.set([]);
+}
+
+function dismiss(current: Toast): void {
+  if (shown.get().includes(current)) shown.set(shown.get().filter((other) => other !== current));
 }
 
 export function ToastHost() {
-  const { t } = useLook();
+  const { t, textScale } = useLook();
   const styles = useStyles();
-  const current = useCell(shown, (value) => value);
-  // Above the keyboard it would cover Save, so it goes over the title.
+  const toasts = useCell(shown, (value) => value);
+  const { height, fontScale } = useWindowDimensions();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isCramped = isTyping || height / (textScale * fontScale) < ROOMY_HEIGHT;
 
-  function undo() {
-    dismissToast();
-    current?.undo?.();
+  function undo(current: Toast) {
+    dismiss(current);
+    current.undo?.();
   }
 
   return (
     <View
       role="status"
       pointerEvents="box-none"
-      style={pick(styles, "frame", isTyping ? "top" : "bottom")}
+      style={pick(styles, "frame", isCramped ? "top" : "bottom")}
     >
-      {current && (
-        <View style={styles.toast}>
+      {toasts.map((current) => (
+        <View key={current.id} style={styles.toast}>
           <Text variant="label" tone="page" style={styles.message}>
             {current.message}
           </Text>
           {current.undo && (
-            <Touchable onPress={undo} style={styles.undo}>
+            <Touchable onPress={() => undo(current)} style={styles.undo}>
               <Text variant="label" tone="page" style={styles.undoLabel}>
                 {t("common.undo")}
               </Text>
             </Touchable>
           )}
         </View>
-      )}
+      ))}
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  frame: { position: "absolute", start: GUTTER, end: GUTTER },
+  frame: { position: "absolute", start: GUTTER, end: GUTTER, gap: 8 },
   top: { top: 12 },
   bottom: { bottom: 12 },
   toast: {
@@ -75,7 +88,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.ink,
   },
-  message: { flex: 1, minWidth: "55%", paddingHorizontal: 16, paddingVertical: 12 },
+  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 16, paddingVertical: 12 },
   undo: { minHeight: TOUCH, justifyContent: "center", paddingHorizontal: 16 },
   undoLabel: { textDecorationLine: "underline" },
 }));

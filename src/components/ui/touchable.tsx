@@ -1,3 +1,4 @@
+import { useId } from "react";
 import {
   Platform,
   Pressable,
@@ -5,6 +6,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
+
+import { isStrayTap } from "./stray-tap";
 
 export type TouchableProps = Omit<PressableProps, "style"> & {
   /** For a button that stays on until it is pressed again. */
@@ -15,12 +18,15 @@ export type TouchableProps = Omit<PressableProps, "style"> & {
 const PRESSED = Platform.OS === "web" ? "aria-pressed" : "aria-selected";
 
 /** Anything that can be pressed: a button unless told otherwise, and it shows the press. */
-export function Touchable({ style, role = "button", pressed, ...props }: TouchableProps) {
+export function Touchable({ style, role = "button", pressed, onPress, ...props }: TouchableProps) {
+  // A list may reuse this view for its next row, under another name.
+  const target = `${useId()} ${props["aria-label"]}`;
   return (
     <Pressable
       role={role}
       {...{ [PRESSED]: pressed }}
       {...props}
+      onPress={(tap) => isStrayTap(tap, target) || onPress?.(tap)}
       style={(touch) => [
         style,
         props.disabled ? { opacity: 0.4 } : touch.pressed && { opacity: 0.6 },

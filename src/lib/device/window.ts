@@ -14,3 +14,8 @@ export function dressWindow({ theme, palette }: WindowLook): void {
   );
   void setBackgroundColorAsync(palette.page);
 }
+
+/** Asks before a browser tab closes, until the returned function is called. A phone cannot ask. */
+export function guardClosing(_isRisky: () => boolean): () => void {
+  return () => {};
+}

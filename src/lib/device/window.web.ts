@@ -9,6 +9,12 @@ export function dressWindow({ palette, language }: WindowLook): void {
   root.style.setProperty("--accent", palette.accent);
 }
 
+export function guardClosing(isRisky: () => boolean): () => void {
+  const ask = (event: Event) => isRisky() && event.preventDefault();
+  addEventListener("beforeunload", ask);
+  return () => removeEventListener("beforeunload", ask);
+}
+
 // react-native-web lets Space press buttons only.
 document.addEventListener("keydown", (event) => {
   const { key, target } = event;

@@ -1,6 +1,7 @@
 import { eraseEverything } from "../backup/erase";
 import type { Pace } from "../backup/pace";
 import { createSafetyCopy } from "../backup/safety-copy";
+import { createCell } from "../cell";
 import { stampOf } from "../dates";
 import { deviceFiles } from "../device/files";
 import { deviceNotifier } from "../device/notifier";
@@ -16,7 +17,11 @@ const FRAME_MS = 12;
 export const files = deviceFiles;
 export const safetyCopy = createSafetyCopy(services, drafts, files.copyPlace);
 
+/** Counts the times that all data was deleted, so that screens can forget what was typed in them. */
+export const erasures = createCell(0);
+
 export function eraseAllData() {
+  erasures.set(erasures.get() + 1);
   // A delivered reminder still shows its task's title.
   deviceNotifier.clearDelivered().catch(() => undefined);
   return eraseEverything(store, drafts, safetyCopy, files);

@@ -2,6 +2,7 @@ import { AppState } from "react-native";
 
 import { createCell } from "../cell";
 import { becomeSoleWriter } from "../device/sole-writer";
+import { guardClosing } from "../device/window";
 import { drafts } from "./diary";
 import { JOBS } from "./jobs";
 import { foregrounds, refreshNow, startClock } from "./now";
@@ -15,6 +16,7 @@ export function startApp(): () => void {
   let stopJobs: (() => void)[] | undefined;
 
   const stopClock = startClock();
+  const stopGuarding = guardClosing(() => drafts.get().atRisk);
   const stopWatching = store.subscribe(() => {
     if (stopJobs || store.get().status !== "ready") return;
     stopJobs = [];
@@ -39,7 +41,7 @@ export function startApp(): () => void {
   return () => {
     isRunning = false;
     appState.remove();
-    for (const stop of [stopClock, stopWatching, ...(stopJobs ?? [])]) stop();
+    for (const stop of [stopClock, stopGuarding, stopWatching, ...(stopJobs ?? [])]) stop();
     access.set("asking");
   };
 }
