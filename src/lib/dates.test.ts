@@ -7,6 +7,7 @@ import {
   daysOf,
   instantAt,
   isDay,
+  monthsOf,
   nextStamp,
   stampOf,
   wallClock,
@@ -26,6 +27,16 @@ test.each([
   "0999-01-01",
   "",
 ])("%j is not a day", (text) => expect(isDay(text)).toBe(false));
+
+test("the days of a month are exactly those that the calendar has", () => {
+  for (const month of [1900, 2027, 2028].flatMap(monthsOf)) {
+    const labels = Array.from(
+      { length: 40 },
+      (_, day) => `${month}-${String(day).padStart(2, "0")}`,
+    );
+    expect(labels.filter(isDay)).toEqual(daysOf(month));
+  }
+});
 
 test("leap days exist in leap years", () => {
   expect(["2000-02-29", "2028-02-29", "1660-02-29"].map(isDay)).toEqual([true, true, true]);

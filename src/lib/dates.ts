@@ -20,13 +20,15 @@ export const REPEAT_LIMIT = 50;
 // A later one would have a five-digit year, and would not load again.
 const LAST_INSTANT = Date.parse("9999-12-31T23:59:59.999Z");
 
-const DAY = /^[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+/** A pattern for every day but 29 February. */
+export const YEARLY_DAY = String.raw`[1-9]\d{3}-(?:(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])|(?:0[13-9]|1[0-2])-(?:29|30)|(?:0[13578]|1[02])-31)`;
+
+const DAY = new RegExp(`^${YEARLY_DAY}$`);
+const LEAP_DAY = /^[1-9]\d{3}-02-29$/;
 const TIME = /^(?:[01]\d|2[0-3]):[0-5]\d$/;
 
 export function isDay(text: string): boolean {
-  if (!DAY.test(text)) return false;
-  const day = dayOfMonth(text);
-  return day <= 28 || day <= monthLength(monthOf(text));
+  return DAY.test(text) || (LEAP_DAY.test(text) && monthLength(monthOf(text)) === 29);
 }
 
 export function isTime(text: string): boolean {

@@ -1,12 +1,16 @@
 import * as v from "valibot";
 
-import { isDay, isTime, stampOf, type Day, type Stamp, type Time } from "./dates";
+import { isDay, isTime, stampOf, YEARLY_DAY, type Day, type Stamp, type Time } from "./dates";
 import { excess } from "./text";
 
 // The pieces that stored records and backup files are checked with. Each message is a cause code.
 // Loading runs these on every field of the diary, so each is a single step and not a pipe.
 
 const STAMP = /^.{10}[T ](?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?(?:Z|[+-]\d\d:?\d\d)$/;
+// As the app writes them, which one test can settle.
+const USUAL_STAMP = new RegExp(
+  String.raw`^${YEARLY_DAY}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$`,
+);
 const ID_LIMIT = 200;
 
 export const DaySchema = textWhere<Day>(isDay, "date");
@@ -15,7 +19,7 @@ export const IdSchema = textWhere((text) => text !== "" && text.length <= ID_LIM
 
 /** Any ISO datetime with a zone. Records pass it through `canonicalStamp`. */
 export const StampSchema = textWhere<Stamp>(
-  (text) => isWellFormedStamp(text) && (isCanonical(text) || convertsCleanly(text)),
+  (text) => USUAL_STAMP.test(text) || (isWellFormedStamp(text) && convertsCleanly(text)),
   "datetime",
 );
 

@@ -5,7 +5,13 @@ import type { Clock, Storage } from "./ports";
 import { fail, ok, type Result } from "./result";
 import type { Settings } from "./settings";
 import { eraseDisk, openDisk, type Disk } from "./storage/disk";
-import { changesBetween, emptyData, loadDocument, type Data } from "./storage/documents";
+import {
+  changesBetween,
+  emptyData,
+  loadDocument,
+  withOwnShelves,
+  type Data,
+} from "./storage/documents";
 
 export type WriteError = "storageFull" | "writeFailed" | "unreadable" | "newerData";
 
@@ -56,19 +62,18 @@ export function createStore(storage: Storage, defaults: () => Settings) {
 
   async function readInto(base: State, from: Disk, names: readonly string[]): Promise<void> {
     const texts = await Promise.all(names.map((name) => from.read(name).catch(() => undefined)));
-    state.set(
-      produce(base, (next) => {
-        const damage = { ...base.damage };
-        names.forEach((name, index) => {
-          const parts = texts[index];
-          const outcome = parts ? loadDocument(next.data, name, parts) : "unreadable";
-          if (outcome === "newer") next.status = "newer";
-          else if (outcome === "sound") delete damage[name];
-          else damage[name] = outcome;
-        });
-        next.damage = damage;
-      }),
-    );
+    // Copied by hand: immer would walk every record that is put into a draft.
+    const data = withOwnShelves(base.data);
+    const damage = { ...base.damage };
+    let { status } = base;
+    names.forEach((name, index) => {
+      const parts = texts[index];
+      const outcome = parts ? loadDocument(data, name, parts) : "unreadable";
+      if (outcome === "newer") status = "newer";
+      else if (outcome === "sound") delete damage[name];
+      else damage[name] = outcome;
+    });
+    state.set({ ...base, status, data, damage });
   }
 
   function unreadable(names: Iterable<string>): string[] {

@@ -11,6 +11,8 @@ export type WordIndex = ReturnType<typeof createWordIndex>;
 export function createWordIndex() {
   const texts = new Map<Entry, string>();
   const holders = new Map<string, Entry[]>();
+  // The words on lines of one text, which a single native call can search. A change voids it.
+  let vocabulary: string | undefined;
   const toPrune = new Set<string>();
 
   function add(entry: Entry): void {
@@ -19,7 +21,10 @@ export function createWordIndex() {
     for (const word of new Set(wordsOf(text))) {
       const entries = holders.get(word);
       if (entries) entries.push(entry);
-      else holders.set(word, [entry]);
+      else {
+        holders.set(word, [entry]);
+        vocabulary = undefined;
+      }
     }
   }
 
@@ -28,6 +33,7 @@ export function createWordIndex() {
     if (kept.length > 0) holders.set(word, kept);
     else holders.delete(word);
     toPrune.delete(word);
+    vocabulary = undefined;
   }
 
   function unread(entries: readonly Entry[]): Entry[] {
@@ -37,9 +43,13 @@ export function createWordIndex() {
   // A run of letters can only lie inside one word, so the distinct words say where to look.
   function holdersOf(letters: string): Set<Entry> {
     const found = new Set<Entry>();
-    holders.forEach((entries, word) => {
-      if (word.includes(letters)) entries.forEach(found.add, found);
-    });
+    vocabulary ??= `${[...holders.keys()].join("\n")}\n`;
+    for (let at = vocabulary.indexOf(letters); at >= 0;) {
+      const end = vocabulary.indexOf("\n", at);
+      const word = vocabulary.slice(vocabulary.lastIndexOf("\n", at) + 1, end);
+      holders.get(word)?.forEach(found.add, found);
+      at = vocabulary.indexOf(letters, end);
+    }
     return found;
   }
 

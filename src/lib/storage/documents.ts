@@ -36,6 +36,16 @@ export function emptyData(settings: Settings): Data {
   return { entries: {}, tasks: {}, drafts: {}, calendarPrefs: [], settings, device: {} };
 }
 
+/** A copy that documents can be loaded into. */
+export function withOwnShelves(data: Data): Data {
+  return {
+    ...data,
+    entries: { ...data.entries },
+    tasks: { ...data.tasks },
+    drafts: { ...data.drafts },
+  };
+}
+
 export function documentName(shelf: (typeof SHELVES)[number], key: string): string {
   return `${shelf}/${key}`;
 }
