@@ -38,10 +38,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const letterWidth = language === "ja" ? 1 : 0.62;
   const ems = TABS.map(({ title }) => Math.max(3.5, t(title).length * letterWidth));
   const room = width - TABS.length * LABEL_GAP;
-  const fontSize = Math.min(
-    LABEL_SIZE * textScale * fontScale,
-    room / ems.reduce((sum, em) => sum + em),
-  );
+  const largest = room / ems.reduce((sum, em) => sum + em);
+  const fontSize = Math.min(LABEL_SIZE * textScale * fontScale, largest);
 
   return (
     <View

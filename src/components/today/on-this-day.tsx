@@ -1,5 +1,6 @@
-import { yearOf } from "@/lib/dates";
+import { yearOf, type Day } from "@/lib/dates";
 import { onThisDay } from "@/lib/diary/on-this-day";
+import { useEntry } from "@/lib/live/diary";
 import { useData } from "@/lib/live/hooks";
 import { useLook } from "@/lib/live/look";
 import { useToday } from "@/lib/live/now";
@@ -9,29 +10,30 @@ import { RowCard } from "../ui/card";
 import { Section } from "../ui/section";
 
 export function OnThisDay() {
-  const { t, format } = useLook();
+  const { t } = useLook();
   const today = useToday();
-  const entries = onThisDay(
-    useData((data) => data.entries),
-    today,
+  // One string, so that saving today's line renders none of this.
+  const dates = useData((data) =>
+    onThisDay(data.entries, today)
+      .map(({ date }) => date)
+      .join(),
   );
-  if (entries.length === 0) return null;
+  if (dates === "") return null;
 
   return (
     <Section title={t("today.onThisDay")}>
       <RowCard>
-        {entries.map((entry) => (
-          <EntryRow
-            key={entry.date}
-            entry={entry}
-            when={
-              entry.date.endsWith(today.slice(4))
-                ? String(yearOf(entry.date))
-                : format.day(entry.date, "medium")
-            }
-          />
+        {dates.split(",").map((date) => (
+          <Memory key={date} date={date} today={today} />
         ))}
       </RowCard>
     </Section>
   );
+}
+
+function Memory({ date, today }: { date: Day; today: Day }) {
+  const { format } = useLook();
+  const entry = useEntry(date);
+  const when = date.endsWith(today.slice(4)) ? String(yearOf(date)) : format.day(date, "medium");
+  return entry && <EntryRow entry={entry} when={when} />;
 }

@@ -98,8 +98,8 @@ const useStyles = themedStyles((palette) => ({
   answers: {
     flexDirection: "column-reverse",
     gap: 8,
-    paddingHorizontal: GUTTER,
-    paddingBottom: GUTTER,
+    padding: GUTTER,
+    paddingTop: 12,
   },
   choices: { gap: 8 },
 }));
