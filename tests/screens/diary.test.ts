@@ -2,8 +2,8 @@ import { act, fireEvent, screen, within } from "expo-router/testing-library";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import * as entry from "@/lib/diary/entry";
 import * as timeline from "@/lib/diary/timeline";
-import * as words from "@/lib/search/words";
 
 import { entryOf, sampleEntries } from "../../scripts/samples/entries";
 import { phone } from "../fakes/phone";
@@ -72,7 +72,7 @@ describe("the timeline", () => {
     await search("rainy");
     await openTab("Today");
     const listed = jest.spyOn(timeline, "latestFirst");
-    const read = jest.spyOn(words, "wordsOf");
+    const read = jest.spyOn(entry, "textsOf");
     await type("One line", "A rainy heron");
     await press("Save");
     expect(listed).not.toHaveBeenCalled();
@@ -84,7 +84,7 @@ describe("the timeline", () => {
   });
 
   test("nothing is prepared for search until the field is used", async () => {
-    const read = jest.spyOn(words, "wordsOf");
+    const read = jest.spyOn(entry, "textsOf");
     await openDiary("Timeline");
     expect(read).not.toHaveBeenCalled();
     fireEvent(screen.getByLabelText("Search"), "focus");
