@@ -144,6 +144,15 @@ test("undoing a delete after the day was written again keeps both", async () => 
   });
 });
 
+test("undoing a sticker does not bring back a line cleared since", async () => {
+  const { diary, on } = await open();
+  await diary.save(TODAY, { summary: "Gone", stickerId: "sun" });
+  const peeled = await diary.save(TODAY, { stickerId: null });
+  await diary.save(TODAY, { summary: "" });
+  await diary.undoSticker(TODAY, peeled.value);
+  expect(on(TODAY)).toMatchObject({ summary: "", stickerId: "sun" });
+});
+
 test("undoing a sticker keeps a line saved since", async () => {
   const { diary, on } = await open();
   await diary.save(TODAY, { stickerId: "sun" });

@@ -66,8 +66,8 @@ export function createDiary({ store, clock, newId }: Services) {
   }
 
   /** Undo for placing, replacing or peeling a sticker. Text saved since then stays. */
-  function undoSticker(date: Day, { before }: Change): Outcome {
-    if (before && !entryOn(store.get().data.entries, date)) return restore(before);
+  function undoSticker(date: Day, { before, after }: Change): Outcome {
+    if (before && !after) return restore(before);
     return save(date, { stickerId: before?.stickerId ?? null });
   }
 
