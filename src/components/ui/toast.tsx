@@ -82,6 +82,7 @@ const useStyles = themedStyles((palette) => ({
   toast: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "flex-end",
     minHeight: TOUCH,
