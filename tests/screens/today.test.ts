@@ -2,6 +2,8 @@ import { impactAsync } from "expo-haptics";
 import { fireEvent, screen, within } from "expo-router/testing-library";
 import { AccessibilityInfo } from "react-native";
 
+import * as memories from "@/lib/diary/on-this-day";
+
 import { entryOf } from "../../scripts/samples/entries";
 import { phone } from "../fakes/phone";
 import {
@@ -237,4 +239,19 @@ test("the first language is the device's", async () => {
   expect(screen.getByRole("heading", { name: "1月27日" })).toBeOnTheScreen();
   await press("雨");
   expect((await stored()).entries["2027-01"]).toMatchObject([{ stickerId: "rain" }]);
+});
+
+test("a screen that throws gets an apology, and Try again brings back what was typed", async () => {
+  await launch();
+  await type("One line", "Mid-sentence");
+  const report = jest.spyOn(console, "error").mockImplementation(() => {});
+  const fault = jest.spyOn(memories, "onThisDay").mockImplementation(() => {
+    throw new Error("Broken");
+  });
+  await press("Sun");
+  expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+  fault.mockRestore();
+  report.mockRestore();
+  await press("Try again");
+  expect(field("One line")).toHaveDisplayValue("Mid-sentence");
 });
