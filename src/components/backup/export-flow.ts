@@ -7,7 +7,7 @@ import { describeDocuments } from "@/lib/storage/describe";
 
 import { ask } from "../ui/dialog";
 import { toast } from "../ui/toast";
-import { tell } from "./tell";
+import { tell } from "../ui/tell";
 import type { FlowTools } from "./use-progress";
 
 export async function runExport({ t, format, working }: FlowTools): Promise<void> {

@@ -10,9 +10,10 @@ import { drafts } from "@/lib/live/diary";
 import { services, store } from "@/lib/live/services";
 import { presentTranslator } from "@/lib/live/settings";
 
-import { ask, confirm } from "../ui/dialog";
+import { ask } from "../ui/dialog";
 import { toast } from "../ui/toast";
-import { tell } from "./tell";
+import { tell } from "../ui/tell";
+import { confirmTwice } from "./confirm-twice";
 import type { FlowTools } from "./use-progress";
 
 /** Pick, check, say what would happen, ask, and only then write. */
@@ -57,17 +58,12 @@ async function chooseMode(backup: Backup, tools: FlowTools): Promise<Mode | unde
   });
   if (mode !== "replace") return mode;
 
-  const isSure =
-    (await confirm({
-      title: t("backup.replaceTitle"),
-      message: t("backup.replaceMeans", { loss: replacing }),
-      action: t("backup.replace"),
-    })) &&
-    (await confirm({
-      title: t("backup.sureTitle"),
-      message: t("backup.noUndo"),
-      action: t("backup.replaceForGood"),
-    }));
+  const question = {
+    title: t("backup.replaceTitle"),
+    message: t("backup.replaceMeans", { loss: replacing }),
+    action: t("backup.replace"),
+  };
+  const isSure = await confirmTwice(t, question, t("backup.replaceForGood"));
   return isSure ? mode : undefined;
 }
 

@@ -6,7 +6,7 @@ import { Button } from "../ui/button";
 import { confirm } from "../ui/dialog";
 import { Notice } from "../ui/notice";
 import { toast } from "../ui/toast";
-import { tell } from "./tell";
+import { tell } from "../ui/tell";
 import { useProgress } from "./use-progress";
 
 export function SafetyCopyOffer() {

@@ -5,6 +5,7 @@ import type { Day } from "@/lib/dates";
 import type { Look } from "@/lib/live/look";
 
 import { ask } from "../ui/dialog";
+import { tell } from "../ui/tell";
 
 export async function askWhichToChange(
   event: CalendarEvent,
@@ -59,11 +60,5 @@ export async function tellShortfall({ written, missed, doubled }: Report, { t, f
     missed.length > 0 && t("calendar.partial", { written: list(written), missed: list(missed) }),
     doubled && t("calendar.doubled"),
   ].filter(Boolean);
-  if (lines.length === 0) return;
-  await ask({
-    title: t("calendar.partialTitle"),
-    message: lines.join("\n\n"),
-    choices: [],
-    cancel: t("common.close"),
-  });
+  if (lines.length > 0) await tell(t, t("calendar.partialTitle"), lines.join("\n\n"));
 }

@@ -11,7 +11,7 @@ import { Section } from "../ui/section";
 import { themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
 import { BAR_OPACITY, ScaleChart } from "./scale-chart";
-import { usePageWidth } from "./measures";
+import { usePageWidth } from "../ui/measures";
 
 const CHARTED = ["mood", "energy"] as const;
 const CARD_INSET = 17;

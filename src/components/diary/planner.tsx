@@ -13,7 +13,7 @@ import { StickerPicker } from "../stickers/sticker-picker";
 import { usePlaceSticker } from "../stickers/use-place-sticker";
 import { themedStyles } from "../ui/styles";
 import { PlannerDay } from "./planner-day";
-import { usePageWidth } from "./measures";
+import { usePageWidth } from "../ui/measures";
 
 // The page reaches into the gutters, to give the stickers room.
 const MARGIN = 8;

@@ -9,7 +9,7 @@ import { useLook } from "@/lib/live/look";
 import { Text } from "../ui/text";
 import { dotColour } from "./dot-colour";
 import { Dots } from "./dots";
-import { useTextZoom } from "./measures";
+import { useTextZoom } from "../ui/measures";
 
 export const BAR_OPACITY = 0.4;
 

@@ -7,7 +7,7 @@ import { useLook } from "@/lib/live/look";
 
 import { Button } from "../ui/button";
 import { IconButton } from "../ui/icon-button";
-import { usePageWidth, useTextZoom } from "./measures";
+import { usePageWidth, useTextZoom } from "../ui/measures";
 import { YearSheet } from "./year-sheet";
 
 const WIDTH_FOR_WORD = 300;

@@ -17,7 +17,7 @@ import { themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
 import { useAnnouncement } from "../ui/use-announcement";
-import { usePageWidth, useTextZoom } from "./measures";
+import { usePageWidth, useTextZoom } from "../ui/measures";
 import { YearDrawing } from "./year-drawing";
 
 const TITLE_HEIGHT = 20;

@@ -1,10 +1,10 @@
 import { eraseAllData } from "@/lib/live/backup";
 import { presentTranslator } from "@/lib/live/settings";
 
-import { tell } from "../backup/tell";
+import { tell } from "../ui/tell";
+import { confirmTwice } from "../backup/confirm-twice";
 import { useProgress } from "../backup/use-progress";
 import { Button } from "../ui/button";
-import { confirm } from "../ui/dialog";
 import { toast } from "../ui/toast";
 
 export function DeleteAllButton() {
@@ -12,18 +12,12 @@ export function DeleteAllButton() {
   const { t, working } = tools;
 
   async function deleteAll() {
-    const isSure =
-      (await confirm({
-        title: t("settings.deleteAllTitle"),
-        message: t("settings.deleteAllMeans"),
-        action: t("common.delete"),
-      })) &&
-      (await confirm({
-        title: t("backup.sureTitle"),
-        message: t("backup.noUndo"),
-        action: t("settings.deleteForGood"),
-      }));
-    if (!isSure) return;
+    const question = {
+      title: t("settings.deleteAllTitle"),
+      message: t("settings.deleteAllMeans"),
+      action: t("common.delete"),
+    };
+    if (!(await confirmTwice(t, question, t("settings.deleteForGood")))) return;
     const result = await working(t("settings.deleting"), eraseAllData);
     const say = presentTranslator();
     if (result.ok) toast(say("settings.deleted"));

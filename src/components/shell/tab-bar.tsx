@@ -11,6 +11,7 @@ import { useLook } from "@/lib/live/look";
 import { PAGE_WIDTH, TOUCH } from "@/lib/theme";
 
 import { Icon } from "../ui/icon";
+import { useTextZoom } from "../ui/measures";
 import { hiddenUnless, themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
@@ -30,16 +31,17 @@ const LABEL_GAP = 6;
 
 /** Labels grow with the text size for as long as all five fit side by side. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t, language, textScale } = useLook();
+  const { t, language } = useLook();
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const zoom = useTextZoom();
 
   const letterWidth = language === "ja" ? 1 : 0.62;
   const ems = TABS.map(({ title }) => Math.max(3.5, t(title).length * letterWidth));
   const room = width - TABS.length * LABEL_GAP;
   const largest = room / ems.reduce((sum, em) => sum + em);
-  const fontSize = Math.min(LABEL_SIZE * textScale * fontScale, largest);
+  const fontSize = Math.min(LABEL_SIZE * zoom, largest);
 
   return (
     <View

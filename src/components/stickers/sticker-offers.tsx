@@ -9,6 +9,7 @@ import { suggestStickers } from "@/lib/stickers/suggest";
 import { TOUCH } from "@/lib/theme";
 
 import { Button } from "../ui/button";
+import { useTextZoom } from "../ui/measures";
 import { StickerButton } from "./sticker-button";
 
 // Reading all of a very long entry would delay Today.
@@ -27,13 +28,14 @@ type Props = {
 
 /** A row of stickers, each one tap away. Only typing reorders it, and never under a finger. */
 export function StickerOffers({ date, line, body, chosen, onChoose, onShowAll }: Props) {
-  const { t, language, textScale } = useLook();
-  const { width, fontScale } = useWindowDimensions();
+  const { t, language } = useLook();
+  const { width } = useWindowDimensions();
+  const zoom = useTextZoom();
   const months = useData((data) => data.entries);
   const [held, setHeld] = useState<string[]>();
 
   const favourites = favouriteStickers(months, date);
-  const room = width - 104 - 32 * textScale * fontScale;
+  const room = width - 104 - 32 * zoom;
   const count = Math.max(2, Math.min(6, Math.floor(room / TOUCH)));
   const standing = [...suggestStickers(body.slice(0, BODY_SAMPLE), language), ...favourites];
   const offers = held ?? [...new Set([...suggestStickers(line, language), ...standing])];

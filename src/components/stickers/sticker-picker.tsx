@@ -1,19 +1,20 @@
 import { FlashList } from "@shopify/flash-list";
 import Eraser from "lucide-react-native/icons/eraser";
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useData } from "@/lib/live/hooks";
 import { useLook } from "@/lib/live/look";
 import { SHEETS } from "@/lib/stickers/catalogue";
 import { recentStickers } from "@/lib/stickers/favourites";
 import { searchStickers, suggestStickers } from "@/lib/stickers/suggest";
-import { GUTTER, PAGE_WIDTH } from "@/lib/theme";
+import { GUTTER } from "@/lib/theme";
 
 import { Button } from "../ui/button";
 import { EmptyState } from "../ui/empty-state";
 import { Field } from "../ui/field";
 import { LONG_LIST } from "../ui/long-list";
+import { usePageWidth, useTextZoom } from "../ui/measures";
 import { SectionTitle } from "../ui/section";
 import { Sheet } from "../ui/sheet";
 import { StickerButton } from "./sticker-button";
@@ -33,12 +34,13 @@ type Props = {
 };
 
 export function StickerPicker({ title, text = "", chosen, onChoose, onClose }: Props) {
-  const { t, language, textScale } = useLook();
-  const { width, fontScale } = useWindowDimensions();
+  const { t, language } = useLook();
+  const width = usePageWidth();
+  const zoom = useTextZoom();
   const recents = recentStickers(useData((data) => data.entries));
   const [query, setQuery] = useState("");
 
-  const fit = (Math.min(width, PAGE_WIDTH) - 2 * GUTTER) / (CELL_WIDTH * textScale * fontScale);
+  const fit = (width - 2 * GUTTER) / (CELL_WIDTH * zoom);
   const columns = COLUMNS.find((count) => count <= fit) ?? 2;
   const groups = query.trim()
     ? [{ title: t("stickers.matches"), ids: searchStickers(query, language) }]

@@ -8,6 +8,7 @@ import { GUTTER } from "@/lib/theme";
 import { Button } from "./button";
 import { IconButton } from "./icon-button";
 import { goBack } from "./leave-guard";
+import { useTextZoom } from "./measures";
 import { Notice } from "./notice";
 import { Page, PageScroll } from "./page";
 import { Text } from "./text";
@@ -27,11 +28,12 @@ type Props = {
 
 /** A modal editor. Save sits in the bar at the top, where no keyboard can cover it. */
 export function EditorPage({ title, onSave, error, children }: Props) {
-  const { t, textScale } = useLook();
-  const { width, fontScale } = useWindowDimensions();
+  const { t } = useLook();
+  const { width } = useWindowDimensions();
+  const zoom = useTextZoom();
   // An Undo from the screen behind would change what the form has just read.
   useEffect(() => dismissToast(), []);
-  const isTight = width / (textScale * fontScale) < TITLED_WIDTH;
+  const isTight = width / zoom < TITLED_WIDTH;
   const heading = (
     <Text role="heading" variant="label" tone="muted">
       {title}

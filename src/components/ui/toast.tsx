@@ -6,6 +6,7 @@ import { useCell } from "@/lib/live/hooks";
 import { useLook } from "@/lib/live/look";
 import { GUTTER, RADIUS, TOUCH } from "@/lib/theme";
 
+import { useTextZoom } from "./measures";
 import { pick, themedStyles } from "./styles";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -39,12 +40,13 @@ function dismiss(current: Toast): void {
 }
 
 export function ToastHost() {
-  const { t, textScale } = useLook();
+  const { t } = useLook();
   const styles = useStyles();
   const toasts = useCell(shown, (value) => value);
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const zoom = useTextZoom();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isCramped = isTyping || height / (textScale * fontScale) < ROOMY_HEIGHT;
+  const isCramped = isTyping || height / zoom < ROOMY_HEIGHT;
 
   function undo(current: Toast) {
     dismiss(current);
