@@ -1,5 +1,4 @@
 import "expo-router/entry";
-
 import { registerWidgetTask } from "@/widgets/task";
 
 registerWidgetTask();

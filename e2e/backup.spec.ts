@@ -1,7 +1,7 @@
 import { expect, type FileChooser, type Page } from "@playwright/test";
 
-import { allEntries } from "@/lib/diary/months";
-import { allTasks } from "@/lib/tasks/pages";
+import { allEntries } from "@/lib/records/months";
+import { allTasks } from "@/lib/records/task-pages";
 
 import { entryOf, sampleEntries } from "../scripts/samples/entries";
 import { taskOf } from "../scripts/samples/tasks";

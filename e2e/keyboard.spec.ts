@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-import { allTasks } from "@/lib/tasks/pages";
+import { allTasks } from "@/lib/records/task-pages";
 
 import { tab } from "../scripts/preview";
 import { sampleEntries } from "../scripts/samples/entries";

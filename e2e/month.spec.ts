@@ -1,8 +1,8 @@
 import { expect, type Page } from "@playwright/test";
 
 import { addDays, type Day } from "@/lib/dates";
-import { allEntries } from "@/lib/diary/months";
-import { allTasks } from "@/lib/tasks/pages";
+import { allEntries } from "@/lib/records/months";
+import { allTasks } from "@/lib/records/task-pages";
 
 import { PHONE } from "../scripts/browser";
 import { button, field, openTab, stored, test } from "./support";

@@ -1,6 +1,6 @@
 import { expect, type Locator } from "@playwright/test";
 
-import { allTasks } from "@/lib/tasks/pages";
+import { allTasks } from "@/lib/records/task-pages";
 
 import { entryOf, sampleEntries } from "../scripts/samples/entries";
 import { taskOf } from "../scripts/samples/tasks";

@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-import { allTasks } from "@/lib/tasks/pages";
+import { allTasks } from "@/lib/records/task-pages";
 
 import { sampleTasks, taskOf } from "../scripts/samples/tasks";
 import { button, expectAccessible, field, openTab, seed, stored, test, TODAY } from "./support";

@@ -1,6 +1,5 @@
-import { readFileSync } from "node:fs";
-
 import { expect, test } from "bun:test";
+import { readFileSync } from "node:fs";
 
 import { FRAME_SOURCE, measureInWindow } from "./with-ios-caret";
 

@@ -1,8 +1,8 @@
 import { faker } from "@faker-js/faker/locale/en";
 import type { Page } from "@playwright/test";
 
-import { STEPS } from "@/lib/diary/entry";
-import type { Settings } from "@/lib/settings";
+import { STEPS } from "@/lib/records/entry";
+import type { Settings } from "@/lib/records/settings";
 
 import { PHONE } from "./browser";
 import { button, field, ORIGIN, seed, withPreview } from "./preview";

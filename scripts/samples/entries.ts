@@ -1,7 +1,7 @@
 import { faker } from "@faker-js/faker/locale/en";
 
 import { addDays, type Day } from "@/lib/dates";
-import { BLANK, revise, STEPS, type Entry, type Fields } from "@/lib/diary/entry";
+import { BLANK, revise, STEPS, type Entry, type Fields } from "@/lib/records/entry";
 
 import { LINES } from "./lines";
 

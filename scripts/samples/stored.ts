@@ -1,11 +1,11 @@
-import type { Entry } from "@/lib/diary/entry";
-import { groupByMonth } from "@/lib/diary/months";
 import type { Storage } from "@/lib/ports";
+import type { Entry } from "@/lib/records/entry";
+import { groupByMonth } from "@/lib/records/months";
+import { defaultSettings, type CalendarPref, type Settings } from "@/lib/records/settings";
+import type { Task } from "@/lib/records/task";
+import { groupByPage } from "@/lib/records/task-pages";
 import { ok } from "@/lib/result";
-import { defaultSettings, type CalendarPref, type Settings } from "@/lib/settings";
-import { createStore, type Store } from "@/lib/store";
-import { groupByPage } from "@/lib/tasks/pages";
-import type { Task } from "@/lib/tasks/task";
+import { createStore, type Store } from "@/lib/store/store";
 
 export type Content = {
   entries?: readonly Entry[];

@@ -1,6 +1,6 @@
 import { addDays } from "@/lib/dates";
+import type { Task } from "@/lib/records/task";
 import { listFor } from "@/lib/tasks/lists";
-import type { Task } from "@/lib/tasks/task";
 
 const TODAY = "2027-01-27";
 const MADE = "2027-01-20T09:00:00.000Z";

@@ -2,10 +2,10 @@ import Constants from "expo-constants";
 
 import { InfoCard, InfoPage } from "@/components/settings/info-page";
 import { Text } from "@/components/ui/text";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 export default function AboutRoute() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const version = Constants.expoConfig?.version;
   return (
     <InfoPage title={t("settings.about")}>

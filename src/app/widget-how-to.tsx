@@ -2,10 +2,10 @@ import { Platform } from "react-native";
 
 import { InfoCard, InfoPage } from "@/components/settings/info-page";
 import { Text } from "@/components/ui/text";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 export default function WidgetHowToRoute() {
-  const { t } = useLook();
+  const { t } = useI18n();
   return (
     <InfoPage title={t("settings.widgets")}>
       <Text>{t("settings.widgetKinds")}</Text>

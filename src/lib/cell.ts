@@ -22,3 +22,23 @@ export function createCell<Value>(initial: Value): Cell<Value> {
     },
   };
 }
+
+/** Calls `onChange` now, and again whenever a cell's change gives one of the inputs a new identity. */
+export function watchInputs(
+  cells: readonly Readable<unknown>[],
+  readInputs: () => readonly unknown[],
+  onChange: () => void,
+): () => void {
+  let seen: readonly unknown[] = [];
+  function check() {
+    const inputs = readInputs();
+    if (inputs.every((input, index) => input === seen[index])) return;
+    seen = inputs;
+    onChange();
+  }
+  const stops = cells.map((cell) => cell.subscribe(check));
+  check();
+  return () => {
+    for (const stop of stops) stop();
+  };
+}

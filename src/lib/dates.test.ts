@@ -1,4 +1,5 @@
 import { expect, test } from "bun:test";
+
 import * as fc from "fast-check";
 
 import {

@@ -1,10 +1,10 @@
 import { PixelRatio } from "react-native";
 
-import { groupByMonth } from "@/lib/diary/months";
-import { defaultSettings } from "@/lib/settings";
+import { groupByMonth } from "@/lib/records/months";
+import { defaultSettings } from "@/lib/records/settings";
+import { groupByPage } from "@/lib/records/task-pages";
 import { stickerSvg } from "@/lib/stickers/art";
-import { emptyData } from "@/lib/storage/documents";
-import { groupByPage } from "@/lib/tasks/pages";
+import { emptyData } from "@/lib/store/documents";
 import { PALETTES } from "@/lib/theme";
 import { buildSnapshot } from "@/lib/widgets/build";
 import { WIDGET_KINDS } from "@/lib/widgets/kinds";

@@ -2,9 +2,9 @@ import * as fc from "fast-check";
 
 import { backupOf, type Backup } from "@/lib/backup/format";
 import { addDays, stampOf } from "@/lib/dates";
-import { BLANK, revise, STEPS } from "@/lib/diary/entry";
-import { defaultSettings } from "@/lib/settings";
-import { emptyData } from "@/lib/storage/documents";
+import { BLANK, revise, STEPS } from "@/lib/records/entry";
+import { defaultSettings } from "@/lib/records/settings";
+import { emptyData } from "@/lib/store/documents";
 
 import { storedValues, type Content } from "../../scripts/samples/stored";
 import { taskOf } from "../../scripts/samples/tasks";

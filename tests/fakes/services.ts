@@ -1,8 +1,8 @@
 import { createDiary } from "@/lib/diary/actions";
 import { createDrafts } from "@/lib/diary/drafts";
 import { createWriting } from "@/lib/diary/writing";
-import { defaultSettings } from "@/lib/settings";
-import { createStore } from "@/lib/store";
+import { defaultSettings } from "@/lib/records/settings";
+import { createStore } from "@/lib/store/store";
 
 import { createFakeStorage } from "./storage";
 

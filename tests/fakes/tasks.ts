@@ -1,7 +1,7 @@
+import type { Task } from "@/lib/records/task";
+import { allTasks, findTask } from "@/lib/records/task-pages";
 import { createTasks } from "@/lib/tasks/actions";
 import { BLANK_TASK, type TaskFields } from "@/lib/tasks/fields";
-import { allTasks, findTask } from "@/lib/tasks/pages";
-import type { Task } from "@/lib/tasks/task";
 import { createUpkeep } from "@/lib/tasks/upkeep";
 
 import { storedValues } from "../../scripts/samples/stored";

@@ -1,10 +1,11 @@
 import { expect, test } from "bun:test";
+
 import * as fc from "fast-check";
 
 import { backupOf } from "@/lib/backup/format";
 import { importBackup } from "@/lib/backup/import";
 import { stampOf, todayOn } from "@/lib/dates";
-import { allEntries } from "@/lib/diary/months";
+import { allEntries } from "@/lib/records/months";
 
 import { entryOf } from "../../scripts/samples/entries";
 import { createFakeClock, openServices } from "../fakes/services";

@@ -1,7 +1,7 @@
-import { Glob } from "bun";
 import { afterAll, expect, test } from "bun:test";
 import { readFileSync } from "node:fs";
 
+import { Glob } from "bun";
 import { XML } from "expo/config-plugins";
 
 import { LANGUAGES } from "@/lib/i18n/languages";

@@ -1,9 +1,9 @@
-import { Glob } from "bun";
 import { afterAll, expect, test } from "bun:test";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { Resvg } from "@resvg/resvg-js";
+import { Glob } from "bun";
 
 import { LANGUAGES } from "@/lib/i18n/languages";
 import { stickerSvg } from "@/lib/stickers/art";

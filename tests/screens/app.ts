@@ -2,8 +2,8 @@ import { act, fireEvent, renderRouter, screen } from "expo-router/testing-librar
 import { Platform } from "react-native";
 
 import { dismissToast } from "@/components/ui/toast";
-import { allEntries } from "@/lib/diary/months";
 import { drafts } from "@/lib/live/diary";
+import { allEntries } from "@/lib/records/months";
 
 import { storedValues } from "../../scripts/samples/stored";
 import { phone } from "../fakes/phone";

@@ -2,8 +2,8 @@ import { act, fireEvent, screen, within } from "expo-router/testing-library";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import * as entry from "@/lib/diary/entry";
 import * as timeline from "@/lib/diary/timeline";
+import * as entry from "@/lib/records/entry";
 
 import { entryOf, sampleEntries } from "../../scripts/samples/entries";
 import { phone } from "../fakes/phone";

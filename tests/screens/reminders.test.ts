@@ -2,8 +2,8 @@ import { act, screen } from "expo-router/testing-library";
 import { Linking } from "react-native";
 
 import { store } from "@/lib/live/services";
+import type { Task } from "@/lib/records/task";
 import { ok } from "@/lib/result";
-import type { Task } from "@/lib/tasks/task";
 
 import { taskOf } from "../../scripts/samples/tasks";
 import { notifications } from "../fakes/notifications";

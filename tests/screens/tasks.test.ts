@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
-import { allTasks } from "@/lib/tasks/pages";
+import { allTasks } from "@/lib/records/task-pages";
 
 import { sampleTasks, taskOf } from "../../scripts/samples/tasks";
 import { phone } from "../fakes/phone";

@@ -10,7 +10,7 @@ import { PageHeader } from "@/components/ui/page-header";
 import { monthOf, type Month } from "@/lib/dates";
 import { erasures } from "@/lib/live/backup";
 import { useCell } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 
 export default function DiaryRoute() {
@@ -18,7 +18,7 @@ export default function DiaryRoute() {
 }
 
 function Diary() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const today = useToday();
   const months = useEntriesInView();
   const [view, setView] = useState<DiaryView>("timeline");

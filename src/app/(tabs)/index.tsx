@@ -7,11 +7,11 @@ import { OnThisDay } from "@/components/today/on-this-day";
 import { WritingDesk } from "@/components/today/writing-desk";
 import { Page, PageScroll } from "@/components/ui/page";
 import { PageHeader } from "@/components/ui/page-header";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 
 export default function TodayRoute() {
-  const { format } = useLook();
+  const { format } = useI18n();
   const today = useToday();
   return (
     <Page>

@@ -4,10 +4,10 @@ import { HelpLinks } from "@/components/settings/help-links";
 import { Preferences } from "@/components/settings/preferences";
 import { Page, PageScroll } from "@/components/ui/page";
 import { PageHeader } from "@/components/ui/page-header";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 export default function SettingsRoute() {
-  const { t } = useLook();
+  const { t } = useI18n();
   return (
     <Page>
       <PageHeader title={t("shell.settings")} />

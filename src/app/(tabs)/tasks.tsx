@@ -8,12 +8,12 @@ import { TaskRows } from "@/components/tasks/task-rows";
 import { IconButton } from "@/components/ui/icon-button";
 import { Page } from "@/components/ui/page";
 import { PageHeader } from "@/components/ui/page-header";
-import { useLook } from "@/lib/live/look";
-import type { TaskList } from "@/lib/tasks/task";
+import { useI18n } from "@/lib/live/i18n";
+import type { TaskList } from "@/lib/records/task";
 import { GUTTER } from "@/lib/theme";
 
 export default function TasksRoute() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const [list, setList] = useState<TaskList>("today");
   return (
     <Page>

@@ -3,10 +3,10 @@ import { useLocalSearchParams } from "expo-router";
 import { EntryEditor } from "@/components/entry/entry-editor";
 import { MissingPage } from "@/components/shell/missing-page";
 import { isDay } from "@/lib/dates";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 export default function EntryRoute() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const { date } = useLocalSearchParams<{ date: string }>();
   if (!isDay(date)) return <MissingPage message={t("entry.badDate")} />;
   return <EntryEditor key={date} date={date} />;

@@ -1,7 +1,7 @@
 import { isBackupDue } from "@/lib/backup/due";
 import { dismissBackupBanner } from "@/lib/live/backup";
 import { useCell, useData } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { now } from "@/lib/live/now";
 
 import { Notice } from "../ui/notice";
@@ -9,7 +9,7 @@ import { useToastFailure } from "../ui/use-toast-failure";
 import { ExportButton } from "./export-button";
 
 export function BackupBanner() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const toastFailure = useToastFailure();
   const instant = useCell(now, (time) => time.instant);
   const isDue = useData((data) => isBackupDue(data, instant));

@@ -3,11 +3,11 @@ import type { Deliver } from "@/lib/backup/files";
 import type { Translate } from "@/lib/i18n/translate";
 import { files } from "@/lib/live/backup";
 import { services } from "@/lib/live/services";
-import { describeDocuments } from "@/lib/storage/describe";
+import { describeDocuments } from "@/lib/store/describe";
 
 import { ask } from "../ui/dialog";
-import { toast } from "../ui/toast";
 import { tell } from "../ui/tell";
+import { toast } from "../ui/toast";
 import type { FlowTools } from "./use-progress";
 
 export async function runExport({ t, format, working }: FlowTools): Promise<void> {

@@ -11,8 +11,8 @@ import { services, store } from "@/lib/live/services";
 import { presentTranslator } from "@/lib/live/settings";
 
 import { ask } from "../ui/dialog";
-import { toast } from "../ui/toast";
 import { tell } from "../ui/tell";
+import { toast } from "../ui/toast";
 import { confirmTwice } from "./confirm-twice";
 import type { FlowTools } from "./use-progress";
 

@@ -5,8 +5,8 @@ import { presentTranslator } from "@/lib/live/settings";
 import { Button } from "../ui/button";
 import { confirm } from "../ui/dialog";
 import { Notice } from "../ui/notice";
-import { toast } from "../ui/toast";
 import { tell } from "../ui/tell";
+import { toast } from "../ui/toast";
 import { useProgress } from "./use-progress";
 
 export function SafetyCopyOffer() {

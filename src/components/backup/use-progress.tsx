@@ -5,7 +5,8 @@ import type { Pace } from "@/lib/backup/pace";
 import { createCell, type Readable } from "@/lib/cell";
 import { framePace } from "@/lib/live/backup";
 import { useCell } from "@/lib/live/hooks";
-import { useLook, type Look } from "@/lib/live/look";
+import { useI18n, type I18n } from "@/lib/live/i18n";
+import { useTheme } from "@/lib/live/theme";
 import { GUTTER } from "@/lib/theme";
 
 import { Card } from "../ui/card";
@@ -18,14 +19,14 @@ const WORK_MS = 100;
 type Progress = { label: string; done?: number } | undefined;
 
 /** What a flow of questions and long steps needs from the screen that starts it. */
-export type FlowTools = Pick<Look, "t" | "format"> & {
+export type FlowTools = Pick<I18n, "t" | "format"> & {
   /** Covers the screen while `work` runs. If it calls `pace`, a bar shows how far it is. */
   working: <Value>(label: string, work: (pace: Pace) => Promise<Value>) => Promise<Value>;
 };
 
 /** Render `progress` anywhere. A flow carries on if its screen goes away. */
 export function useProgress() {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const [shown] = useState(() => createCell<Progress>(undefined));
   const tools: FlowTools = {
     t,
@@ -42,7 +43,7 @@ export function useProgress() {
 }
 
 function ProgressLayer({ shown }: { shown: Readable<Progress> }) {
-  const { palette } = useLook();
+  const { palette } = useTheme();
   const styles = useStyles();
   const progress = useCell(shown, (value) => value);
   if (!progress) return null;

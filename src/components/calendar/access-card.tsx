@@ -2,14 +2,14 @@ import { Linking } from "react-native";
 
 import type { Permission } from "@/lib/calendar/gateway";
 import { askForCalendar } from "@/lib/live/calendar";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
 import { EmptyState } from "../ui/empty-state";
 
 export function AccessCard({ permission }: { permission: Exclude<Permission, "granted"> }) {
-  const { t } = useLook();
+  const { t } = useI18n();
   if (permission === "unavailable") {
     return (
       <EmptyState

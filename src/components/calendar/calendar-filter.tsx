@@ -6,8 +6,8 @@ import type { Calendar } from "@/lib/calendar/event";
 import { isShown } from "@/lib/calendar/prefs";
 import { chooseCalendars } from "@/lib/live/calendar";
 import { useData } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
-import type { WriteError } from "@/lib/store";
+import { useI18n } from "@/lib/live/i18n";
+import type { WriteError } from "@/lib/store/store";
 
 import { Button } from "../ui/button";
 import { RowCard } from "../ui/card";
@@ -22,7 +22,7 @@ import { ColorDot } from "./color-dot";
 type Props = { calendars: readonly Calendar[] };
 
 export function CalendarFilter({ calendars }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
@@ -38,7 +38,7 @@ export function CalendarFilter({ calendars }: Props) {
 
 /** Always said, since choices imported from another phone can hide the wrong calendar. */
 export function HiddenNotice({ calendars }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const toastFailure = useToastFailure();
   const prefs = useData((data) => data.calendarPrefs);
   const hidden = calendars.filter(({ id }) => !isShown(prefs, id));
@@ -62,7 +62,7 @@ export function HiddenNotice({ calendars }: Props) {
 }
 
 function Choices({ calendars }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const prefs = useData((data) => data.calendarPrefs);
   const [error, setError] = useState<WriteError>();
 

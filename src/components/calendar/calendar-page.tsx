@@ -5,7 +5,7 @@ import { useCallback, useState } from "react";
 import { monthOf, type Day } from "@/lib/dates";
 import { monthFeed, watchMonth } from "@/lib/live/calendar";
 import { useCell } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 
 import { IconButton } from "../ui/icon-button";
@@ -18,7 +18,7 @@ import { openNewEvent } from "./open-event";
 import { ReadFailure } from "./read-failure";
 
 export function CalendarPage() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const today = useToday();
   const [chosen, choose] = useState<Day>();
   const selected = chosen ?? today;

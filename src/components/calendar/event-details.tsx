@@ -1,7 +1,7 @@
 import type { Calendar } from "@/lib/calendar/event";
 import type { EventForm } from "@/lib/calendar/form";
 import type { Day, Time } from "@/lib/dates";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 import { Card } from "../ui/card";
 import { EditorPage } from "../ui/editor-page";
@@ -11,7 +11,7 @@ import { Text } from "../ui/text";
 
 /** An event that cannot be changed. */
 export function EventDetails({ form, calendar }: { form: EventForm; calendar: Calendar }) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
 
   function moment(date: Day, time: Time): string {
     const hour = form.allDay ? t("calendar.allDay") : format.time(time);

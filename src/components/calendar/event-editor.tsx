@@ -9,7 +9,7 @@ import { eventSchema, type EventForm } from "@/lib/calendar/form";
 import type { Outcome, Problem } from "@/lib/calendar/steps";
 import { events, reloadCalendar } from "@/lib/live/calendar";
 import { useCell } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { now } from "@/lib/live/now";
 import { NOTE_LIMIT } from "@/lib/text";
 
@@ -26,8 +26,8 @@ import { TimeFields } from "./time-fields";
 type Props = { calendars: readonly Calendar[]; event?: CalendarEvent; before: EventForm };
 
 export function EventEditor({ calendars, event, before }: Props) {
-  const look = useLook();
-  const { t } = look;
+  const i18n = useI18n();
+  const { t } = i18n;
   const zone = useCell(now, (clock) => clock.zone);
   const form = useForm<EventForm>({
     defaultValues: before,
@@ -49,7 +49,7 @@ export function EventEditor({ calendars, event, before }: Props) {
     if (!outcome) return;
     reloadCalendar();
     if (!outcome.ok) return setProblem(outcome.error);
-    await tellShortfall(outcome.value, look);
+    await tellShortfall(outcome.value, i18n);
     leave();
   }
 
@@ -58,14 +58,14 @@ export function EventEditor({ calendars, event, before }: Props) {
     const edit = { before, after };
     if (changesNothing(edit)) return leave();
     return attempt(async () => {
-      const scope = await askWhichToChange(event, edit, look);
+      const scope = await askWhichToChange(event, edit, i18n);
       return scope && events.update(event, edit, scope);
     });
   }
 
   function remove(target: CalendarEvent) {
     return attempt(async () => {
-      const scope = await askWhichToDelete(target, look);
+      const scope = await askWhichToDelete(target, i18n);
       return scope && events.remove(target, scope);
     });
   }
@@ -103,7 +103,7 @@ export function EventEditor({ calendars, event, before }: Props) {
 }
 
 function CalendarField({ calendars }: Pick<Props, "calendars">) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const { field } = useController<EventForm, "calendarId">({ name: "calendarId" });
   const options = calendars
     .filter(({ writable }) => writable)

@@ -2,7 +2,7 @@ import type { Calendar, CalendarEvent } from "@/lib/calendar/event";
 import { hoursOn } from "@/lib/calendar/labels";
 import type { Day } from "@/lib/dates";
 import { useCell } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { now } from "@/lib/live/now";
 import { excerpt, LINE_LIMIT } from "@/lib/text";
 
@@ -14,7 +14,7 @@ import { openEvent } from "./open-event";
 type Props = { date: Day; events: readonly CalendarEvent[]; calendars: readonly Calendar[] };
 
 export function EventList({ date, events, calendars }: Props) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const zone = useCell(now, (clock) => clock.zone);
 
   function detailOf(event: CalendarEvent): string {

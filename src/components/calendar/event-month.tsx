@@ -5,7 +5,7 @@ import { eventsOn, touches, type CalendarEvent } from "@/lib/calendar/event";
 import type { Feed } from "@/lib/calendar/feed";
 import { dotsOf } from "@/lib/calendar/labels";
 import { monthOf, type Day } from "@/lib/dates";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 
 import { DayCell } from "../dates/day-cell";
@@ -22,7 +22,7 @@ type Props = { feed: Feed; selected: Day; onSelect: (date: Day) => void };
 
 /** The month of the selected day, and that day's events below it. */
 export function EventMonth({ feed, selected, onSelect }: Props) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const today = useToday();
   const events = eventsOn(feed.events, selected);
   const isRead = feed.range && touches(feed.range, { firstDay: selected, lastDay: selected });
@@ -63,7 +63,7 @@ type DayProps = {
 };
 
 function EventDay({ events, ...cell }: DayProps) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const { colors, hasMore } = dotsOf(events, DOTS);
   const words = [format.day(cell.date, "long")];
   if (events.length > 0) words.push(t("calendar.count", { count: events.length }));

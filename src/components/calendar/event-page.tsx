@@ -7,7 +7,7 @@ import { defaultCalendar } from "@/lib/calendar/prefs";
 import type { Problem } from "@/lib/calendar/steps";
 import type { Day } from "@/lib/dates";
 import { events } from "@/lib/live/calendar";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { now } from "@/lib/live/now";
 import { store } from "@/lib/live/services";
 import { fail, ok, type Result } from "@/lib/result";
@@ -26,7 +26,7 @@ type Loaded = Result<Opened & { form: EventForm }, Problem | "noWritable">;
 
 /** Reads the event once, then mounts its form. Give each event its own `key`. */
 export function EventPage(props: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const [request, setRequest] = useState(props);
   const [loaded, setLoaded] = useState<Loaded>();
   useEffect(() => {

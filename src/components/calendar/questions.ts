@@ -2,7 +2,7 @@ import { reachOf, type Edit, type Scope } from "@/lib/calendar/edit";
 import type { CalendarEvent } from "@/lib/calendar/event";
 import type { Report } from "@/lib/calendar/steps";
 import type { Day } from "@/lib/dates";
-import type { Look } from "@/lib/live/look";
+import type { I18n } from "@/lib/live/i18n";
 
 import { ask } from "../ui/dialog";
 import { tell } from "../ui/tell";
@@ -10,7 +10,7 @@ import { tell } from "../ui/tell";
 export async function askWhichToChange(
   event: CalendarEvent,
   edit: Edit,
-  { t, format }: Look,
+  { t, format }: I18n,
 ): Promise<Scope | undefined> {
   const title = t("calendar.changeTitle");
   const one = { value: "one", label: t("calendar.one"), kind: "soft" } as const;
@@ -35,7 +35,7 @@ export async function askWhichToChange(
   }
 }
 
-export function askWhichToDelete({ series, tag }: CalendarEvent, { t }: Look) {
+export function askWhichToDelete({ series, tag }: CalendarEvent, { t }: I18n) {
   const title = t("calendar.deleteTitle");
   const one = { value: "one", label: t("calendar.one"), kind: "danger" } as const;
   const all = { value: "all", label: t("calendar.all"), kind: "danger" } as const;
@@ -50,7 +50,7 @@ export function askWhichToDelete({ series, tag }: CalendarEvent, { t }: Look) {
 }
 
 /** Says what was left undone, if anything was. */
-export async function tellShortfall({ written, missed, doubled }: Report, { t, format }: Look) {
+export async function tellShortfall({ written, missed, doubled }: Report, { t, format }: I18n) {
   const list = (dates: Day[]) =>
     [...new Set(dates)]
       .sort()

@@ -1,11 +1,11 @@
 import { reloadCalendar } from "@/lib/live/calendar";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 import { Button } from "../ui/button";
 import { Notice } from "../ui/notice";
 
 export function ReadFailure() {
-  const { t } = useLook();
+  const { t } = useI18n();
   return (
     <Notice kind="error" message={t("calendar.readFailed")}>
       <Button kind="quiet" label={t("common.tryAgain")} onPress={reloadCalendar} />

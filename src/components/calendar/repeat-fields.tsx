@@ -4,7 +4,7 @@ import type { Calendar, CalendarEvent } from "@/lib/calendar/event";
 import { REPEATS, type EventForm } from "@/lib/calendar/form";
 import { REPEAT_LIMIT } from "@/lib/dates";
 import { events } from "@/lib/live/calendar";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 import { RepeatDatesField } from "../dates/repeat-dates-field";
 import { Labelled } from "../ui/labelled";
@@ -14,7 +14,7 @@ import { Text } from "../ui/text";
 type Props = { calendars: readonly Calendar[]; event?: CalendarEvent; before: EventForm };
 
 export function RepeatFields({ calendars, event, before }: Props) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const { control } = useFormContext<EventForm>();
   const { field: repeat } = useController({ control, name: "repeat" });
   const { field: dates, fieldState } = useController({ control, name: "dates" });

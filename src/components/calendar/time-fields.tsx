@@ -2,7 +2,8 @@ import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { startingAt, type EventForm, type FormTimes } from "@/lib/calendar/form";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import { useTheme } from "@/lib/live/theme";
 
 import { DateField } from "../dates/date-field";
 import { TimeField } from "../dates/time-field";
@@ -12,7 +13,8 @@ import { CheckRow } from "../ui/check-row";
 const NAMES = ["allDay", "startDay", "startTime", "endDay", "endTime"] as const;
 
 export function TimeFields() {
-  const { t, textScale } = useLook();
+  const { t } = useI18n();
+  const { textScale } = useTheme();
   const { control, setValue, trigger } = useFormContext<EventForm>();
   const [allDay, startDay, startTime, endDay, endTime] = useWatch({ control, name: NAMES });
   const { errors } = useFormState({ control, name: "endDay" });

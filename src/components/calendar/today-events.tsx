@@ -1,7 +1,7 @@
 import { eventsOn } from "@/lib/calendar/event";
 import { upcomingFeed } from "@/lib/live/calendar";
 import { useCell } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 
 import { Section } from "../ui/section";
@@ -9,7 +9,7 @@ import { EventList } from "./event-list";
 import { ReadFailure } from "./read-failure";
 
 export function TodayEvents() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const today = useToday();
   const feed = useCell(upcomingFeed, (value) => value);
   const events = eventsOn(feed.events, today);

@@ -2,7 +2,7 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { useState } from "react";
 
 import type { Day } from "@/lib/dates";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 import { PickerField } from "../ui/picker-field";
 import { DateSheet } from "./date-sheet";
@@ -16,7 +16,7 @@ type Props = {
 };
 
 export function DateField({ label, value, error, onChange, onClear }: Props) {
-  const { format } = useLook();
+  const { format } = useI18n();
   const [isOpen, setOpen] = useState(false);
 
   function choose(date: Day) {

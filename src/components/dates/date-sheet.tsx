@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 
 import { monthOf, type Day } from "@/lib/dates";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 
 import { Sheet } from "../ui/sheet";
@@ -29,7 +29,7 @@ export function DateSheet({
   onClose,
   children,
 }: Props) {
-  const { format } = useLook();
+  const { format } = useI18n();
   const today = useToday();
   const [month, setMonth] = useState(monthOf(selected[0] ?? today));
   return (

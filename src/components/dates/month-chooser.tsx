@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { isDay, monthOf, monthsOf, yearOf, type Month } from "@/lib/dates";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 import { RADIUS, TOUCH } from "@/lib/theme";
 
@@ -22,7 +22,7 @@ type Props = {
 
 /** Any month in two more taps: a year, tapped or typed, and then the month. */
 export function MonthChooser({ month, marked, onChoose, onClose }: Props) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const styles = useStyles();
   const today = useToday();
   const [typed, setTyped] = useState(String(yearOf(month)));

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { addMonths, isDay, weeksOf, type Day, type Month } from "@/lib/dates";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 import { pick, themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
@@ -24,7 +24,7 @@ type Props = {
 
 /** The one month grid: for the diary, the calendar and picking dates. */
 export function MonthGrid({ month, onMonthChange, marked, ruled = false, renderDay }: Props) {
-  const { format } = useLook();
+  const { format } = useI18n();
   const styles = useStyles();
 
   function turn(by: number) {

@@ -5,7 +5,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Month } from "@/lib/dates";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { TOUCH } from "@/lib/theme";
 
 import { Icon } from "../ui/icon";
@@ -23,7 +23,7 @@ type Props = {
 };
 
 export function MonthHeader({ month, marked = [], onTurn, onJump }: Props) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const [isChoosing, setChoosing] = useState(false);
   useAnnouncement(format.month(month));
 

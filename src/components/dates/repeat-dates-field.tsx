@@ -2,7 +2,7 @@ import Repeat from "lucide-react-native/icons/repeat";
 import { useState } from "react";
 
 import { REPEAT_LIMIT, type Day } from "@/lib/dates";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 
 import { Button } from "../ui/button";
@@ -21,7 +21,7 @@ type Props = {
 
 /** Custom repeat dates for a task or an event. Only future days can be added. */
 export function RepeatDatesField({ label, value, error, onChange }: Props) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const today = useToday();
   const [isOpen, setOpen] = useState(false);
   const words =

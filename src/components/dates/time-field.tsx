@@ -2,7 +2,7 @@ import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
 
 import type { Time } from "@/lib/dates";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 import { PickerField } from "../ui/picker-field";
 import { TimePicker } from "./time-picker";
@@ -16,7 +16,7 @@ type Props = {
 };
 
 export function TimeField({ label, value, error, onChange, onClear }: Props) {
-  const { format } = useLook();
+  const { format } = useI18n();
   const [isOpen, setOpen] = useState(false);
 
   function choose(time: Time) {

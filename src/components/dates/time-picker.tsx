@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { Platform } from "react-native";
 
 import { instantAt, wallClock, type Time } from "@/lib/dates";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import { useTheme } from "@/lib/live/theme";
 
 import { Button } from "../ui/button";
 import { Sheet } from "../ui/sheet";
@@ -23,7 +24,7 @@ export function TimePicker(props: TimePickerProps) {
 // The library's own component opens the dialog again whenever a callback changes, which turns
 // the hands back to where they started.
 function ClockDialog({ initial, onChoose, onClose }: TimePickerProps) {
-  const { format } = useLook();
+  const { format } = useI18n();
   const choose = useEffectEvent(onChoose);
   const close = useEffectEvent(onClose);
   const start = useEffectEvent(() => ({ ...showing(initial), is24Hour: format.uses24Hours }));
@@ -41,7 +42,8 @@ function ClockDialog({ initial, onChoose, onClose }: TimePickerProps) {
 }
 
 function Wheels({ label, initial, onChoose, onClose }: TimePickerProps) {
-  const { t, palette } = useLook();
+  const { t } = useI18n();
+  const { palette } = useTheme();
   const [time, setTime] = useState(initial);
   return (
     <Sheet title={label} onClose={onClose}>

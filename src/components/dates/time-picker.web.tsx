@@ -1,7 +1,8 @@
 import { useState } from "react";
 
 import { isTime } from "@/lib/dates";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import { useTheme } from "@/lib/live/theme";
 import { RADIUS } from "@/lib/theme";
 
 import { Button } from "../ui/button";
@@ -9,7 +10,8 @@ import { Sheet } from "../ui/sheet";
 import type { TimePickerProps } from "./time-picker";
 
 export function TimePicker({ label, initial, onChoose, onClose }: TimePickerProps) {
-  const { t, palette, textScale } = useLook();
+  const { t } = useI18n();
+  const { palette, textScale } = useTheme();
   const [time, setTime] = useState(initial);
   return (
     <Sheet title={label} onClose={onClose}>

@@ -1,4 +1,4 @@
-import type { Step } from "@/lib/diary/entry";
+import type { Step } from "@/lib/records/entry";
 import type { Palette } from "@/lib/theme";
 
 /** A written day's dot: its mood's colour, or a neutral one. */

@@ -1,4 +1,4 @@
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 
 import { ImportButton } from "../backup/import-button";
@@ -7,7 +7,7 @@ import { EmptyState } from "../ui/empty-state";
 import { openEntry } from "./open-entry";
 
 export function EmptyDiary() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const today = useToday();
   return (
     <EmptyState sticker="book" title={t("diary.empty")} message={t("diary.emptyHint")}>

@@ -1,7 +1,7 @@
 import { yearOf } from "@/lib/dates";
-import type { Entry } from "@/lib/diary/entry";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
+import type { Entry } from "@/lib/records/entry";
 import { passagesOf } from "@/lib/search/passages";
 import { stickerName } from "@/lib/stickers/label";
 
@@ -18,7 +18,7 @@ type Props = {
 };
 
 export function EntryCard({ entry, terms }: Props) {
-  const { format } = useLook();
+  const { format } = useI18n();
   const styles = useStyles();
   const isThisYear = yearOf(useToday()) === yearOf(entry.date);
   return (
@@ -35,7 +35,7 @@ export function EntryCard({ entry, terms }: Props) {
 }
 
 function Matches({ entry, terms }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const styles = useStyles();
   const name = entry.stickerId === null ? "" : stickerName(t, entry.stickerId);
   return passagesOf(entry, terms, name).map((passage, line) => (

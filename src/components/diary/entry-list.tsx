@@ -2,9 +2,9 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
-import type { Entry } from "@/lib/diary/entry";
 import { underMonths, type TimelineRow } from "@/lib/diary/timeline";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import type { Entry } from "@/lib/records/entry";
 import { GUTTER } from "@/lib/theme";
 
 import { LONG_LIST } from "../ui/long-list";
@@ -21,7 +21,7 @@ type Props = {
 
 /** Cards under month headings. Only those near the screen are mounted. */
 export function EntryList({ entries, terms, subject, header }: Props) {
-  const { format } = useLook();
+  const { format } = useI18n();
   const list = useRef<FlashListRef<TimelineRow>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
 

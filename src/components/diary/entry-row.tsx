@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { headline, type Entry } from "@/lib/diary/entry";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import { headline, type Entry } from "@/lib/records/entry";
 import { spokenSticker, stickerName } from "@/lib/stickers/label";
 
 import { Sticker } from "../stickers/sticker";
@@ -22,7 +22,7 @@ type Props = {
 
 /** An entry in a list: its sticker, date and line. A tap opens it. */
 export function EntryRow({ entry, when, words, children }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const { date, stickerId } = entry;
   return (
     <Touchable onPress={() => openEntry(date)} style={styles.row}>
@@ -43,7 +43,7 @@ export function EntryRow({ entry, when, words, children }: Props) {
 }
 
 function Line({ entry }: { entry: Entry }) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const line = headline(entry);
   if (line !== "") return <Text>{line}</Text>;
   if (entry.stickerId === null) return null;

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
 import type { Month } from "@/lib/dates";
-import type { Months } from "@/lib/diary/months";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import type { Months } from "@/lib/records/months";
 
 import { DamageNotice } from "../shell/damage-notice";
 import { PageScroll } from "../ui/page";
@@ -20,7 +20,7 @@ type Props = {
 };
 
 export function MonthPage({ months, month, onMonthChange, onChooseSticker }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const entries = months[month];
   return (
     <PageScroll>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import type { Entry } from "@/lib/diary/entry";
 import { countStickers } from "@/lib/diary/sticker-counts";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import type { Entry } from "@/lib/records/entry";
 import { spokenSticker } from "@/lib/stickers/label";
 import { TOUCH } from "@/lib/theme";
 
@@ -15,7 +15,7 @@ type Props = { entries: readonly Entry[]; onChoose: (id: string) => void };
 
 /** A month's stickers with their counts. Each leads to all of its days. */
 export function MonthStickers({ entries, onChoose }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const counts = countStickers(entries);
   if (counts.length === 0) return null;
   return (

@@ -1,24 +1,24 @@
 import { View } from "react-native";
 
 import type { Month } from "@/lib/dates";
-import type { Entry } from "@/lib/diary/entry";
 import { trendOf } from "@/lib/diary/trend";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import type { Entry } from "@/lib/records/entry";
 import { GUTTER } from "@/lib/theme";
 
 import { Card } from "../ui/card";
+import { usePageWidth } from "../ui/measures";
 import { Section } from "../ui/section";
 import { themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
 import { BAR_OPACITY, ScaleChart } from "./scale-chart";
-import { usePageWidth } from "../ui/measures";
 
 const CHARTED = ["mood", "energy"] as const;
 const CARD_INSET = 17;
 
 /** The month's mood and energy. A screen reader gets them as one summary. */
 export function MonthTrends({ month, entries }: { month: Month; entries: readonly Entry[] }) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const styles = useStyles();
   const width = usePageWidth() - 2 * (GUTTER + CARD_INSET);
   const numbers = new Intl.NumberFormat(format.locale, { maximumFractionDigits: 1 });

@@ -2,9 +2,10 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
 import type { Day } from "@/lib/dates";
-import type { Entry, Step } from "@/lib/diary/entry";
 import { spokenDay } from "@/lib/diary/spoken";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import { useTheme } from "@/lib/live/theme";
+import type { Entry, Step } from "@/lib/records/entry";
 
 import { DayCell } from "../dates/day-cell";
 import { Sticker } from "../stickers/sticker";
@@ -24,7 +25,7 @@ type Props = {
 
 /** A tap opens the day. A long press, or a screen reader's action, picks its sticker. */
 export function PlannerDay({ date, today, entry, size, onPickSticker }: Props) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   // After a flight west, a written day can lie in the future.
   const isAhead = date > today && !entry;
   return (
@@ -53,7 +54,7 @@ export function PlannerDay({ date, today, entry, size, onPickSticker }: Props) {
 }
 
 function Dot({ mood }: { mood: Step | null }) {
-  const { palette } = useLook();
+  const { palette } = useTheme();
   return (
     <Svg aria-hidden testID={`dot-${mood ?? "plain"}`} width={DOT} height={DOT}>
       <Circle cx={DOT / 2} cy={DOT / 2} r={mood ? 7.5 : 4} fill={dotColour(palette, mood)} />

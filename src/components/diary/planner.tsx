@@ -2,18 +2,18 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import type { Day, Month } from "@/lib/dates";
-import { headline, type Entry } from "@/lib/diary/entry";
-import { entryOn, writtenMonths, type Months } from "@/lib/diary/months";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
+import { headline, type Entry } from "@/lib/records/entry";
+import { entryOn, writtenMonths, type Months } from "@/lib/records/months";
 import { GUTTER, RADIUS } from "@/lib/theme";
 
 import { MonthGrid } from "../dates/month-grid";
 import { StickerPicker } from "../stickers/sticker-picker";
 import { usePlaceSticker } from "../stickers/use-place-sticker";
+import { usePageWidth } from "../ui/measures";
 import { themedStyles } from "../ui/styles";
 import { PlannerDay } from "./planner-day";
-import { usePageWidth } from "../ui/measures";
 
 // The page reaches into the gutters, to give the stickers room.
 const MARGIN = 8;
@@ -74,7 +74,7 @@ function StickerForDay({
   entry?: Entry;
   onClose: () => void;
 }) {
-  const { format } = useLook();
+  const { format } = useI18n();
   const place = usePlaceSticker();
   return (
     <StickerPicker

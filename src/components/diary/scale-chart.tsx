@@ -2,14 +2,14 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { daysOf, type Month } from "@/lib/dates";
-import { STEPS } from "@/lib/diary/entry";
 import type { Reading, Trend } from "@/lib/diary/trend";
-import { useLook } from "@/lib/live/look";
+import { useTheme } from "@/lib/live/theme";
+import { STEPS } from "@/lib/records/entry";
 
+import { useTextZoom } from "../ui/measures";
 import { Text } from "../ui/text";
 import { dotColour } from "./dot-colour";
 import { Dots } from "./dots";
-import { useTextZoom } from "../ui/measures";
 
 export const BAR_OPACITY = 0.4;
 
@@ -22,7 +22,7 @@ type Props = { month: Month; width: number; mood?: Trend; energy?: Trend };
 
 /** Mood as a line of dots over energy as bars. A day without a value has no mark. */
 export function ScaleChart({ month, width, mood, energy }: Props) {
-  const { palette } = useLook();
+  const { palette } = useTheme();
   const zoom = useTextZoom();
   const left = AXIS_WIDTH * zoom;
   const rise = STEP_HEIGHT * Math.max(1, zoom * 0.7);

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
-import { STEPS, type Entry, type Step } from "@/lib/diary/entry";
 import { spokenStep } from "@/lib/diary/labels";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import { useTheme } from "@/lib/live/theme";
+import { STEPS, type Entry, type Step } from "@/lib/records/entry";
 
 import { Text } from "../ui/text";
 
@@ -21,7 +22,8 @@ export function ScaleDots({ entry: { mood, energy } }: { entry: Entry }) {
 }
 
 function Dots({ scale, step }: { scale: "mood" | "energy"; step: Step }) {
-  const { t, palette } = useLook();
+  const { t } = useI18n();
+  const { palette } = useTheme();
   const colour = scale === "mood" ? palette.moods[step - 1] : palette.muted;
   return (
     <View accessible role="img" aria-label={spokenStep(t, scale, step)} style={styles.scale}>

@@ -3,7 +3,7 @@ import StickerIcon from "lucide-react-native/icons/sticker";
 import X from "lucide-react-native/icons/x";
 import { StyleSheet, View } from "react-native";
 
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { GUTTER, TOUCH } from "@/lib/theme";
 
 import { Field } from "../ui/field";
@@ -19,7 +19,7 @@ type Props = {
 };
 
 export function SearchBar({ query, isFiltered, onChange, onFocus, onFilter }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   return (
     <View style={styles.bar}>
       <View style={styles.search}>

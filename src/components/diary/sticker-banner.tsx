@@ -1,10 +1,10 @@
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 
-import type { Entry } from "@/lib/diary/entry";
 import { spokenCount } from "@/lib/diary/spoken";
 import { countStickers } from "@/lib/diary/sticker-counts";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import type { Entry } from "@/lib/records/entry";
 import { stickerName } from "@/lib/stickers/label";
 import { RADIUS } from "@/lib/theme";
 
@@ -22,7 +22,7 @@ type Props = {
 
 /** Heads a timeline that shows only one sticker's days. */
 export function StickerBanner({ id, entries, onClear }: Props) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const styles = useStyles();
   const [count] = countStickers(entries);
   return (

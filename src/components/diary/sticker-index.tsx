@@ -1,10 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
 import Check from "lucide-react-native/icons/check";
 
-import { allEntries, type Months } from "@/lib/diary/months";
 import { spokenCount } from "@/lib/diary/spoken";
 import { countStickers } from "@/lib/diary/sticker-counts";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import { allEntries, type Months } from "@/lib/records/months";
 import { stickerName } from "@/lib/stickers/label";
 
 import { Sticker } from "../stickers/sticker";
@@ -23,7 +23,7 @@ type Props = {
 
 /** Every sticker in the diary, most used first. Choosing the chosen one again shows all days. */
 export function StickerIndex({ months, chosen, onChoose, onClose }: Props) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
 
   function choose(id: string) {
     onClose();

@@ -2,10 +2,10 @@ import { useIsFocused } from "expo-router";
 import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { Months } from "@/lib/diary/months";
 import { latestFirst } from "@/lib/diary/timeline";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { usePrepareSearch, useSearch } from "@/lib/live/search";
+import type { Months } from "@/lib/records/months";
 import type { Found } from "@/lib/search/find";
 
 import { DamageNotice } from "../shell/damage-notice";
@@ -81,7 +81,7 @@ function WrittenDays({ months, filter, onFilter }: Props) {
 }
 
 function SearchStatus({ found }: { found: Found | undefined }) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const isAsked = found?.terms.length !== 0;
   const count = found?.entries.length;
   const words =

@@ -1,9 +1,9 @@
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
 
-import type { Months } from "@/lib/diary/months";
 import { useData } from "@/lib/live/hooks";
 import { store } from "@/lib/live/services";
+import type { Months } from "@/lib/records/months";
 
 /** The diary as it was when this screen was last in front, so a save elsewhere costs it nothing. */
 export function useEntriesInView(): Months {

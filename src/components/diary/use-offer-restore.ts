@@ -1,13 +1,13 @@
 import type { Change } from "@/lib/diary/actions";
 import { diary } from "@/lib/live/diary";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 import { toast } from "../ui/toast";
 import { useToastFailure } from "../ui/use-toast-failure";
 
 /** After a save or a delete that left the day empty, says so and offers Undo. */
 export function useOfferRestore(): (change: Change) => void {
-  const { t } = useLook();
+  const { t } = useI18n();
   const toastFailure = useToastFailure();
   return ({ before, after }) => {
     if (!before || after) return;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { GUTTER } from "@/lib/theme";
 
 import { Segmented } from "../ui/segmented";
@@ -12,7 +12,7 @@ export type DiaryView = (typeof VIEWS)[number];
 type Props = { view: DiaryView; onChange: (view: DiaryView) => void };
 
 export function ViewSwitch({ view, onChange }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   return (
     <View style={styles.frame}>
       <Segmented

@@ -2,8 +2,8 @@ import Grid3x3 from "lucide-react-native/icons/grid-3x3";
 import { useState } from "react";
 
 import type { Month } from "@/lib/dates";
-import type { Months } from "@/lib/diary/months";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import type { Months } from "@/lib/records/months";
 
 import { Button } from "../ui/button";
 import { IconButton } from "../ui/icon-button";
@@ -16,7 +16,7 @@ type Props = { months: Months; month: Month; onChoose: (month: Month) => void };
 
 /** Opens the year sheet. Its word gives way when large text leaves the page's title no room. */
 export function YearButton(props: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const [isOpen, setOpen] = useState(false);
   const hasRoom = usePageWidth() / useTextZoom() >= WIDTH_FOR_WORD;
   const button = { label: t("diary.year"), icon: Grid3x3, onPress: () => setOpen(true) };

@@ -2,9 +2,9 @@ import { useId, type ReactElement } from "react";
 import Svg, { Defs, G, Rect, Use } from "react-native-svg";
 
 import type { Day } from "@/lib/dates";
-import type { Entry } from "@/lib/diary/entry";
 import type { YearLayout } from "@/lib/diary/year-layout";
-import { useLook } from "@/lib/live/look";
+import { useTheme } from "@/lib/live/theme";
+import type { Entry } from "@/lib/records/entry";
 import { STICKER_BOX, stickerTilt } from "@/lib/stickers/art";
 
 import { StickerPaths } from "../stickers/sticker";
@@ -18,7 +18,7 @@ type Props = { layout: YearLayout; entries: readonly Entry[]; today: Day };
 
 /** Every day's sticker or dot in one view. Each distinct sticker is parsed once and then reused. */
 export function YearDrawing({ layout: { width, height, cell, spots }, entries, today }: Props) {
-  const { palette } = useLook();
+  const { palette } = useTheme();
   const prefix = useId().replace(/\W/g, "");
   const byDate = new Map(entries.map((entry) => [entry.date, entry]));
   const ids = [...new Set(entries.flatMap((entry) => entry.stickerId ?? []))];

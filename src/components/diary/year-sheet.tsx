@@ -4,20 +4,20 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { isDay, monthsOf, yearOf, type Month } from "@/lib/dates";
-import type { Months } from "@/lib/diary/months";
 import { spokenMonth } from "@/lib/diary/spoken";
 import { layOutYear } from "@/lib/diary/year-layout";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
+import type { Months } from "@/lib/records/months";
 import { GUTTER } from "@/lib/theme";
 
 import { IconButton } from "../ui/icon-button";
+import { usePageWidth, useTextZoom } from "../ui/measures";
 import { Sheet } from "../ui/sheet";
 import { themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
 import { useAnnouncement } from "../ui/use-announcement";
-import { usePageWidth, useTextZoom } from "../ui/measures";
 import { YearDrawing } from "./year-drawing";
 
 const TITLE_HEIGHT = 20;
@@ -32,7 +32,7 @@ type Props = {
 };
 
 export function YearSheet({ months, month: open, onChoose, onClose }: Props) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const styles = useStyles();
   const today = useToday();
   const [year, setYear] = useState(yearOf(open));

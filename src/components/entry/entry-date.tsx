@@ -7,7 +7,7 @@ import type { Day } from "@/lib/dates";
 import type { DiaryError } from "@/lib/diary/actions";
 import { drafts, useEntry, writing } from "@/lib/live/diary";
 import { useCell } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 import { TOUCH } from "@/lib/theme";
 
@@ -22,7 +22,7 @@ type Props = { date: Day; onRefuse: (error: DiaryError) => void };
 
 /** The entry's date, which is also the way to another day. */
 export function EntryDate({ date, onRefuse }: Props) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const today = useToday();
   const isSaved = useEntry(date) !== undefined;
   const isDraft = useCell(drafts, (all) => all.drafts[date] !== undefined);

@@ -4,11 +4,11 @@ import { StyleSheet } from "react-native";
 
 import type { Day } from "@/lib/dates";
 import type { Change, DiaryError } from "@/lib/diary/actions";
-import { GRATITUDE_ITEMS, SCALES, type Fields } from "@/lib/diary/entry";
 import { drafts, useEntry, writing } from "@/lib/live/diary";
 import { useCell } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
+import { GRATITUDE_ITEMS, SCALES, type Fields } from "@/lib/records/entry";
 import type { Result } from "@/lib/result";
 import { BODY_LIMIT, NOTE_LIMIT } from "@/lib/text";
 
@@ -28,7 +28,7 @@ const GRATITUDE = Array.from({ length: GRATITUDE_ITEMS }, (_, index) => index);
 
 /** Mount it with `key={date}`: the form starts from what that day holds. */
 export function EntryEditor({ date }: { date: Day }) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const entry = useEntry(date);
   const today = useToday();
   const [{ values, onType }] = useState(() => writing.openForm(date));

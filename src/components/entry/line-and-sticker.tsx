@@ -3,8 +3,8 @@ import { useController, useFormContext } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import type { Day } from "@/lib/dates";
-import type { Fields } from "@/lib/diary/entry";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import type { Fields } from "@/lib/records/entry";
 import { LINE_LIMIT } from "@/lib/text";
 
 import { StickerPicker } from "../stickers/sticker-picker";
@@ -12,7 +12,7 @@ import { StickerSlot } from "../stickers/sticker-slot";
 import { FormField } from "../ui/form-field";
 
 export function LineAndSticker({ date }: { date: Day }) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const {
     field: { value, onChange },
   } = useController<Fields, "stickerId">({ name: "stickerId" });

@@ -2,9 +2,10 @@ import { useController } from "react-hook-form";
 import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
-import { STEPS, type Fields, type Scale } from "@/lib/diary/entry";
 import { spokenStep, stepWord } from "@/lib/diary/labels";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import { useTheme } from "@/lib/live/theme";
+import { STEPS, type Fields, type Scale } from "@/lib/records/entry";
 import { RADIUS, TOUCH } from "@/lib/theme";
 
 import { pick, themedStyles } from "../ui/styles";
@@ -15,7 +16,8 @@ const DOT_BOX = 28;
 
 /** Five steps, each with a word. Pressing the chosen step clears it. */
 export function ScaleField({ scale }: { scale: Scale }) {
-  const { t, palette } = useLook();
+  const { t } = useI18n();
+  const { palette } = useTheme();
   const styles = useStyles();
   const {
     field: { value, onChange },

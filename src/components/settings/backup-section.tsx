@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { damagedNames } from "@/lib/backup/export";
 import { wallClock } from "@/lib/dates";
 import { useCell, useData } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { now } from "@/lib/live/now";
 import { store } from "@/lib/live/services";
-import { describeDocuments } from "@/lib/storage/describe";
+import { describeDocuments } from "@/lib/store/describe";
 
 import { ExportButton } from "../backup/export-button";
 import { shareDamagedText } from "../backup/export-flow";
@@ -18,7 +18,7 @@ import { Section } from "../ui/section";
 import { Text } from "../ui/text";
 
 export function BackupSection() {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const lastExportAt = useData((data) => data.settings.lastExportAt);
   const zone = useCell(now, (time) => time.zone);
   const exportedOn = lastExportAt && wallClock(Date.parse(lastExportAt), zone).date;
@@ -46,7 +46,7 @@ export function BackupSection() {
 }
 
 function DamagedText() {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const damage = useCell(store, (state) => state.damage);
   const rescued = useCell(store, (state) => state.rescued);
   const names = damagedNames({ damage, rescued });

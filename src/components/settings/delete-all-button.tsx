@@ -1,10 +1,10 @@
 import { eraseAllData } from "@/lib/live/backup";
 import { presentTranslator } from "@/lib/live/settings";
 
-import { tell } from "../ui/tell";
 import { confirmTwice } from "../backup/confirm-twice";
 import { useProgress } from "../backup/use-progress";
 import { Button } from "../ui/button";
+import { tell } from "../ui/tell";
 import { toast } from "../ui/toast";
 
 export function DeleteAllButton() {

@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 import { RowCard } from "../ui/card";
 import { Icon } from "../ui/icon";
 import { Row } from "../ui/row";
 
 export function HelpLinks() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const chevron = <Icon icon={ChevronRight} tone="muted" />;
   return (
     <RowCard>

@@ -3,7 +3,7 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 import { Card } from "../ui/card";
 import { IconButton } from "../ui/icon-button";
@@ -12,7 +12,7 @@ import { Text } from "../ui/text";
 
 /** A page to read, opened from Settings. */
 export function InfoPage({ title, children }: { title: string; children: ReactNode }) {
-  const { t } = useLook();
+  const { t } = useI18n();
   return (
     <Page>
       <View style={styles.bar}>

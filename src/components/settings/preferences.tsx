@@ -1,8 +1,8 @@
 import { LANGUAGES, type Language } from "@/lib/i18n/languages";
 import { useData } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { changeSettings } from "@/lib/live/settings";
-import { FONTS, THEMES, type Settings } from "@/lib/settings";
+import { FONTS, THEMES, type Settings } from "@/lib/records/settings";
 
 import { ReminderOffsetField } from "../tasks/reminder-offset-field";
 import { Card } from "../ui/card";
@@ -22,7 +22,7 @@ const OWN_NAMES: Record<Language, string> = {
 };
 
 export function Preferences() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const toastFailure = useToastFailure();
   const settings = useData((data) => data.settings);
 

@@ -1,8 +1,9 @@
 import { Slider } from "@expo/ui/community/slider";
 import { StyleSheet, View } from "react-native";
 
-import { useLook } from "@/lib/live/look";
-import { nearestTextScale, TEXT_SCALE } from "@/lib/settings";
+import { useI18n } from "@/lib/live/i18n";
+import { useTheme } from "@/lib/live/theme";
+import { nearestTextScale, TEXT_SCALE } from "@/lib/records/settings";
 import { TOUCH } from "@/lib/theme";
 
 import { Text } from "../ui/text";
@@ -11,7 +12,8 @@ import { SliderFrame } from "./slider-frame";
 type Props = { value: number; onChange: (value: number) => void };
 
 export function TextSizeField({ value, onChange }: Props) {
-  const { t, palette } = useLook();
+  const { t } = useI18n();
+  const { palette } = useTheme();
   const label = t("settings.textSize");
   const words = t("settings.percent", { percent: Math.round(value * 100) });
 

@@ -3,11 +3,11 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 
 import { drafts } from "@/lib/live/diary";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 import { Button } from "../ui/button";
+import { AppearanceProvider } from "./appearance-provider";
 import { FullPageMessage } from "./full-page-message";
-import { LookProvider } from "./look-provider";
 
 /** Stands in for the whole app when a screen throws. It never shows the error, which may quote the diary. */
 export function CrashPage({ retry }: ErrorBoundaryProps) {
@@ -16,14 +16,14 @@ export function CrashPage({ retry }: ErrorBoundaryProps) {
     void drafts.flush();
   }, []);
   return (
-    <LookProvider>
+    <AppearanceProvider>
       <Apology onRetry={retry} />
-    </LookProvider>
+    </AppearanceProvider>
   );
 }
 
 function Apology({ onRetry }: { onRetry: () => void }) {
-  const { t } = useLook();
+  const { t } = useI18n();
   return (
     <FullPageMessage title={t("shell.crashTitle")} message={t("shell.crash")}>
       <Button label={t("common.tryAgain")} onPress={onRetry} />

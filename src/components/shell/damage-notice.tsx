@@ -1,14 +1,14 @@
 import { useCell } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { store } from "@/lib/live/services";
-import { describeDocuments } from "@/lib/storage/describe";
+import { describeDocuments } from "@/lib/store/describe";
 
 import { Button } from "../ui/button";
 import { Notice } from "../ui/notice";
 
 /** Says which months or lists did not load whole. */
 export function DamageNotice() {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const damage = useCell(store, (state) => state.damage);
 
   return (["unreadable", "corrupt"] as const).map((harm) => {

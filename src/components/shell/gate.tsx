@@ -2,7 +2,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 
 import { useCell } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { store } from "@/lib/live/services";
 import { access, openDiary, startApp } from "@/lib/live/start";
 
@@ -13,7 +13,7 @@ void SplashScreen.preventAutoHideAsync();
 
 /** Holds the splash until the diary has loaded, and says why if it cannot be opened. */
 export function Gate({ children }: { children: ReactNode }) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const granted = useCell(access, (value) => value);
   const status = useCell(store, (state) => state.status);
   const stage = granted === "granted" ? status : granted;

@@ -3,16 +3,16 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { DialogHost } from "../ui/dialog";
-import { LookProvider } from "./look-provider";
+import { AppearanceProvider } from "./appearance-provider";
 
 export function Providers({ children }: { children: ReactNode }) {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <LookProvider>
+        <AppearanceProvider>
           {children}
           <DialogHost />
-        </LookProvider>
+        </AppearanceProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

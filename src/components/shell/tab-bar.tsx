@@ -7,7 +7,7 @@ import PenLine from "lucide-react-native/icons/pen-line";
 import Settings from "lucide-react-native/icons/settings";
 import { Platform, useWindowDimensions, View } from "react-native";
 
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { PAGE_WIDTH, TOUCH } from "@/lib/theme";
 
 import { Icon } from "../ui/icon";
@@ -31,7 +31,7 @@ const LABEL_GAP = 6;
 
 /** Labels grow with the text size for as long as all five fit side by side. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t, language } = useLook();
+  const { t, language } = useI18n();
   const styles = useStyles();
   const isFocused = useIsFocused();
   const { width } = useWindowDimensions();

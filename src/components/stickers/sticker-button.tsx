@@ -1,6 +1,6 @@
 import type { StyleProp, ViewStyle } from "react-native";
 
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { stickerName } from "@/lib/stickers/label";
 import { RADIUS, TOUCH } from "@/lib/theme";
 
@@ -20,7 +20,7 @@ type Props = Pick<TouchableProps, "onPressIn" | "onPressOut"> & {
 };
 
 export function StickerButton({ id, size, chosen, named, style, onChoose, ...props }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const styles = useStyles();
   return (
     <Touchable

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { Day } from "@/lib/dates";
 import { useData } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { favouriteStickers } from "@/lib/stickers/favourites";
 import { suggestStickers } from "@/lib/stickers/suggest";
 import { TOUCH } from "@/lib/theme";
@@ -28,7 +28,7 @@ type Props = {
 
 /** A row of stickers, each one tap away. Only typing reorders it, and never under a finger. */
 export function StickerOffers({ date, line, body, chosen, onChoose, onShowAll }: Props) {
-  const { t, language } = useLook();
+  const { t, language } = useI18n();
   const { width } = useWindowDimensions();
   const zoom = useTextZoom();
   const months = useData((data) => data.entries);

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useData } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { SHEETS } from "@/lib/stickers/catalogue";
 import { recentStickers } from "@/lib/stickers/favourites";
 import { searchStickers, suggestStickers } from "@/lib/stickers/suggest";
@@ -34,7 +34,7 @@ type Props = {
 };
 
 export function StickerPicker({ title, text = "", chosen, onChoose, onClose }: Props) {
-  const { t, language } = useLook();
+  const { t, language } = useI18n();
   const width = usePageWidth();
   const zoom = useTextZoom();
   const recents = recentStickers(useData((data) => data.entries));

@@ -12,7 +12,7 @@ import Animated, {
 
 import type { Day } from "@/lib/dates";
 import { tick } from "@/lib/device/haptics";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { spokenSticker } from "@/lib/stickers/label";
 
 import { Icon } from "../ui/icon";
@@ -26,7 +26,7 @@ type Props = { id: string | null; date: Day; onPress: () => void };
 
 /** The day's sticker, or the place for one. A new sticker is pressed down onto the page. */
 export function StickerSlot({ id, date, onPress }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const scale = useSharedValue(1);

@@ -1,6 +1,6 @@
 import type { Day } from "@/lib/dates";
 import { diary } from "@/lib/live/diary";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { stickerName } from "@/lib/stickers/label";
 
 import { toast } from "../ui/toast";
@@ -8,7 +8,7 @@ import { useToastFailure } from "../ui/use-toast-failure";
 
 /** Placing, replacing or peeling a day's sticker outside the editor: saved at once, with Undo. */
 export function usePlaceSticker(): (date: Day, id: string | null) => Promise<void> {
-  const { t } = useLook();
+  const { t } = useI18n();
   const toastFailure = useToastFailure();
 
   return async function place(date, id) {

@@ -1,7 +1,7 @@
 import { Linking, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useCell } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { upkeep } from "@/lib/live/tasks";
 
 import { Button } from "../ui/button";
@@ -9,7 +9,7 @@ import { Notice } from "../ui/notice";
 
 /** Says why reminders would not alert, if they would not, and offers the way to mend it. */
 export function ReminderBanner({ style }: { style?: StyleProp<ViewStyle> }) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const obstacle = useCell(upkeep.obstacle, (value) => value);
   if (!obstacle) return null;
 

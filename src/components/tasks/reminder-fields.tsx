@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { wallClock } from "@/lib/dates";
 import { useCell, useData } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { now } from "@/lib/live/now";
 import { upkeep } from "@/lib/live/tasks";
 import type { TaskFields } from "@/lib/tasks/fields";
@@ -16,7 +16,7 @@ import { ReminderOffsetField } from "./reminder-offset-field";
 
 /** The reminder of the surrounding form, and when it would go off. */
 export function ReminderFields() {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const { date: today, zone, instant } = useCell(now, (present) => present);
   const defaultOffset = useData((data) => data.settings.defaultReminderMin);
   const { setValue } = useFormContext<TaskFields>();

@@ -1,5 +1,5 @@
 import type { Translate } from "@/lib/i18n/translate";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 import { SelectField } from "../ui/select-field";
 
@@ -14,7 +14,7 @@ type Props = { label: string } & (
 
 /** How long before its task a reminder comes. An imported offset joins the presets. */
 export function ReminderOffsetField(props: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const { label, value } = props;
   const offered = [...new Set([...PRESETS, value ?? 0])]
     .sort((one, other) => one - other)

@@ -3,13 +3,13 @@ import { useState } from "react";
 import { FormProvider, useForm, useFormState } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 import { services } from "@/lib/live/services";
 import { tasks } from "@/lib/live/tasks";
+import type { Task, TaskList } from "@/lib/records/task";
 import type { TaskError } from "@/lib/tasks/actions";
 import { BLANK_TASK, fieldsOf, fieldsSchema, type TaskFields } from "@/lib/tasks/fields";
-import type { Task, TaskList } from "@/lib/tasks/task";
 import { LINE_LIMIT, NOTE_LIMIT } from "@/lib/text";
 
 import { Button } from "../ui/button";
@@ -23,7 +23,7 @@ import { RepeatField, WhenFields } from "./when-fields";
 
 /** Without a `task` it makes a new one, which starts in `list`. */
 export function TaskEditor({ task, list = "today" }: { task?: Task; list?: TaskList }) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const today = useToday();
   // The id is settled before the first save, so a second tap on Save finds the same task.
   const [id] = useState(() => task?.id ?? services.newId());

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { openTask } from "@/lib/live/tasks";
-import type { Task } from "@/lib/tasks/task";
+import type { Task } from "@/lib/records/task";
 import { RADIUS } from "@/lib/theme";
 
 import { Checkable } from "../ui/checkable";

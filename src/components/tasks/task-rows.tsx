@@ -5,11 +5,11 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useCell, useData } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 import { upkeep } from "@/lib/live/tasks";
+import type { Task, TaskList } from "@/lib/records/task";
 import { countDoneIn, doneTasksIn, openTasksOn } from "@/lib/tasks/lists";
-import type { Task, TaskList } from "@/lib/tasks/task";
 import { GUTTER } from "@/lib/theme";
 
 import { DamageNotice } from "../shell/damage-notice";
@@ -22,7 +22,7 @@ import { TaskRow } from "./task-row";
 
 /** One list: its open tasks, and then the done ones behind a heading that folds them away. */
 export function TaskRows({ list }: { list: TaskList }) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const today = useToday();
   const pages = useData((data) => data.tasks);
   const hasUpcoming = useCell(upkeep.hasUpcoming, (value) => value);

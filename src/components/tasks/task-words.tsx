@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 
 import { yearOf } from "@/lib/dates";
 import { useCell } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { now, useToday } from "@/lib/live/now";
+import type { Task } from "@/lib/records/task";
 import { isOverdue } from "@/lib/tasks/lists";
 import { reminderInstant } from "@/lib/tasks/reminder";
-import type { Task } from "@/lib/tasks/task";
 
 import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
@@ -38,7 +38,7 @@ export function TaskWords({ task, facts }: { task: Task; facts: Facts }) {
 
 /** What is to be said of a task at this minute. `spoken` has the icons in words too. */
 export function useTaskFacts(task: Task) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const today = useToday();
   const zone = useCell(now, (present) => present.zone);
   const at = task.done ? null : reminderInstant(task, zone);

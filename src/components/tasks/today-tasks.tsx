@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 
 import { useCell, useData } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 import { upkeep } from "@/lib/live/tasks";
+import type { Task } from "@/lib/records/task";
 import { openTasksOn } from "@/lib/tasks/lists";
-import type { Task } from "@/lib/tasks/task";
 
 import { RowCard } from "../ui/card";
 import { Checkable } from "../ui/checkable";
@@ -19,7 +19,7 @@ import { useTaskActions } from "./use-task-actions";
 const SHOWN = 12;
 
 export function TodayTasks() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const today = useToday();
   const pages = useData((data) => data.tasks);
   const hasUpcoming = useCell(upkeep.hasUpcoming, (value) => value);

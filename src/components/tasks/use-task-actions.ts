@@ -1,4 +1,4 @@
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { tasks } from "@/lib/live/tasks";
 
 import { toast } from "../ui/toast";
@@ -6,7 +6,7 @@ import { useToastFailure } from "../ui/use-toast-failure";
 
 /** Ticking and deleting both take a row out of sight, so both offer Undo. */
 export function useTaskActions() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const toastFailure = useToastFailure();
 
   async function setDone(id: string, done: boolean): Promise<void> {

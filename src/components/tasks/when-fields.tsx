@@ -1,11 +1,11 @@
 import { useController } from "react-hook-form";
 
 import type { Day } from "@/lib/dates";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
+import type { Task } from "@/lib/records/task";
 import { listAfterSave, type TaskFields } from "@/lib/tasks/fields";
 import { listFor } from "@/lib/tasks/lists";
-import type { Task } from "@/lib/tasks/task";
 
 import { DateField } from "../dates/date-field";
 import { RepeatDatesField } from "../dates/repeat-dates-field";
@@ -16,7 +16,7 @@ import { ListSwitch } from "./list-switch";
 
 /** The list, due date and time of the surrounding form. */
 export function WhenFields({ task }: { task: Task | undefined }) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const today = useToday();
   const { field: list } = useController<TaskFields, "list">({ name: "list" });
   const { field: time } = useController<TaskFields, "time">({ name: "time" });
@@ -56,7 +56,7 @@ export function WhenFields({ task }: { task: Task | undefined }) {
 }
 
 export function RepeatField() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const { field, fieldState } = useController<TaskFields, "repeatDates">({ name: "repeatDates" });
   return (
     <RepeatDatesField

@@ -1,4 +1,4 @@
-import { headline, type Entry } from "@/lib/diary/entry";
+import { headline, type Entry } from "@/lib/records/entry";
 import { TOUCH } from "@/lib/theme";
 
 import { openEntry } from "../diary/open-entry";

@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 
 import type { Day } from "@/lib/dates";
 import type { DiaryError } from "@/lib/diary/actions";
-import { draftLine } from "@/lib/diary/draft";
 import { drafts, useEntry, writing } from "@/lib/live/diary";
 import { useCell } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
+import { draftLine } from "@/lib/records/draft";
 import { LINE_LIMIT } from "@/lib/text";
 
 import { openEntry } from "../diary/open-entry";
@@ -27,7 +27,7 @@ import { LineStatus } from "./line-status";
 
 /** A day's line and sticker: all that most days need. */
 export function LineCard({ date }: { date: Day }) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const today = useToday();
   const entry = useEntry(date);
   const typed = useCell(drafts, (all) => draftLine(all.drafts[date]));

@@ -1,8 +1,8 @@
 import Check from "lucide-react-native/icons/check";
 import { StyleSheet, View } from "react-native";
 
-import type { Entry } from "@/lib/diary/entry";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import type { Entry } from "@/lib/records/entry";
 
 import { DraftMark } from "../diary/draft-mark";
 import { Icon } from "../ui/icon";
@@ -13,7 +13,7 @@ type Props = { entry: Entry | undefined; typed: string | undefined };
 
 /** Always one line high, so that nothing below it moves. "Saved" means that storage has it. */
 export function LineStatus({ entry, typed }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const isDraft = typed !== undefined && typed.trim() !== (entry?.summary ?? "");
   useAnnouncement(entry && !isDraft ? t("common.saved") : undefined);
   return (

@@ -2,7 +2,7 @@ import { yearOf, type Day } from "@/lib/dates";
 import { onThisDay } from "@/lib/diary/on-this-day";
 import { useEntry } from "@/lib/live/diary";
 import { useData } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 
 import { EntryRow } from "../diary/entry-row";
@@ -10,7 +10,7 @@ import { RowCard } from "../ui/card";
 import { Section } from "../ui/section";
 
 export function OnThisDay() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const today = useToday();
   // One string, so that saving today's line renders none of this.
   const dates = useData((data) =>
@@ -32,7 +32,7 @@ export function OnThisDay() {
 }
 
 function Memory({ date, today }: { date: Day; today: Day }) {
-  const { format } = useLook();
+  const { format } = useI18n();
   const entry = useEntry(date);
   const when = date.endsWith(today.slice(4)) ? String(yearOf(date)) : format.day(date, "medium");
   return entry && <EntryRow entry={entry} when={when} />;

@@ -1,10 +1,10 @@
 import { useState } from "react";
 
 import type { Day } from "@/lib/dates";
-import { draftLine } from "@/lib/diary/draft";
 import { drafts, useEntry } from "@/lib/live/diary";
 import { useCell } from "@/lib/live/hooks";
 import { foregrounds, useToday } from "@/lib/live/now";
+import { draftLine } from "@/lib/records/draft";
 
 /**
  * The day that Today's field writes to. It turns over with the date, but not while it holds

@@ -2,12 +2,12 @@ import Moon from "lucide-react-native/icons/moon";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 
 import { addDays, type Day } from "@/lib/dates";
-import { unsavedFields } from "@/lib/diary/draft";
-import { entryOn } from "@/lib/diary/months";
 import { drafts, useEntry } from "@/lib/live/diary";
 import { useCell, useData } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { now, useToday } from "@/lib/live/now";
+import { unsavedFields } from "@/lib/records/draft";
+import { entryOn } from "@/lib/records/months";
 
 import { openEntry } from "../diary/open-entry";
 import { Button } from "../ui/button";
@@ -22,7 +22,7 @@ const NIGHT_ENDS = "04:00";
 
 /** The line card, and the ways back to writing that is not finished. */
 export function WritingDesk() {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const today = useToday();
   const { date, turnOver } = useWritingDay();
   return (
@@ -39,7 +39,7 @@ export function WritingDesk() {
 }
 
 function LooseEnds({ today, shown }: { today: Day; shown: Day }) {
-  const { t, format } = useLook();
+  const { t, format } = useI18n();
   const draftDates = useDraftDates(shown);
   const atRisk = useCell(drafts, (all) => all.atRisk);
   const yesterday = addDays(today, -1);

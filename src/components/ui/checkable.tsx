@@ -2,7 +2,7 @@ import { Checkbox } from "expo-checkbox";
 import type { ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 
-import { useLook } from "@/lib/live/look";
+import { useTheme } from "@/lib/live/theme";
 
 import { Touchable } from "./touchable";
 
@@ -17,7 +17,7 @@ export type CheckableProps = {
 
 /** A checkbox with a name, and a target as large as its style makes it. */
 export function Checkable({ label, checked, onChange, style, children }: CheckableProps) {
-  const { palette } = useLook();
+  const { palette } = useTheme();
   return (
     <Touchable
       role="checkbox"

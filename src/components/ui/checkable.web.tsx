@@ -1,7 +1,7 @@
 import { Checkbox } from "expo-checkbox";
 import { View } from "react-native";
 
-import { useLook } from "@/lib/live/look";
+import { useTheme } from "@/lib/live/theme";
 
 import type { CheckableProps } from "./checkable";
 import { isStrayTap } from "./stray-tap";
@@ -12,7 +12,7 @@ const BOX =
 
 /** In a browser expo-checkbox is a real input, but passes no name on to it. */
 export function Checkable({ label, checked, onChange, style, children }: CheckableProps) {
-  const { palette } = useLook();
+  const { palette } = useTheme();
   return (
     <label
       ref={(element) => element?.querySelector("input")?.setAttribute("aria-label", label)}

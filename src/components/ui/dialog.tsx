@@ -2,7 +2,7 @@ import { ScrollView, View } from "react-native";
 
 import { createCell } from "@/lib/cell";
 import { useCell } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { GUTTER } from "@/lib/theme";
 
 import { Button, type ButtonKind } from "./button";
@@ -47,7 +47,7 @@ export async function confirm(question: {
 }
 
 export function DialogHost() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const styles = useStyles();
   const question = useCell(shown, (value) => value);
   if (!question) return null;

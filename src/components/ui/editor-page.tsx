@@ -2,7 +2,7 @@ import X from "lucide-react-native/icons/x";
 import { useEffect, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { GUTTER } from "@/lib/theme";
 
 import { Button } from "./button";
@@ -28,7 +28,7 @@ type Props = {
 
 /** A modal editor. Save sits in the bar at the top, where no keyboard can cover it. */
 export function EditorPage({ title, onSave, error, children }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const { width } = useWindowDimensions();
   const zoom = useTextZoom();
   // An Undo from the screen behind would change what the form has just read.

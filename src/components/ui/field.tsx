@@ -1,7 +1,8 @@
 import type { Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
+import { useTheme } from "@/lib/live/theme";
 import { excess } from "@/lib/text";
 import { RADIUS } from "@/lib/theme";
 
@@ -37,7 +38,8 @@ export function Field({
   onSubmitEditing,
   ...props
 }: FieldProps) {
-  const { palette, t } = useLook();
+  const { t } = useI18n();
+  const { palette } = useTheme();
   const styles = useStyles();
   const { lineHeight, ...type } = useTextStyle(paper ? "prose" : "body");
   const over = limit === undefined ? 0 : excess(props.value ?? "", limit);

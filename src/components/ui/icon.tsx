@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 
-import { useLook } from "@/lib/live/look";
+import { useTheme } from "@/lib/live/theme";
 
 import type { Tone } from "./text";
 
@@ -10,6 +10,6 @@ export type Glyph = LucideIcon;
 type Props = { icon: Glyph; tone?: Tone; size?: number };
 
 export function Icon({ icon: Drawing, tone = "ink", size = 20 }: Props) {
-  const { palette } = useLook();
+  const { palette } = useTheme();
   return <Drawing aria-hidden color={palette[tone]} size={size} style={{ flexShrink: 0 }} />;
 }

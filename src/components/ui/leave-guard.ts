@@ -3,7 +3,7 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useRef } from "react";
 
 import { guardClosing } from "@/lib/device/window";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 
 import { ask } from "./dialog";
 
@@ -18,7 +18,7 @@ export function goBack(): void {
  * Returns the way out for after a save, which does not ask.
  */
 export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => void): () => void {
-  const { t } = useLook();
+  const { t } = useI18n();
   const navigation = useNavigation();
   const isDone = useRef(false);
 

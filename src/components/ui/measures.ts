@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-import { useLook } from "@/lib/live/look";
+import { useTheme } from "@/lib/live/theme";
 import { PAGE_WIDTH } from "@/lib/theme";
 
 /** Known before layout, so that a drawing is made once and at its final size. */
@@ -10,5 +10,5 @@ export function usePageWidth(): number {
 
 /** The app's text size times the system's. */
 export function useTextZoom(): number {
-  return useLook().textScale * useWindowDimensions().fontScale;
+  return useTheme().textScale * useWindowDimensions().fontScale;
 }

@@ -2,7 +2,7 @@ import X from "lucide-react-native/icons/x";
 import { useEffect, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { RADIUS } from "@/lib/theme";
 
 import { IconButton } from "./icon-button";
@@ -19,7 +19,7 @@ type Props = {
 };
 
 export function Notice({ kind = "info", title, message, onDismiss, children }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const styles = useStyles();
   const tone = kind === "error" ? "danger" : "ink";
 

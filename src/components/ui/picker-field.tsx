@@ -1,7 +1,7 @@
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { RADIUS } from "@/lib/theme";
 
 import { Icon, type Glyph } from "./icon";
@@ -23,7 +23,7 @@ type Props = {
 
 /** Looks like a field and opens a picker. */
 export function PickerField({ label, value, icon, error, onPress, onClear }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const styles = useStyles();
   const words = value ?? t("common.none");
   return (

@@ -4,7 +4,7 @@ import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { GUTTER, PAGE_WIDTH } from "@/lib/theme";
 
 import { IconButton } from "./icon-button";
@@ -24,7 +24,7 @@ type Props = {
 
 /** A panel at the bottom of the window. It is open while it is mounted. */
 export function Sheet({ title, onClose, tall = false, list = false, children }: Props) {
-  const { t } = useLook();
+  const { t } = useI18n();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (

@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
 
 import { fontStyle, type Weight } from "@/lib/device/fonts";
-import { useLook } from "@/lib/live/look";
+import { useTheme } from "@/lib/live/theme";
 
 // `growth` is the share of the text-size setting that a variant takes: titles start out large.
 const VARIANTS = {
@@ -25,7 +25,7 @@ export function Text({ variant = "body", tone = "ink", style, ...props }: Props)
 }
 
 export function useTextStyle(variant: Variant, tone: Tone = "ink"): TextStyle {
-  const { palette, font, textScale } = useLook();
+  const { palette, font, textScale } = useTheme();
   const { size, leading, weight, growth } = VARIANTS[variant];
   const fontSize = size * (1 + (textScale - 1) * growth);
   return {

@@ -3,7 +3,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { createCell } from "@/lib/cell";
 import { useCell } from "@/lib/live/hooks";
-import { useLook } from "@/lib/live/look";
+import { useI18n } from "@/lib/live/i18n";
 import { GUTTER, RADIUS, TOUCH } from "@/lib/theme";
 
 import { useTextZoom } from "./measures";
@@ -40,7 +40,7 @@ function dismiss(current: Toast): void {
 }
 
 export function ToastHost() {
-  const { t } = useLook();
+  const { t } = useI18n();
   const styles = useStyles();
   const toasts = useCell(shown, (value) => value);
   const { height } = useWindowDimensions();

@@ -1,6 +1,6 @@
 import type { Stamp } from "../dates";
-import type { Entry } from "../diary/entry";
-import type { Task } from "../tasks/task";
+import type { Entry } from "../records/entry";
+import type { Task } from "../records/task";
 
 export type Mode = "merge" | "replace";
 

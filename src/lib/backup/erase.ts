@@ -1,5 +1,5 @@
 import type { Drafts } from "../diary/drafts";
-import type { Store } from "../store";
+import type { Store } from "../store/store";
 import type { Files } from "./files";
 import type { SafetyCopy } from "./safety-copy";
 

@@ -1,7 +1,7 @@
 import { todayOn, type Stamp } from "../dates";
 import { fail, ok, type Result } from "../result";
-import { splitName } from "../storage/documents";
-import type { Services, State } from "../store";
+import { splitName } from "../store/documents";
+import type { Services, State } from "../store/store";
 import type { Deliver, OutgoingFile } from "./files";
 import { backupOf } from "./format";
 import type { Pace } from "./pace";

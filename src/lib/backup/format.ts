@@ -1,10 +1,10 @@
 import { stampOf, type Stamp } from "../dates";
-import type { Entry } from "../diary/entry";
-import { allEntries } from "../diary/months";
-import { SCHEMA_VERSION, type CalendarPref, type Settings } from "../settings";
-import type { Data } from "../storage/documents";
-import { allTasks } from "../tasks/pages";
-import type { Task } from "../tasks/task";
+import type { Entry } from "../records/entry";
+import { allEntries } from "../records/months";
+import { SCHEMA_VERSION, type CalendarPref, type Settings } from "../records/settings";
+import type { Task } from "../records/task";
+import { allTasks } from "../records/task-pages";
+import type { Data } from "../store/documents";
 
 export const APP_TAG = "diary-organizer";
 

@@ -1,12 +1,13 @@
 import { expect, test } from "bun:test";
+
 import * as fc from "fast-check";
 
 import { entryOf, sampleEntries } from "../../../scripts/samples/entries";
 import { taskOf } from "../../../scripts/samples/tasks";
 import { anyContent, backupWith, EXPORTED_AT, servicesHolding } from "../../../tests/fakes/backups";
 import { openServices } from "../../../tests/fakes/services";
-import { allEntries, entryOn } from "../diary/months";
-import { allTasks } from "../tasks/pages";
+import { allEntries, entryOn } from "../records/months";
+import { allTasks } from "../records/task-pages";
 import { deliverExport, prepareExport } from "./export";
 import { importBackup, previewImport } from "./import";
 import { readBackup } from "./read";

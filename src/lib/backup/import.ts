@@ -1,10 +1,10 @@
 import { stampOf } from "../dates";
 import type { Drafts } from "../diary/drafts";
-import { allEntries, entryOn, groupByMonth } from "../diary/months";
+import { allEntries, entryOn, groupByMonth } from "../records/months";
+import { allTasks, groupByPage } from "../records/task-pages";
 import { fail, ok, type Result } from "../result";
-import type { Data } from "../storage/documents";
-import type { Services, State, WriteError } from "../store";
-import { allTasks, groupByPage } from "../tasks/pages";
+import type { Data } from "../store/documents";
+import type { Services, State, WriteError } from "../store/store";
 import { combineEntries, combineTasks, withDistinctIds, type Mode } from "./combine";
 import type { Backup } from "./format";
 

@@ -1,9 +1,10 @@
 import { describe, expect, mock, test } from "bun:test";
+
 import * as fc from "fast-check";
 
-import { anyContent, backupWith, bytesOf } from "../../../tests/fakes/backups";
 import { entryOf } from "../../../scripts/samples/entries";
 import { taskOf } from "../../../scripts/samples/tasks";
+import { anyContent, backupWith, bytesOf } from "../../../tests/fakes/backups";
 import { translatorFor } from "../i18n/translate";
 import { describeFault } from "./fault";
 import { SIZE_LIMIT } from "./format";

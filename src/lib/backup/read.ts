@@ -1,10 +1,15 @@
 import * as v from "valibot";
 
-import { EntrySchema, isBlank } from "../diary/entry";
+import { EntrySchema, isBlank } from "../records/entry";
+import { canonicalStamp, StampSchema } from "../records/schema";
+import {
+  CalendarPrefSchema,
+  NewerSchema,
+  SCHEMA_VERSION,
+  SettingsSchema,
+} from "../records/settings";
+import { TaskSchema } from "../records/task";
 import { fail, ok, type Result } from "../result";
-import { canonicalStamp, StampSchema } from "../schema";
-import { CalendarPrefSchema, NewerSchema, SCHEMA_VERSION, SettingsSchema } from "../settings";
-import { TaskSchema } from "../tasks/task";
 import { faultOf, type Fault, type List } from "./fault";
 import type { PickedFile } from "./files";
 import { APP_TAG, SIZE_LIMIT, type Backup } from "./format";

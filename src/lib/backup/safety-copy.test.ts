@@ -4,7 +4,7 @@ import { entryOf } from "../../../scripts/samples/entries";
 import { taskOf } from "../../../scripts/samples/tasks";
 import { bytesOf, servicesHolding } from "../../../tests/fakes/backups";
 import { createFakeClock, openServices } from "../../../tests/fakes/services";
-import { allEntries, entryOn } from "../diary/months";
+import { allEntries, entryOn } from "../records/months";
 import { eraseEverything } from "./erase";
 import { createSafetyCopy } from "./safety-copy";
 

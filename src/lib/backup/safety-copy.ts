@@ -1,12 +1,12 @@
 import { createCell } from "../cell";
 import { todayOn, type Day } from "../dates";
-import { unsavedFields } from "../diary/draft";
 import type { Drafts } from "../diary/drafts";
-import { BLANK, changedFields, type Entry } from "../diary/entry";
-import { entryOn } from "../diary/months";
+import { unsavedFields } from "../records/draft";
+import { BLANK, changedFields, type Entry } from "../records/entry";
+import { entryOn } from "../records/months";
 import { fail, ok, type Result } from "../result";
-import { splitName, type Data } from "../storage/documents";
-import type { Services, State, WriteError } from "../store";
+import { splitName, type Data } from "../store/documents";
+import type { Services, State, WriteError } from "../store/store";
 import { damagedNames } from "./export";
 import type { CopyPlace } from "./files";
 import { backupOf, type Backup } from "./format";

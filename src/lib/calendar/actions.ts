@@ -1,5 +1,5 @@
 import { fail, ok, type Result } from "../result";
-import type { Services } from "../store";
+import type { Services } from "../store/store";
 import type { Edit, Scope } from "./edit";
 import type { Calendar, CalendarEvent, EventRef } from "./event";
 import { formOf, type EventForm } from "./form";

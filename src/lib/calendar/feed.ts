@@ -1,5 +1,5 @@
 import { createCell } from "../cell";
-import type { CalendarPref } from "../settings";
+import type { CalendarPref } from "../records/settings";
 import type { Calendar, CalendarEvent, DayRange } from "./event";
 import type { CalendarGateway, Permission } from "./gateway";
 import { isShown } from "./prefs";

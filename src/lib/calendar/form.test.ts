@@ -1,4 +1,5 @@
 import { expect, test } from "bun:test";
+
 import * as v from "valibot";
 
 import { blankForm, eventSchema, spanOf, startingAt, type EventForm } from "./form";

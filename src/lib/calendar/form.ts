@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { instantAt, REPEAT_LIMIT, utcMidnight, wallClock, type Day, type Time } from "../dates";
-import { DaySchema, textUpTo, TimeSchema } from "../schema";
+import { DaySchema, textUpTo, TimeSchema } from "../records/schema";
 import { NOTE_LIMIT } from "../text";
 import { allDaySpan, FREQUENCIES, timedSpan, type CalendarEvent, type Span } from "./event";
 

@@ -1,6 +1,6 @@
 import { addDays, todayOn, type Day } from "../dates";
 import { ok } from "../result";
-import type { Services } from "../store";
+import type { Services } from "../store/store";
 import { changeFor, editOn, type Edit, type Scope } from "./edit";
 import { FREQUENCIES, type Calendar, type CalendarEvent } from "./event";
 import { spanOf, startingAt, type EventForm } from "./form";

@@ -1,4 +1,4 @@
-import type { CalendarPref } from "../settings";
+import type { CalendarPref } from "../records/settings";
 import type { Calendar } from "./event";
 
 /** A calendar shows unless it was hidden. */

@@ -7,7 +7,7 @@ import { Nunito_800ExtraBold } from "@expo-google-fonts/nunito/800ExtraBold";
 import { loadAsync } from "expo-font";
 import { Platform, type TextStyle } from "react-native";
 
-import type { Settings } from "../settings";
+import type { Settings } from "../records/settings";
 
 export type Font = Settings["font"];
 export type Weight = "400" | "600" | "800";

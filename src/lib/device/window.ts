@@ -2,7 +2,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { Appearance } from "react-native";
 
 import type { Language } from "../i18n/languages";
-import type { Settings } from "../settings";
+import type { Settings } from "../records/settings";
 import type { Palette } from "../theme";
 
 export type WindowLook = { theme: Settings["theme"]; palette: Palette; language: Language };

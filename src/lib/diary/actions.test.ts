@@ -1,9 +1,10 @@
 import { expect, test } from "bun:test";
+
 import * as fc from "fast-check";
 
 import { createFakeClock, openServices } from "../../../tests/fakes/services";
-import { headline } from "./entry";
-import { allEntries, entryOn } from "./months";
+import { headline } from "../records/entry";
+import { allEntries, entryOn } from "../records/months";
 
 const TODAY = "2027-01-27";
 

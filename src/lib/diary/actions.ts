@@ -1,8 +1,6 @@
 import * as v from "valibot";
 
 import { todayOn, type Day } from "../dates";
-import { fail, ok, type Result } from "../result";
-import type { Services, WriteError } from "../store";
 import {
   BLANK,
   changedFields,
@@ -11,8 +9,10 @@ import {
   textsOf,
   type Entry,
   type Fields,
-} from "./entry";
-import { entryOn, setDay } from "./months";
+} from "../records/entry";
+import { entryOn, setDay } from "../records/months";
+import { fail, ok, type Result } from "../result";
+import type { Services, WriteError } from "../store/store";
 
 export type DiaryError = WriteError | "future" | "tooLong" | "occupied";
 

@@ -1,10 +1,10 @@
 import { createCell } from "../cell";
 import { monthOf, type Day } from "../dates";
+import { unsavedFields, withForm, type Draft } from "../records/draft";
+import { entryOn } from "../records/months";
 import { ok } from "../result";
-import { documentName } from "../storage/documents";
-import type { Store } from "../store";
-import { unsavedFields, withForm, type Draft } from "./draft";
-import { entryOn } from "./months";
+import { documentName } from "../store/documents";
+import type { Store } from "../store/store";
 
 const KEEP_WITHIN_MS = 500;
 

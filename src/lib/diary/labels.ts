@@ -1,5 +1,5 @@
 import type { Translate } from "../i18n/translate";
-import type { Scale, Step } from "./entry";
+import type { Scale, Step } from "../records/entry";
 
 /** "Mood 4 of 5". */
 export function spokenStep(t: Translate, scale: Scale, step: Step): string {

@@ -1,7 +1,7 @@
 import { expect, test } from "bun:test";
 
 import { entryOf } from "../../../scripts/samples/entries";
-import { groupByMonth } from "./months";
+import { groupByMonth } from "../records/months";
 import { onThisDay } from "./on-this-day";
 
 const months = groupByMonth(

@@ -1,6 +1,6 @@
 import { isDay, yearOf, type Day } from "../dates";
-import type { Entry } from "./entry";
-import { entryOn, writtenMonths, type Months } from "./months";
+import type { Entry } from "../records/entry";
+import { entryOn, writtenMonths, type Months } from "../records/months";
 
 /** The same date in earlier years, latest first. In a common year the 28th also shows 29 February. */
 export function onThisDay(months: Months, today: Day): Entry[] {

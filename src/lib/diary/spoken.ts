@@ -1,8 +1,8 @@
 import type { Day, Month } from "../dates";
 import type { Format } from "../i18n/format";
 import type { Translate } from "../i18n/translate";
+import type { Entry } from "../records/entry";
 import { spokenSticker } from "../stickers/label";
-import type { Entry } from "./entry";
 import { countStickers, type StickerCount } from "./sticker-counts";
 
 /** "Monday 3 May, Rain sticker, mood 4 of 5". */

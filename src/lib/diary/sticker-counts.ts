@@ -1,5 +1,5 @@
 import type { Day } from "../dates";
-import type { Entry } from "./entry";
+import type { Entry } from "../records/entry";
 
 export type StickerCount = { id: string; count: number; latest: Day };
 

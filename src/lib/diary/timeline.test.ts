@@ -1,7 +1,7 @@
 import { expect, test } from "bun:test";
 
 import { entryOf } from "../../../scripts/samples/entries";
-import { groupByMonth } from "./months";
+import { groupByMonth } from "../records/months";
 import { latestFirst, underMonths } from "./timeline";
 
 const old = entryOf("1917-01-05", { stickerId: "rain" });

@@ -1,6 +1,6 @@
 import { monthOf, type Month } from "../dates";
-import type { Entry } from "./entry";
-import { allEntries, type Months } from "./months";
+import type { Entry } from "../records/entry";
+import { allEntries, type Months } from "../records/months";
 
 export type TimelineRow = Month | Entry;
 

@@ -1,5 +1,5 @@
 import { dayOfMonth } from "../dates";
-import type { Entry, Scale, Step } from "./entry";
+import type { Entry, Scale, Step } from "../records/entry";
 
 export type Reading = { day: number; step: Step };
 

@@ -1,8 +1,8 @@
 import { expect, test } from "bun:test";
 
 import { openServices } from "../../../tests/fakes/services";
-import { draftLine } from "./draft";
-import { entryOn } from "./months";
+import { draftLine } from "../records/draft";
+import { entryOn } from "../records/months";
 
 const TODAY = "2027-01-27";
 

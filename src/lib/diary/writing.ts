@@ -1,12 +1,12 @@
 import { monthOf, type Day } from "../dates";
+import { draftLine, unsavedFields, withForm, withLine, type Draft } from "../records/draft";
+import { changedFields, fieldsOf, type Fields } from "../records/entry";
+import { entryOn } from "../records/months";
 import { fail, ok, type Result } from "../result";
-import { documentName } from "../storage/documents";
-import type { Store } from "../store";
+import { documentName } from "../store/documents";
+import type { Store } from "../store/store";
 import type { Diary, DiaryError, Outcome } from "./actions";
-import { draftLine, unsavedFields, withForm, withLine, type Draft } from "./draft";
 import type { Drafts } from "./drafts";
-import { changedFields, fieldsOf, type Fields } from "./entry";
-import { entryOn } from "./months";
 
 /** What Today's field and the editor do: typing goes to a draft, and saving empties the draft. */
 export function createWriting(store: Store, diary: Diary, drafts: Drafts) {

@@ -5,8 +5,8 @@ import { withChoice } from "../calendar/prefs";
 import { createCell, type Readable } from "../cell";
 import { daysOf, type Month } from "../dates";
 import { deviceCalendar } from "../device/calendar";
+import type { CalendarPref } from "../records/settings";
 import { ok } from "../result";
-import type { CalendarPref } from "../settings";
 import { foregrounds, now } from "./now";
 import { services, store } from "./services";
 

@@ -1,9 +1,9 @@
 import type { Day } from "../dates";
 import { createDiary } from "../diary/actions";
 import { createDrafts } from "../diary/drafts";
-import type { Entry } from "../diary/entry";
-import { entryOn } from "../diary/months";
 import { createWriting } from "../diary/writing";
+import type { Entry } from "../records/entry";
+import { entryOn } from "../records/months";
 import { useData } from "./hooks";
 import { services, store } from "./services";
 

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from "react";
 
 import type { Readable } from "../cell";
-import type { Data } from "../storage/documents";
+import type { Data } from "../store/documents";
 import { store } from "./services";
 
 /** `select` must return something already held, or a primitive: derive the rest outside it. */

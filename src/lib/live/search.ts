@@ -1,15 +1,15 @@
 import { useEffect } from "react";
 
 import { createCell } from "../cell";
-import type { Entry } from "../diary/entry";
-import { allEntries, type Months } from "../diary/months";
+import type { Entry } from "../records/entry";
+import { allEntries, type Months } from "../records/months";
 import { findDays, type Found } from "../search/find";
 import { runInSlices } from "../search/slices";
 import { createWordIndex } from "../search/word-index";
 import { termsOf } from "../search/words";
 import { stickerName } from "../stickers/label";
 import { useCell } from "./hooks";
-import { useLook } from "./look";
+import { useI18n } from "./i18n";
 
 // So few are read on the spot, and the results stay on screen across a save.
 const READ_AT_ONCE = 3;
@@ -29,7 +29,7 @@ export function usePrepareSearch(months: Months, isWanted: boolean): void {
 
 /** Those of the entries that match. It is `undefined` until they have been prepared. */
 export function useSearch(entries: readonly Entry[], query: string): Found | undefined {
-  const { t } = useLook();
+  const { t } = useI18n();
   const isBlank = termsOf(query).length === 0;
   const isReady = useCell(
     preparations,

@@ -1,6 +1,6 @@
 import { translatorFor, type Translate } from "../i18n/translate";
+import type { Settings } from "../records/settings";
 import { ok } from "../result";
-import type { Settings } from "../settings";
 import { store } from "./services";
 
 export function changeSettings(changes: Partial<Settings>) {

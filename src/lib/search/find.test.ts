@@ -1,10 +1,11 @@
 import { expect, test } from "bun:test";
+
 import * as fc from "fast-check";
 
 import { entryOf } from "../../../scripts/samples/entries";
 import { addDays } from "../dates";
-import { textsOf, type Entry, type Fields } from "../diary/entry";
 import { fold } from "../fold";
+import { textsOf, type Entry, type Fields } from "../records/entry";
 import { findDays } from "./find";
 import { createWordIndex } from "./word-index";
 import { termsOf } from "./words";

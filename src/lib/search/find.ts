@@ -1,5 +1,5 @@
-import type { Entry } from "../diary/entry";
 import { fold } from "../fold";
+import type { Entry } from "../records/entry";
 import { nearSpellings } from "./near";
 import type { WordIndex } from "./word-index";
 import { termsOf, wordsOf } from "./words";

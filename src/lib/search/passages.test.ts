@@ -1,8 +1,9 @@
 import { expect, test } from "bun:test";
+
 import * as fc from "fast-check";
 
 import { entryOf } from "../../../scripts/samples/entries";
-import type { Fields } from "../diary/entry";
+import type { Fields } from "../records/entry";
 import { passagesOf } from "./passages";
 import { termsOf } from "./words";
 

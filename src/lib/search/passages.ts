@@ -1,7 +1,7 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
-import { headline, textsOf, type Entry } from "../diary/entry";
 import { fold } from "../fold";
+import { headline, textsOf, type Entry } from "../records/entry";
 
 /** A line of a result, as stretches of the diarist's own text that do or do not match. */
 export type Passage = { text: string; isMatch: boolean }[];

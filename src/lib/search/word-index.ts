@@ -1,5 +1,5 @@
-import { textsOf, type Entry } from "../diary/entry";
 import { fold } from "../fold";
+import { textsOf, type Entry } from "../records/entry";
 import { wordsOf } from "./words";
 
 export type WordIndex = ReturnType<typeof createWordIndex>;

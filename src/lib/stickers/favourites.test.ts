@@ -1,7 +1,7 @@
 import { expect, test } from "bun:test";
 
 import { entryOf } from "../../../scripts/samples/entries";
-import { groupByMonth } from "../diary/months";
+import { groupByMonth } from "../records/months";
 import { findSticker } from "./catalogue";
 import { favouriteStickers, recentStickers } from "./favourites";
 

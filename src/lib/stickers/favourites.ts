@@ -1,5 +1,5 @@
 import type { Day } from "../dates";
-import { writtenMonths, type Months } from "../diary/months";
+import { writtenMonths, type Months } from "../records/months";
 import { findSticker } from "./catalogue";
 
 const STARTERS = ["happy", "calm", "tired", "sun", "rain", "tea"];

@@ -1,11 +1,12 @@
 import { describe, expect, test } from "bun:test";
+
 import * as v from "valibot";
 
 import { sampleTasks, taskOf } from "../../../scripts/samples/tasks";
 import { openTasks } from "../../../tests/fakes/tasks";
 import { addDays } from "../dates";
+import { TaskSchema } from "../records/task";
 import { successorId } from "./repeats";
-import { TaskSchema } from "./task";
 
 const TODAY = "2027-01-27";
 const daysAhead = (count: number) => Array.from({ length: count }, (_, n) => addDays(TODAY, n + 1));

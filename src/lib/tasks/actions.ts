@@ -1,14 +1,14 @@
 import * as v from "valibot";
 
 import { nextStamp, stampOf, todayOn, type Day } from "../dates";
+import type { Task } from "../records/task";
+import { dropTask, findTask, nextOrder, putTask, type TaskPages } from "../records/task-pages";
 import { fail, ok, type Result } from "../result";
-import type { Services, WriteError } from "../store";
-import { damagedPages } from "./damage";
+import { damagedIn } from "../store/damage";
+import type { Services, WriteError } from "../store/store";
 import { fieldsSchema, listAfterSave, type TaskFields } from "./fields";
 import { listFor, listOn } from "./lists";
-import { dropTask, findTask, nextOrder, putTask, type TaskPages } from "./pages";
 import { datesAhead, successorId } from "./repeats";
-import type { Task } from "./task";
 
 export type TaskError = WriteError | "invalid";
 
@@ -105,7 +105,7 @@ export function createTasks({ store, clock }: Services) {
   }
 
   function hiddenPages(): string[] {
-    return damagedPages(store.get().damage, "unreadable");
+    return damagedIn(store.get().damage, "tasks", "unreadable");
   }
 
   return { save, setDone, remove, restore };

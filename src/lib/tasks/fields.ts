@@ -1,8 +1,8 @@
 import * as v from "valibot";
 
 import type { Day } from "../dates";
+import { TaskSchema, type Task, type TaskList } from "../records/task";
 import { listFor, listOn } from "./lists";
-import { TaskSchema, type Task, type TaskList } from "./task";
 
 const FieldsSchema = v.pick(TaskSchema, [
   "title",

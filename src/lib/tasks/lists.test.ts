@@ -1,8 +1,8 @@
 import { expect, test } from "bun:test";
 
 import { taskOf } from "../../../scripts/samples/tasks";
+import { groupByPage, perPage } from "../records/task-pages";
 import { countDoneIn, doneTasksIn, isOverdue, listOn, openTasksOn } from "./lists";
-import { groupByPage, perPage } from "./pages";
 
 const TODAY = "2027-01-27";
 

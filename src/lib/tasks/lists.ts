@@ -1,6 +1,6 @@
 import { monthOf, type Day } from "../dates";
-import { perPage, type TaskPages } from "./pages";
-import { TASK_LISTS, type Task, type TaskList } from "./task";
+import { TASK_LISTS, type Task, type TaskList } from "../records/task";
+import { perPage, type TaskPages } from "../records/task-pages";
 
 /** Sorts after every date and time. */
 const LAST = "~";

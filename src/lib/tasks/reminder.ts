@@ -1,5 +1,5 @@
 import { MINUTE_MS, instantAt } from "../dates";
-import type { Task } from "./task";
+import type { Task } from "../records/task";
 
 const DEFAULT_TIME = "09:00";
 

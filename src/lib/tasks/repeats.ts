@@ -1,5 +1,5 @@
 import type { Day } from "../dates";
-import type { Task } from "./task";
+import type { Task } from "../records/task";
 
 const LINK = /^(.*)~([1-9]\d{0,7})$/s;
 // Leaves room for the suffix within the longest id that can be stored.

@@ -1,7 +1,7 @@
+import type { Task } from "../records/task";
+import { pageOf } from "../records/task-pages";
 import type { Notifier, Pending } from "./notifier";
-import { pageOf } from "./pages";
 import type { Reminder } from "./reminder";
-import type { Task } from "./task";
 
 /** iOS keeps 64 notifications. */
 const SCHEDULE_LIMIT = 60;

@@ -1,11 +1,11 @@
 import * as v from "valibot";
 
 import { stampOf, type Day } from "../dates";
-import { StampSchema } from "../schema";
+import { StampSchema } from "../records/schema";
+import type { Task } from "../records/task";
+import { perPage, type TaskPages } from "../records/task-pages";
 import { listOn } from "./lists";
-import { perPage, type TaskPages } from "./pages";
 import { reminderInstant, type Reminder } from "./reminder";
-import type { Task } from "./task";
 
 export type Survey = ReturnType<typeof createSurvey>;
 

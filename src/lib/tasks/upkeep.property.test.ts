@@ -1,10 +1,11 @@
 import { expect, test } from "bun:test";
+
 import * as fc from "fast-check";
 
 import { taskOf } from "../../../scripts/samples/tasks";
 import { openTasks } from "../../../tests/fakes/tasks";
 import { addDays } from "../dates";
-import type { Task } from "./task";
+import type { Task } from "../records/task";
 
 const START = "2027-01-27";
 // None of these changes its offset in the weeks that a run covers, so plain sums can check them.

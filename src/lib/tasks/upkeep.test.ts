@@ -4,9 +4,9 @@ import { taskOf } from "../../../scripts/samples/tasks";
 import { createFakeClock } from "../../../tests/fakes/services";
 import { openTasks } from "../../../tests/fakes/tasks";
 import { addDays } from "../dates";
+import type { Task } from "../records/task";
+import { groupByPage } from "../records/task-pages";
 import { ok } from "../result";
-import { groupByPage } from "./pages";
-import type { Task } from "./task";
 
 const TODAY = "2027-01-27";
 const AT_FOUR = "2027-01-27T16:00:00.000Z";

@@ -2,14 +2,14 @@ import { createCell } from "../cell";
 import { todayOn } from "../dates";
 import type { Format } from "../i18n/format";
 import type { Translate } from "../i18n/translate";
+import type { Task } from "../records/task";
+import { findTask, pageOf } from "../records/task-pages";
 import { ok } from "../result";
-import type { Services } from "../store";
-import { damagedPages } from "./damage";
+import { damagedIn } from "../store/damage";
+import type { Services } from "../store/store";
 import type { Notifier, Permission } from "./notifier";
-import { findTask, pageOf } from "./pages";
 import { createScheduler } from "./scheduler";
 import { createSurvey, type Survey } from "./survey";
-import type { Task } from "./task";
 
 /** Why reminders would not alert. */
 export type Obstacle = Exclude<Permission, "granted"> | "failing";
@@ -76,7 +76,7 @@ export function createUpkeep({ store, clock }: Services, notifier: Notifier, voi
     const [now, today, zone] = [clock.now(), todayOn(clock), clock.zone()];
     if (survey?.today !== today || survey.zone !== zone) survey = createSurvey(today, zone);
     const { reminders, outdated } = survey.read(data.tasks);
-    const damaged = damagedPages(damage);
+    const damaged = damagedIn(damage, "tasks");
     hasUpcoming.set(reminders.some(({ at }) => at > now));
 
     if (device) {

@@ -1,4 +1,5 @@
 import { expect, test } from "bun:test";
+
 import * as fc from "fast-check";
 import * as v from "valibot";
 
@@ -6,11 +7,11 @@ import { entryOf } from "../../../scripts/samples/entries";
 import { taskOf } from "../../../scripts/samples/tasks";
 import { inOrder } from "../calendar/event";
 import { wallClock } from "../dates";
-import { groupByMonth } from "../diary/months";
 import { LANGUAGES } from "../i18n/languages";
-import { defaultSettings } from "../settings";
-import { emptyData } from "../storage/documents";
-import { groupByPage } from "../tasks/pages";
+import { groupByMonth } from "../records/months";
+import { defaultSettings } from "../records/settings";
+import { groupByPage } from "../records/task-pages";
+import { emptyData } from "../store/documents";
 import { buildSnapshot } from "./build";
 import { frameAt, SnapshotSchema } from "./snapshot";
 

@@ -1,16 +1,16 @@
 import type { CalendarEvent } from "../calendar/event";
 import { addDays, instantAt, monthOf, stampOf, wallClock, type Day } from "../dates";
-import { headline } from "../diary/entry";
-import { entryOn } from "../diary/months";
 import { createFormat, type Format, type Region } from "../i18n/format";
 import { translatorFor, type Translate } from "../i18n/translate";
+import { headline } from "../records/entry";
+import { entryOn } from "../records/months";
+import type { Task } from "../records/task";
 import { stickerTilt } from "../stickers/art";
 import { findSticker } from "../stickers/catalogue";
 import { spokenSticker, stickerName } from "../stickers/label";
-import { documentName, splitName } from "../storage/documents";
-import type { State } from "../store";
+import { damagedIn } from "../store/damage";
+import type { State } from "../store/store";
 import { openTasksOn } from "../tasks/lists";
-import type { Task } from "../tasks/task";
 import { excerpt, LINE_LIMIT } from "../text";
 import { UNKNOWN_STICKER, type WidgetKind } from "./kinds";
 import { blankFrame, spoken, type Frame, type WidgetSnapshot, type Words } from "./snapshot";
@@ -74,7 +74,7 @@ export function buildSnapshot(sources: Sources): WidgetSnapshot {
 function diaryOf(page: Page): Pick<Frame, "todaySummary" | "stickerId" | "stickerTilt" | "diary"> {
   const { state, previous, date, t } = page;
   const entry = entryOn(state.data.entries, date);
-  const isDamaged = documentName("entries", monthOf(date)) in state.damage;
+  const isDamaged = damagedIn(state.damage, "entries").includes(monthOf(date));
   const kept =
     !entry && isDamaged ? previous?.frames.find((frame) => frame.date === date) : undefined;
   const line = entry ? headline(entry) : (kept?.todaySummary ?? "");
@@ -101,9 +101,7 @@ function tasksOf(page: Page): Pick<Frame, "topTasks" | "tasks"> {
   const topTasks = openTasksOn(state.data.tasks, date)
     .slice(0, TASK_COUNT)
     .map((task) => ({ title: task.title, time: timeOf(page, task) }));
-  const isWhole =
-    state.status === "ready" &&
-    Object.keys(state.damage).every((name) => splitName(name).section !== "tasks");
+  const isWhole = state.status === "ready" && damagedIn(state.damage, "tasks").length === 0;
   const message =
     topTasks.length > 0 ? "" : t(isWhole ? "widgets.tasksEmpty" : "widgets.unreadable");
   const rows = topTasks.flatMap(({ title, time }) => [title, time]);

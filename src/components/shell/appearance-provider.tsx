@@ -9,11 +9,12 @@ import { dressWindow } from "@/lib/device/window";
 import { createFormat, type Region } from "@/lib/i18n/format";
 import { translatorFor } from "@/lib/i18n/translate";
 import { useData } from "@/lib/live/hooks";
-import { LookContext } from "@/lib/live/look";
+import { I18nContext } from "@/lib/live/i18n";
 import { foregrounds } from "@/lib/live/now";
+import { ThemeContext } from "@/lib/live/theme";
 import { PALETTES } from "@/lib/theme";
 
-export function LookProvider({ children }: { children: ReactNode }) {
+export function AppearanceProvider({ children }: { children: ReactNode }) {
   const theme = useData((data) => data.settings.theme);
   const textScale = useData((data) => data.settings.textScale);
   const language = useData((data) => data.settings.language);
@@ -38,12 +39,14 @@ export function LookProvider({ children }: { children: ReactNode }) {
   useEffect(() => dressWindow({ theme, palette, language }), [theme, palette, language]);
 
   return (
-    <LookContext value={{ palette, font, textScale, language, t, format }}>
-      <ThemeProvider value={{ ...base, colors }}>
-        <StatusBar style={name === "dark" ? "light" : "dark"} />
-        {children}
-      </ThemeProvider>
-    </LookContext>
+    <ThemeContext value={{ palette, font, textScale }}>
+      <I18nContext value={{ language, t, format }}>
+        <ThemeProvider value={{ ...base, colors }}>
+          <StatusBar style={name === "dark" ? "light" : "dark"} />
+          {children}
+        </ThemeProvider>
+      </I18nContext>
+    </ThemeContext>
   );
 }
 

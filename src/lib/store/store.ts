@@ -1,17 +1,11 @@
 import { Immer } from "immer";
 
-import { createCell } from "./cell";
-import type { Clock, Storage } from "./ports";
-import { fail, ok, type Result } from "./result";
-import type { Settings } from "./settings";
-import { eraseDisk, openDisk, type Disk } from "./storage/disk";
-import {
-  changesBetween,
-  emptyData,
-  loadDocument,
-  withOwnShelves,
-  type Data,
-} from "./storage/documents";
+import { createCell } from "../cell";
+import type { Clock, Storage } from "../ports";
+import type { Settings } from "../records/settings";
+import { fail, ok, type Result } from "../result";
+import { eraseDisk, openDisk, type Disk } from "../storage/disk";
+import { changesBetween, emptyData, loadDocument, withOwnShelves, type Data } from "./documents";
 
 export type WriteError = "storageFull" | "writeFailed" | "unreadable" | "newerData";
 

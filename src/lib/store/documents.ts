@@ -1,9 +1,9 @@
 import * as v from "valibot";
 
 import { isDay, type Day } from "../dates";
-import { DraftSchema, type Draft } from "../diary/draft";
-import { EntrySchema } from "../diary/entry";
-import { entriesOfMonth, type Months } from "../diary/months";
+import { DraftSchema, type Draft } from "../records/draft";
+import { EntrySchema } from "../records/entry";
+import { entriesOfMonth, type Months } from "../records/months";
 import {
   CalendarPrefSchema,
   DeviceNotesSchema,
@@ -12,11 +12,11 @@ import {
   type CalendarPref,
   type DeviceNotes,
   type Settings,
-} from "../settings";
-import { pageOf, type TaskPages } from "../tasks/pages";
-import { TaskSchema } from "../tasks/task";
-import type { Changes } from "./disk";
-import { fromParts } from "./parts";
+} from "../records/settings";
+import { TaskSchema } from "../records/task";
+import { pageOf, type TaskPages } from "../records/task-pages";
+import type { Changes } from "../storage/disk";
+import { fromParts } from "../storage/parts";
 
 /** Everything the app stores. */
 export type Data = {
@@ -31,6 +31,8 @@ export type Data = {
 // A shelf holds one document for each of its keys, such as `entries/2027-01`.
 const SHELVES = ["entries", "tasks", "drafts"] as const;
 const SINGLES = ["calendarPrefs", "settings", "device"] as const;
+
+export type Section = keyof Data;
 
 export function emptyData(settings: Settings): Data {
   return { entries: {}, tasks: {}, drafts: {}, calendarPrefs: [], settings, device: {} };

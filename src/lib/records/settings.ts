@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
-import { LANGUAGES, type Language } from "./i18n/languages";
-import { canonicalStamp, IdSchema, StampSchema } from "./schema";
+import { LANGUAGES, type Language } from "../i18n/languages";
+import { canonicalStamp, IdSchema, StampSchema, TimeSchema } from "./schema";
 
 export const SCHEMA_VERSION = 1;
 export const THEMES = ["light", "dark", "sepia", "system"] as const;
@@ -41,6 +41,10 @@ export const CalendarPrefSchema = v.object({ calendarId: IdSchema, visible: v.bo
 /** What this device remembers about itself. It is not part of a backup. */
 export const DeviceNotesSchema = v.object({
   backupBannerDismissedAt: v.optional(StampSchema),
+  diaryView: v.optional(v.picklist(["timeline", "calendar"])),
+  /** When to remind the diarist to write. None: the reminder is off. */
+  writingReminderTime: v.optional(TimeSchema),
+  wasWritingReminderOffered: v.optional(v.boolean()),
   /** Documents whose damaged text has been shared, so exports no longer warn of them. */
   sharedDamage: v.optional(v.array(v.string())),
   /** Stored before the first safety copy, so a copy without it has outlived its storage. */

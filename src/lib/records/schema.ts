@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
-import { isDay, isTime, stampOf, YEARLY_DAY, type Day, type Stamp, type Time } from "./dates";
-import { excess } from "./text";
+import { isDay, isTime, stampOf, YEARLY_DAY, type Day, type Stamp, type Time } from "../dates";
+import { excess } from "../text";
 
 // The pieces that stored records and backup files are checked with. Each message is a cause code.
 // Loading runs these on every field of the diary, so each is a single step and not a pipe.

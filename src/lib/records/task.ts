@@ -1,9 +1,9 @@
 import * as v from "valibot";
 
 import { REPEAT_LIMIT } from "../dates";
-import { canonicalStamp, DaySchema, IdSchema, StampSchema, textUpTo, TimeSchema } from "../schema";
-import { ReminderOffsetSchema } from "../settings";
 import { LINE_LIMIT, NOTE_LIMIT } from "../text";
+import { canonicalStamp, DaySchema, IdSchema, StampSchema, textUpTo, TimeSchema } from "./schema";
+import { ReminderOffsetSchema } from "./settings";
 
 export const TASK_LISTS = ["today", "month", "future"] as const;
 

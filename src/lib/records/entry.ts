@@ -1,8 +1,8 @@
 import * as v from "valibot";
 
 import { nextStamp, stampOf, type Day } from "../dates";
-import { canonicalStamp, DaySchema, IdSchema, StampSchema, textUpTo } from "../schema";
 import { BODY_LIMIT, excerpt, LINE_LIMIT, NOTE_LIMIT } from "../text";
+import { canonicalStamp, DaySchema, IdSchema, StampSchema, textUpTo } from "./schema";
 
 export const STEPS = [1, 2, 3, 4, 5] as const;
 export const SCALES = ["mood", "energy", "focus"] as const;

@@ -48,3 +48,8 @@ export function unsavedFields(entry: Entry | undefined, draft: Draft | undefined
   const line = draft.line === undefined ? {} : { summary: draft.line };
   return changedFields(fieldsOf(entry), { ...line, ...draft.form });
 }
+
+/** A day as its writer sees it: the entry, with the draft over it. */
+export function withDraft(entry: Entry | undefined, draft: Draft | undefined): Fields {
+  return { ...fieldsOf(entry), ...unsavedFields(entry, draft) };
+}

@@ -1,11 +1,11 @@
 import { describe, expect, test } from "bun:test";
 
-import { entryOf, sampleEntries } from "../../scripts/samples/entries";
-import { storedValues } from "../../scripts/samples/stored";
-import { openServices, startServices } from "../../tests/fakes/services";
-import { createFakeStorage } from "../../tests/fakes/storage";
-import { daysOf } from "./dates";
-import { allEntries } from "./diary/months";
+import { entryOf, sampleEntries } from "../../../scripts/samples/entries";
+import { storedValues } from "../../../scripts/samples/stored";
+import { openServices, startServices } from "../../../tests/fakes/services";
+import { createFakeStorage } from "../../../tests/fakes/storage";
+import { daysOf } from "../dates";
+import { allEntries } from "../records/months";
 
 const JANUARY = "diary:entries/2027-01@0";
 const OLD = entryOf("2027-01-02", { summary: "Old line" });
