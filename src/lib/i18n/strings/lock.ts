@@ -1,0 +1,3 @@
+import { defineStrings } from "../define";
+
+export const lock = defineStrings({ en: {}, es: {}, de: {}, fr: {}, ja: {} });

@@ -1,0 +1,3 @@
+import { defineStrings } from "../define";
+
+export const month = defineStrings({ en: {}, es: {}, de: {}, fr: {}, ja: {} });

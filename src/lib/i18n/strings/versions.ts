@@ -1,0 +1,3 @@
+import { defineStrings } from "../define";
+
+export const versions = defineStrings({ en: {}, es: {}, de: {}, fr: {}, ja: {} });
