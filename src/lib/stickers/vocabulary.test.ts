@@ -19,7 +19,11 @@ describe.each<Language>(["en", "es", "de", "fr", "ja"])("in %s", (language) => {
   });
 
   test("a sticker comes first in a search for its name", () => {
-    expect(IDS.filter((id) => searchStickers(names[id] ?? "", language)[0] !== id)).toEqual([]);
+    expect(
+      stickers
+        .map(([id]) => id)
+        .filter((id) => searchStickers(names[id] ?? "", language)[0] !== id),
+    ).toEqual([]);
   });
 
   test("every word suggests its own sticker and no other", () => {

@@ -1,0 +1,7 @@
+import { useI18n } from "@/lib/live/i18n";
+import { searchStickers } from "@/lib/stickers/suggest";
+
+/** The stickers that a search in the picker finds, best first. */
+export function useStickerSearch(query: string): string[] {
+  return searchStickers(query, useI18n().language);
+}
