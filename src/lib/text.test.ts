@@ -2,7 +2,7 @@ import { expect, test } from "bun:test";
 
 import * as fc from "fast-check";
 
-import { excerpt, excess } from "./text";
+import { excerpt, excess, splitOverflow, withoutPiledMarks } from "./text";
 
 test("a limit counts code points, without outer whitespace", () => {
   expect(excess("😀".repeat(200), 200)).toBe(0);
@@ -20,4 +20,51 @@ test.each(["👩‍👩‍👧‍👦", "🇯🇵", "e\u0301", "か\u3099", "�
   const start = "a".repeat(119) + character;
   expect(excerpt(`${start}${character}`, 120)).toBe(`${start}…`);
   expect(excerpt(start, 120)).toBe(start);
+});
+
+test.each([
+  ["Walked to the harbour", "Walked to the…"],
+  ["Walked to the inn and back", "Walked to the inn…"],
+  ["One.\n\nTwo.\r\n Three.", "One. Two. Three."],
+  ["午後 九段を散歩す。夜、雪ふりて寒さ甚し。", "午後 九段を散歩す。夜、雪ふりて寒さ…"],
+  ["See example.org/a/long/address", "See example.org/a/…"],
+])("the excerpt of %p is %p", (text, shown) => {
+  expect(excerpt(text, 18)).toBe(shown);
+});
+
+test("a pile of 100,000 accents is shown as a few", () => {
+  const pile = `Fine e${"\u0301\u0323".repeat(50_000)}`;
+  expect(excerpt(pile, 120)).toMatch(/^Fine e[\u0301\u0323]{2,30}…$/);
+  expect(withoutPiledMarks(`${pile} day`)).toMatch(/^Fine e[\u0301\u0323]{30} day$/);
+});
+
+test.each([
+  ["It fits. ", "It fits.", ""],
+  ["Rain. Wind! Then a long walk home", "Rain. Wind!", "Then a long walk home"],
+  ["She said “Go.” So we went on and on", "She said “Go.”", "So we went on and on"],
+  ["Saw Dr. Adams about the knee", "Saw Dr. Adams about", "the knee"],
+  ["Am 3. Mai waren wir am Meer", "Am 3. Mai waren wir", "am Meer"],
+  ["Twenty letters, this one", "Twenty letters, this", "one"],
+  [
+    "午後九段を散歩す。夜は雪ふりて寒さ甚しく眠られず",
+    "午後九段を散歩す。",
+    "夜は雪ふりて寒さ甚しく眠られず",
+  ],
+  [`${"a".repeat(18)}👩‍👩‍👧`, "a".repeat(18), "👩‍👩‍👧"],
+])("%p overflows 20 characters as %p and %p", (text, line, rest) => {
+  expect(splitOverflow(text, 20)).toEqual({ line, rest });
+});
+
+test("the line of an overflow always fits, and nothing but whitespace is lost", () => {
+  const unit = fc.constantFrom("word", " ", ". ", "A", "。", "、", "雪", "👩‍👩‍👧", "e\u0301", "\n");
+  const characters = (text) =>
+    [...new Intl.Segmenter().segment(text)].map((each) => each.segment.trim()).filter(Boolean);
+  fc.assert(
+    fc.property(fc.string({ unit, maxLength: 40, size: "max" }), fc.nat(30), (text, limit) => {
+      const { line, rest } = splitOverflow(text, limit);
+      expect(excess(line, limit)).toBe(0);
+      expect([...characters(line), ...characters(rest)]).toEqual(characters(text));
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });

@@ -6,20 +6,78 @@ export const NOTE_LIMIT = 20_000;
 
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
+/** The scripts that put no spaces between words (Thai to Khmer, kana, Han), for a character class. */
+export const UNSPACED = String.raw`\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u3007\u3040-\u30ff\u3400-\u9fff\uf900-\ufaff\uff66-\uff9f`;
+
+const BETWEEN_WORDS = new RegExp(`[ 、。${UNSPACED}]`);
+const WORD_END = /\s|[、，]/g;
+// A full stop after "Dr", an initial or a German ordinal, or before a small letter, ends nothing.
+const SENTENCE_END =
+  /(?:[!?…؟]|(?<!(?:^|\s)(?:[A-Z][a-z]?|Mrs|Sra|Mme|\d\d?))\.)["'’”»)]*(?=\s+[^\sa-z»])|[。！？]+[」』）]*/g;
+
+// Unicode's stream-safe limit. The longest emoji is half as long.
+const LONGEST_CHARACTER = 30;
+const PILED_MARKS = new RegExp(`(\\p{M}{${LONGEST_CHARACTER}})\\p{M}+`, "gu");
+
 /** How many code points too long a text is once trimmed: the one rule for every length limit. */
 export function excess(text: string, limit: number): number {
   if (text.length <= limit) return 0;
   return Math.max(0, text.trim().replace(SURROGATE_PAIR, "_").length - limit);
 }
 
-/** The first characters as a reader counts them, with an ellipsis if more follows. */
-export function excerpt(text: string, length: number): string {
-  if (text.length <= length) return text;
-  let kept = "";
-  let count = 0;
-  for (const character of splitGraphemes(text)) {
-    if (count++ === length) return `${kept.trimEnd()}…`;
-    kept += character;
+/** Cuts an over-long line after a sentence, else a word, else a character, so that `line` fits. */
+export function splitOverflow(text: string, limit: number): { line: string; rest: string } {
+  const whole = text.trim();
+  if (excess(whole, limit) === 0) return { line: whole, rest: "" };
+
+  let fitting = "";
+  for (const character of splitGraphemes(whole)) {
+    if (excess(fitting + character, limit) > 0) break;
+    fitting += character;
   }
-  return text;
+  const cut =
+    lastEnd(whole, SENTENCE_END, fitting.length) ??
+    lastEnd(whole, WORD_END, fitting.length) ??
+    fitting.length;
+  return { line: whole.slice(0, cut).trimEnd(), rest: whole.slice(cut).trimStart() };
+}
+
+/**
+ * The start of a text on one line: at most `length` characters as a reader counts them, with an
+ * ellipsis if more follows. It ends at a word where the script has spaces.
+ */
+export function excerpt(text: string, length: number): string {
+  const kept: string[] = [];
+  for (const character of splitGraphemes(text)) {
+    const next = character.trim() === "" ? " " : character;
+    if (next === " " && kept.at(-1) === " ") continue;
+    if (kept.length === length) return `${toWholeWord(kept, next).join("").trimEnd()}…`;
+    if (next.length > LONGEST_CHARACTER) {
+      return `${kept.join("")}${[...next].slice(0, LONGEST_CHARACTER / 2).join("")}…`;
+    }
+    kept.push(next);
+  }
+  return kept.join("");
+}
+
+/** Thousands of accents piled on one letter take many seconds to lay out or to normalise. */
+export function withoutPiledMarks(text: string): string {
+  return text.replace(PILED_MARKS, "$1");
+}
+
+function lastEnd(text: string, pattern: RegExp, latest: number): number | undefined {
+  let last: number | undefined;
+  // The pattern looks a little beyond the end that it finds.
+  for (const match of text.slice(0, latest + LONGEST_CHARACTER).matchAll(pattern)) {
+    const end = match.index + match[0].length;
+    if (end <= latest) last = end;
+  }
+  return last;
+}
+
+function toWholeWord(characters: string[], next: string): string[] {
+  if (BETWEEN_WORDS.test(next)) return characters;
+  const end = characters.findLastIndex((character) => BETWEEN_WORDS.test(character)) + 1;
+  // A word that takes half of the excerpt is an address or the like, and is cut.
+  return end < characters.length / 2 ? characters : characters.slice(0, end);
 }
