@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from "react";
 
 import { useCell } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
+import { isDiaryInView } from "@/lib/live/in-view";
 import { store } from "@/lib/live/services";
 import { access, openDiary, startApp } from "@/lib/live/start";
 
@@ -23,6 +24,10 @@ export function Gate({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!isWaiting) SplashScreen.hide();
   }, [isWaiting]);
+  useEffect(() => {
+    isDiaryInView.set(stage === "ready");
+    return () => isDiaryInView.set(false);
+  }, [stage]);
 
   if (isWaiting) return null;
   if (stage === "ready") return children;

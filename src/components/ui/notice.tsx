@@ -1,10 +1,11 @@
 import X from "lucide-react-native/icons/x";
 import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 
 import { useI18n } from "@/lib/live/i18n";
 import { RADIUS } from "@/lib/theme";
 
+import { announce } from "./announce";
 import { IconButton } from "./icon-button";
 import { pick, themedStyles } from "./styles";
 import { Text } from "./text";
@@ -24,7 +25,7 @@ export function Notice({ kind = "info", title, message, onDismiss, children }: P
   const tone = kind === "error" ? "danger" : "ink";
 
   useEffect(() => {
-    if (kind === "error") AccessibilityInfo.announceForAccessibility(title ?? message);
+    if (kind === "error") announce(title ?? message);
   }, [kind, title, message]);
 
   return (
