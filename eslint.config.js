@@ -1,5 +1,8 @@
+const { readdirSync } = require("node:fs");
+
 const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
+const esX = require("eslint-plugin-es-x");
 const globals = require("globals");
 
 const DEVICE_PACKAGES = {
@@ -28,6 +31,44 @@ const RAW_TEXT = {
   message: "Use components/ui/text and components/ui/dialog.",
 };
 
+// These type-check and pass every test in Node, and then throw on a phone.
+const HERMES_LACKS = [
+  "array-fromasync",
+  "array-prototype-tosorted",
+  "intl-displaynames",
+  "intl-durationformat",
+  "intl-listformat",
+  "intl-locale",
+  "intl-pluralrules",
+  "intl-relativetimeformat",
+  "intl-segmenter",
+  "intl-supportedvaluesof",
+  "map-groupby",
+  "object-groupby",
+  "regexp-v-flag",
+  "temporal",
+];
+// Without type information, the plugin cannot tell an iterator's methods from an array's.
+const ITERATOR_HELPERS = {
+  selector: [
+    "MemberExpression[object.name='Iterator']",
+    "MemberExpression[object.callee.property.name=/^(entries|keys|values|matchAll)$/][object.callee.object.name!='Object'][property.name!='next']",
+  ].join(", "),
+  message: "Hermes has no iterator helpers. Spread the iterator into an array first.",
+};
+
+/** Keeps a folder of `src/lib` from importing any other folder there but those `below` it. */
+function layer(name, below) {
+  const above = readdirSync("src/lib", { withFileTypes: true }).filter(
+    (entry) => entry.isDirectory() && ![name, ...below].includes(entry.name),
+  );
+  return {
+    target: `src/lib/${name}`,
+    from: above.map((entry) => `src/lib/${entry.name}`),
+    message: "Imports run features → store → records and storage.",
+  };
+}
+
 function restrict(files, patterns, { ignores = [], paths = [] } = {}) {
   return { files, ignores, rules: { "no-restricted-imports": ["error", { patterns, paths }] } };
 }
@@ -38,6 +79,33 @@ module.exports = defineConfig([
   { rules: { "import/no-unresolved": ["error", { ignore: ["^bun:"] }] } },
   // Nothing is logged, so no diary text can be.
   { files: ["src/**"], rules: { "no-console": "error" } },
+  {
+    files: ["index.ts", "src/**"],
+    ignores: ["**/*.test.ts", "**/*.web.*"],
+    plugins: { "es-x": esX },
+    settings: { "es-x": { aggressive: true } },
+    rules: {
+      ...Object.fromEntries(HERMES_LACKS.map((name) => [`es-x/no-${name}`, "error"])),
+      "no-restricted-syntax": ["error", ITERATOR_HELPERS],
+    },
+  },
+  {
+    files: ["src/**"],
+    ignores: ["**/*.test.ts"],
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            layer("storage", []),
+            layer("records", ["i18n"]),
+            layer("store", ["i18n", "records", "storage"]),
+          ],
+        },
+      ],
+    },
+  },
   restrict(["src/app/**", "src/components/**"], [DEVICE_PACKAGES, ROUTES], {
     paths: [RAW_TEXT],
     ignores: ["src/components/ui/text.tsx"],
