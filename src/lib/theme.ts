@@ -22,6 +22,26 @@ export type Palette = {
   moods: readonly [string, string, string, string, string];
 };
 
+/** Night to sunshine. Each is lighter than the one before, so the order holds without hue too. */
+export const MOOD_COLOURS = {
+  1: "#8784d6",
+  2: "#c398dc",
+  3: "#f7a8b4",
+  4: "#ffbf80",
+  5: "#ffe066",
+} as const;
+
+const MOODS = [
+  MOOD_COLOURS[1],
+  MOOD_COLOURS[2],
+  MOOD_COLOURS[3],
+  MOOD_COLOURS[4],
+  MOOD_COLOURS[5],
+] as const;
+
+/** The stickers' ink. It goes around every mood mark, on every theme. */
+export const OUTLINE = "#3b302a";
+
 export const PALETTES: Record<ThemeName, Palette> = {
   light: {
     page: "#faf8f5",
@@ -37,7 +57,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     accentInk: "#a04204",
     danger: "#b3261e",
     scrim: "#302b2873",
-    moods: ["#6f76b3", "#5595c8", "#b09a4e", "#5aa05c", "#dd8119"],
+    moods: MOODS,
   },
   dark: {
     page: "#171412",
@@ -53,7 +73,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     accentInk: "#f09a5c",
     danger: "#ffb4ab",
     scrim: "#000000a6",
-    moods: ["#9298d1", "#7fb5e0", "#d9c58b", "#8cc787", "#f5a64d"],
+    moods: MOODS,
   },
   sepia: {
     page: "#f3e9d6",
@@ -69,7 +89,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     accentInk: "#8a3b0e",
     danger: "#a3231b",
     scrim: "#3d2f2173",
-    moods: ["#666daa", "#4585b8", "#9c8535", "#4c9150", "#cb7110"],
+    moods: MOODS,
   },
 };
 

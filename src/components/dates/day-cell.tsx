@@ -14,18 +14,29 @@ type Props = Omit<TouchableProps, "children" | "style"> & {
   today?: boolean;
   selected?: boolean;
   quiet?: boolean;
+  /** The number is in the middle rather than at the top. */
+  centred?: boolean;
   /** Marks under the number. */
   children?: ReactNode;
 };
 
-export function DayCell({ date, label, today, selected, quiet, children, ...props }: Props) {
+export function DayCell({
+  date,
+  label,
+  today,
+  selected,
+  quiet,
+  centred,
+  children,
+  ...props
+}: Props) {
   const styles = useStyles();
   const tone = today || selected ? "accentInk" : quiet ? "muted" : "ink";
   return (
     <Touchable
       aria-label={label}
       {...props}
-      style={pick(styles, "cell", { plain: children === undefined, today, selected })}
+      style={pick(styles, "cell", { centred, today, selected })}
     >
       <Text
         variant={today || selected ? "label" : "caption"}
@@ -49,7 +60,7 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1.5,
     borderColor: "transparent",
   },
-  plain: { justifyContent: "center" },
+  centred: { justifyContent: "center" },
   today: { backgroundColor: palette.wash },
   selected: { borderColor: palette.accent },
 }));

@@ -8,7 +8,7 @@ import { spokenSticker, stickerName } from "@/lib/stickers/label";
 import { Sticker } from "../stickers/sticker";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
-import { openEntry } from "./open-entry";
+import { openDay } from "./open-entry";
 
 type Props = {
   entry: Entry;
@@ -18,14 +18,16 @@ type Props = {
   words?: ReactNode;
   /** Shown below the line. */
   children?: ReactNode;
+  /** In place of opening the day. */
+  onPress?: () => void;
 };
 
 /** An entry in a list: its sticker, date and line. A tap opens it. */
-export function EntryRow({ entry, when, words, children }: Props) {
+export function EntryRow({ entry, when, words, children, onPress }: Props) {
   const { t } = useI18n();
   const { date, stickerId } = entry;
   return (
-    <Touchable onPress={() => openEntry(date)} style={styles.row}>
+    <Touchable onPress={onPress ?? (() => openDay(date))} style={styles.row}>
       {stickerId !== null && (
         <View accessible role="img" aria-label={spokenSticker(t, stickerId)}>
           <Sticker id={stickerId} size={56} date={date} />

@@ -1,32 +1,38 @@
 import { StyleSheet, View } from "react-native";
 
 import type { Month } from "@/lib/dates";
+import { useCell } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
 import type { Months } from "@/lib/records/months";
 
 import { DamageNotice } from "../shell/damage-notice";
 import { PageScroll } from "../ui/page";
 import { Text } from "../ui/text";
+import { useToastsAtTop } from "../ui/toast-host";
 import { EmptyDiary } from "./empty-diary";
 import { MonthStickers } from "./month-stickers";
 import { MonthTrends } from "./month-trends";
+import { jumps, place, useMonthInView } from "./place";
 import { Planner } from "./planner";
 
 type Props = {
   months: Months;
-  month: Month;
-  onMonthChange: (month: Month) => void;
+  month?: Month;
+  onMonthChange?: (month: Month) => void;
   onChooseSticker: (id: string) => void;
 };
 
-export function MonthPage({ months, month, onMonthChange, onChooseSticker }: Props) {
+export function MonthPage({ months, onChooseSticker }: Props) {
   const { t } = useI18n();
+  const month = useMonthInView();
+  const jump = useCell(jumps, (count) => count);
+  useToastsAtTop();
   const entries = months[month];
   return (
-    <PageScroll>
+    <PageScroll key={jump}>
       <DamageNotice />
       <View style={styles.planner}>
-        <Planner months={months} month={month} onMonthChange={onMonthChange} />
+        <Planner months={months} month={month} onMonthChange={place.set} />
         <Text variant="caption" tone="muted" style={styles.hint}>
           {t("diary.holdHint")}
         </Text>

@@ -10,7 +10,7 @@ import type { Entry, Step } from "@/lib/records/entry";
 import { DayCell } from "../dates/day-cell";
 import { Sticker } from "../stickers/sticker";
 import { dotColour } from "./dot-colour";
-import { openEntry } from "./open-entry";
+import { openDay } from "./open-entry";
 
 const DOT = 16;
 
@@ -31,11 +31,16 @@ export function PlannerDay({ date, today, entry, size, onPickSticker }: Props) {
   return (
     <DayCell
       date={date}
-      label={spokenDay(t, format, date, entry)}
+      label={spokenDay(t, format, date, {
+        stickerId: entry?.stickerId ?? null,
+        mood: entry?.mood ?? null,
+        isWritten: !!entry,
+        hasDraft: false,
+      })}
       accessibilityHint={date === today ? t("shell.today") : undefined}
       today={date === today}
       quiet={isAhead}
-      onPress={() => openEntry(date)}
+      onPress={() => openDay(date)}
       {...(!isAhead && {
         onLongPress: () => onPickSticker(date),
         accessibilityActions: [{ name: "sticker", label: t("stickers.choose") }],

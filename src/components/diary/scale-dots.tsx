@@ -4,14 +4,14 @@ import Svg, { Circle } from "react-native-svg";
 import { spokenStep } from "@/lib/diary/labels";
 import { useI18n } from "@/lib/live/i18n";
 import { useTheme } from "@/lib/live/theme";
-import { STEPS, type Entry, type Step } from "@/lib/records/entry";
+import { STEPS, type Fields, type Step } from "@/lib/records/entry";
 
 import { Text } from "../ui/text";
 
 const PITCH = 11;
 
 /** An entry's mood and energy, each as five dots. Nothing if neither was recorded. */
-export function ScaleDots({ entry: { mood, energy } }: { entry: Entry }) {
+export function ScaleDots({ entry: { mood, energy } }: { entry: Fields }) {
   if (mood === null && energy === null) return null;
   return (
     <View style={styles.scales}>

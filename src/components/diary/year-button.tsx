@@ -8,22 +8,31 @@ import type { Months } from "@/lib/records/months";
 import { Button } from "../ui/button";
 import { IconButton } from "../ui/icon-button";
 import { usePageWidth, useTextZoom } from "../ui/measures";
+import { jumpToMonth, useMonthInView } from "./place";
 import { YearSheet } from "./year-sheet";
 
 const WIDTH_FOR_WORD = 300;
 
-type Props = { months: Months; month: Month; onChoose: (month: Month) => void };
+type Props = { months: Months; month?: Month; onChoose?: (month: Month) => void };
 
 /** Opens the year sheet. Its word gives way when large text leaves the page's title no room. */
-export function YearButton(props: Props) {
+export function YearButton({ months }: Props) {
   const { t } = useI18n();
+  const month = useMonthInView();
   const [isOpen, setOpen] = useState(false);
   const hasRoom = usePageWidth() / useTextZoom() >= WIDTH_FOR_WORD;
   const button = { label: t("diary.year"), icon: Grid3x3, onPress: () => setOpen(true) };
   return (
     <>
       {hasRoom ? <Button kind="quiet" {...button} /> : <IconButton tone="accentInk" {...button} />}
-      {isOpen && <YearSheet {...props} onClose={() => setOpen(false)} />}
+      {isOpen && (
+        <YearSheet
+          months={months}
+          month={month}
+          onChoose={jumpToMonth}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

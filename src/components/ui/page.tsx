@@ -7,17 +7,19 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER, PAGE_WIDTH } from "@/lib/theme";
 
 import { hiddenUnless, themedStyles } from "./styles";
-import { ToastHost } from "./toast";
+import { ToastHost } from "./toast-host";
 import { usePageFocus } from "./use-page-focus";
 
 type Props = {
   /** An editor over the tabs, which has no tab bar below it. */
   modal?: boolean;
+  /** A bar along the bottom of a page that has no tab bar. Toasts stay above it. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
 /** The frame of every route. Put a `PageScroll` or a virtualised list inside. */
-export function Page({ modal = false, children }: Props) {
+export function Page({ modal = false, footer, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -30,7 +32,7 @@ export function Page({ modal = false, children }: Props) {
       role="main"
       style={[
         styles.page,
-        { paddingTop: top, paddingBottom: modal ? insets.bottom : 0 },
+        { paddingTop: top, paddingBottom: modal || footer ? insets.bottom : 0 },
         hiddenUnless(isFocused),
       ]}
     >
@@ -38,6 +40,7 @@ export function Page({ modal = false, children }: Props) {
         {children}
         {isFocused && <ToastHost />}
       </View>
+      {footer}
     </View>
   );
 }

@@ -5,13 +5,20 @@ import type { Entry } from "../records/entry";
 import { spokenSticker } from "../stickers/label";
 import { countStickers, type StickerCount } from "./sticker-counts";
 
+/** What a day shows in a month or a week. */
+export type DayMarks = Pick<Entry, "stickerId" | "mood"> & {
+  isWritten: boolean;
+  hasDraft: boolean;
+};
+
 /** "Monday 3 May, Rain sticker, mood 4 of 5". */
-export function spokenDay(t: Translate, format: Format, date: Day, entry?: Entry): string {
-  const marks: string[] = [];
-  if (entry?.stickerId) marks.push(spokenSticker(t, entry.stickerId));
-  if (entry?.mood) marks.push(t("diary.spokenMood", { step: entry.mood }));
-  if (entry && marks.length === 0) marks.push(t("diary.written"));
-  return [format.day(date, "long"), ...marks].join(t("common.comma"));
+export function spokenDay(t: Translate, format: Format, date: Day, marks: DayMarks): string {
+  const parts: string[] = [];
+  if (marks.stickerId) parts.push(spokenSticker(t, marks.stickerId));
+  if (marks.mood) parts.push(t("diary.spokenMood", { step: marks.mood }));
+  if (marks.isWritten && parts.length === 0) parts.push(t("diary.written"));
+  if (marks.hasDraft) parts.push(t("month.spokenDraft"));
+  return [format.day(date, "long"), ...parts].join(t("common.comma"));
 }
 
 /** "May 2027, 12 days written, most often Rain sticker". */

@@ -13,6 +13,10 @@ export type Region = {
 const DAY_STYLES = {
   /** Wednesday */
   weekday: { weekday: "long" },
+  /** Wed */
+  weekdayShort: { weekday: "short" },
+  /** W */
+  weekdayInitial: { weekday: "narrow" },
   /** 27 January */
   dayMonth: { day: "numeric", month: "long" },
   /** 27 January 2027 */
@@ -42,6 +46,7 @@ export function createFormat(language: Language, region: Region) {
   // A device tag can carry a calendar or digits, as in `ja-JP-u-ca-japanese`.
   const locale = region.locales.find((tag) => tag.split("-")[0] === language)?.split("-u-")[0];
   const formatters = new Map<string, Intl.DateTimeFormat>();
+  let averages: Intl.NumberFormat | undefined;
 
   function write(name: string, options: Intl.DateTimeFormatOptions, instant: number): string {
     let formatter = formatters.get(name);
@@ -77,12 +82,18 @@ export function createFormat(language: Language, region: Region) {
       return write("time", options, Date.parse(`${A_SUNDAY}T${time}:00Z`));
     },
 
+    /** To one decimal place, in the language's own way: 3.5 or 3,5. */
+    average(value: number): string {
+      averages ??= new Intl.NumberFormat(locale ?? language, { maximumFractionDigits: 1 });
+      return averages.format(value);
+    },
+
     /** One letter for each column of a month grid. */
     weekdayInitials(): string[] {
       return Array.from({ length: 7 }, (_, column) =>
         write(
-          "initial",
-          { weekday: "narrow" },
+          "weekdayInitial",
+          DAY_STYLES.weekdayInitial,
           utcMidnight(addDays(A_SUNDAY, region.weekStart + column)),
         ),
       );

@@ -1,0 +1,27 @@
+import { useIsFocused } from "expo-router";
+import { useState } from "react";
+
+import { createCell } from "@/lib/cell";
+import { monthOf, type Month } from "@/lib/dates";
+import { useCell } from "@/lib/live/hooks";
+import { useToday } from "@/lib/live/now";
+
+/** The month last in view, which the timeline and the month view share. `null` is the present. */
+export const place = createCell<Month | null>(null);
+
+/** Counts the jumps after which the month view starts again from its top. */
+export const jumps = createCell(0);
+
+export function jumpToMonth(month: Month | null): void {
+  place.set(month);
+  jumps.set(jumps.get() + 1);
+}
+
+/** The month view's month. Midnight does not turn it while someone is looking at it. */
+export function useMonthInView(): Month {
+  const present = monthOf(useToday());
+  const isFocused = useIsFocused();
+  const [opened, setOpened] = useState(present);
+  if (!isFocused && opened !== present) setOpened(present);
+  return useCell(place, (month) => month) ?? opened;
+}

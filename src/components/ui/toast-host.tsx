@@ -1,0 +1,128 @@
+import { useFocusEffect } from "expo-router";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import { useCallback, useRef } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+
+import { createCell } from "@/lib/cell";
+import { useCell } from "@/lib/live/hooks";
+import { useI18n } from "@/lib/live/i18n";
+import { GUTTER, RADIUS, TOUCH } from "@/lib/theme";
+
+import { Icon } from "./icon";
+import { usePageWidth, useTextZoom } from "./measures";
+import { pick, themedStyles } from "./styles";
+import { Text } from "./text";
+import { removeToast, toast, toasts, type Toast } from "./toast";
+import { Touchable } from "./touchable";
+
+// With less room than these at normal text size, a toast at the bottom would cover Save,
+// and the word Undo would leave the message no room.
+const ROOMY_HEIGHT = 500;
+const ROOMY_WIDTH = 280;
+
+// More toasts than fit in these heights scroll. At the top they stay within a page's header.
+const TOP_HEIGHT = 2.5 * TOUCH;
+const BOTTOM_HEIGHT = 3.5 * TOUCH;
+
+const isBottomInUse = createCell(false);
+
+/** The toasts as one slab, with the latest nearest the screen's edge. */
+export function ToastHost() {
+  const styles = useStyles();
+  const shown = useCell(toasts, (all) => all);
+  const { height } = useWindowDimensions();
+  const zoom = useTextZoom();
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isAsked = useCell(isBottomInUse, (inUse) => inUse);
+  const isAtTop = isAsked || isTyping || height / zoom < ROOMY_HEIGHT;
+  const slab = useRef<ScrollView>(null);
+
+  return (
+    <View
+      role="status"
+      pointerEvents="box-none"
+      style={pick(styles, "frame", isAtTop ? "top" : "bottom")}
+    >
+      {shown.length > 0 && (
+        <ScrollView
+          ref={slab}
+          bounces={false}
+          keyboardShouldPersistTaps="always"
+          onContentSizeChange={() => isAtTop || slab.current?.scrollToEnd({ animated: false })}
+          style={[styles.slab, { maxHeight: isAtTop ? TOP_HEIGHT : BOTTOM_HEIGHT * zoom }]}
+          contentContainerStyle={pick(styles, "rows", { latestFirst: isAtTop })}
+        >
+          {shown.map((current) => (
+            <ToastRow key={current.id} current={current} />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+/** For a screen whose next tap may be anywhere below its header: toasts lie over that header. */
+export function useToastsAtTop(): void {
+  useFocusEffect(
+    useCallback(() => {
+      isBottomInUse.set(true);
+      return () => isBottomInUse.set(false);
+    }, []),
+  );
+}
+
+function ToastRow({ current }: { current: Toast }) {
+  const { t } = useI18n();
+  const styles = useStyles();
+  const hasRoom = usePageWidth() / useTextZoom() >= ROOMY_WIDTH;
+  const { message, undo, lasting } = current;
+
+  async function takeBack() {
+    removeToast(current);
+    const result = await undo?.();
+    if (result && !result.ok) toast(t(`errors.${result.error}`), undo, { lasting });
+  }
+
+  return (
+    <View style={styles.row}>
+      <Text variant="label" tone="page" style={styles.message}>
+        {message}
+      </Text>
+      {undo && (
+        <Touchable
+          aria-label={t("common.undo")}
+          accessibilityHint={message}
+          onPress={takeBack}
+          style={styles.undo}
+        >
+          {hasRoom ? (
+            <Text variant="label" tone="page" style={styles.undoLabel}>
+              {t("common.undo")}
+            </Text>
+          ) : (
+            <Icon icon={Undo2} tone="page" size={24} />
+          )}
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  frame: { position: "absolute", start: GUTTER, end: GUTTER },
+  top: { top: 12 },
+  bottom: { bottom: 12 },
+  slab: { borderRadius: RADIUS.card, backgroundColor: palette.muted },
+  rows: { gap: 1 },
+  latestFirst: { flexDirection: "column-reverse" },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: TOUCH,
+    backgroundColor: palette.ink,
+  },
+  message: { flex: 1, paddingHorizontal: 16, paddingVertical: 12 },
+  undo: { minHeight: TOUCH, alignSelf: "stretch", justifyContent: "center", paddingHorizontal: 16 },
+  undoLabel: { textDecorationLine: "underline" },
+}));
