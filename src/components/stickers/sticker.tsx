@@ -1,7 +1,12 @@
-import Svg, { G, Path } from "react-native-svg";
+import Svg, { G, Path, Text } from "react-native-svg";
 
 import type { Day } from "@/lib/dates";
-import { STICKER_BOX, stickerLayers, stickerTilt } from "@/lib/stickers/art";
+import { EMOJI_SCALE, STICKER_BOX, stickerLayers, stickerTilt } from "@/lib/stickers/art";
+import { emojiOf } from "@/lib/stickers/emoji";
+
+const EMOJI_SIZE = STICKER_BOX * EMOJI_SCALE;
+// The middle of an emoji lies about this far above its baseline in Apple's and Google's fonts.
+const EMOJI_BASELINE = STICKER_BOX / 2 + 0.35 * EMOJI_SIZE;
 
 type Props = {
   id: string;
@@ -27,11 +32,17 @@ export function Sticker({ id, size, date }: Props) {
 }
 
 export function StickerPaths({ id }: { id: string }) {
+  const emoji = emojiOf(id);
   return (
     <G strokeLinejoin="round" strokeLinecap="round">
       {stickerLayers(id).map((layer, index) => (
         <Path key={index} {...layer} />
       ))}
+      {emoji !== undefined && (
+        <Text x={STICKER_BOX / 2} y={EMOJI_BASELINE} fontSize={EMOJI_SIZE} textAnchor="middle">
+          {emoji}
+        </Text>
+      )}
     </G>
   );
 }

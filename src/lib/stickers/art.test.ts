@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
 
-import { stickerLayers, stickerSvg, stickerTilt } from "./art";
+import { badgeSvg, stickerLayers, stickerSvg, stickerTilt } from "./art";
 import { SHEETS } from "./catalogue";
 
 const PLACEHOLDER = stickerLayers("unicorn");
@@ -14,13 +14,18 @@ test("every sticker has a drawing of its own on one die-cut outline", () => {
   }
 });
 
-test.each(["", "constructor", "__proto__", '"/><script>'])(
+test.each(["", "constructor", "__proto__", "emoji:", "emoji:🦔🦔", '"/><script>'])(
   "%p is drawn as the placeholder",
   (id) => {
     expect(stickerLayers(id)).toEqual(PLACEHOLDER);
     expect(stickerSvg(id)).toBe(stickerSvg("unicorn"));
   },
 );
+
+test("an emoji lies on a blank white badge", () => {
+  expect(stickerLayers("emoji:🦔").map((layer) => layer.fill)).toEqual(["none", "#ffffff"]);
+  expect(stickerSvg("emoji:🦔")).toBe(badgeSvg());
+});
 
 test("the standalone SVG holds the same paths in the same order", () => {
   const paths = [...stickerSvg("rain").matchAll(/ d="([^"]+)"/g)].map((match) => match[1]);

@@ -1,14 +1,16 @@
 import { expect, test } from "bun:test";
 
-import { findSticker, SHEETS } from "./catalogue";
+import { findSticker, isSticker, SHEETS } from "./catalogue";
 
 // Diaries and backups hold these ids. Add to this list, and never remove from it.
 const EVER_SHIPPED = `
-  angry anxious art autumn baby baking bath beach bike birthday blossom book breakfast calm car
-  cat chat cleaning cloud coffee cold computer cooking deadline dentist doctor dog drinks
-  excited exercise family film friends games gift grateful grief happy heat hike home idea ill
-  laundry love medicine meh money moon music noodles party pizza plane plant proud rain rainbow
-  sad shopping sleep snow sport storm study sun tea tired train walk wind work
+  angry anxious art autumn baby baking bath beach bike birthday blossom book breakfast calm
+  camping car cat chat child christmas cleaning cloud coffee cold computer cooking craft
+  deadline dentist doctor dog drinks excited exercise faith family film friends games gift
+  grateful grief haircut halloween happy heat hike home hopeful hospital idea ill laundry lonely
+  love medicine meh money moon moving music noodles party period photo pizza plane plant proud
+  rain rainbow remembrance repair restaurant run sad salad shopping sleep snow sport storm study
+  sun sweets swim tea theatre tired train walk wedding wind work writing yoga
 `
   .trim()
   .split(/\s+/);
@@ -31,6 +33,11 @@ test("a sticker points to its drawing and its name", () => {
   });
 });
 
-test.each(["unicorn", "", "constructor", "__proto__"])("%p is not a sticker", (id) => {
+test.each(["unicorn", "", "constructor", "__proto__", "emoji:a"])("%p is not a sticker", (id) => {
   expect(findSticker(id)).toBeUndefined();
+  expect(isSticker(id)).toBe(false);
+});
+
+test("a drawing and an emoji are both stickers", () => {
+  expect([isSticker("rain"), isSticker("emoji:🦔")]).toEqual([true, true]);
 });

@@ -1,18 +1,34 @@
+import { emojiOf } from "./emoji";
+
 // Ids are stored in diaries and backups: add to them, but never rename or remove one.
 const IDS = {
   feelings: [
     "happy",
     "calm",
-    "love",
     "excited",
     "proud",
     "grateful",
+    "hopeful",
     "meh",
     "tired",
     "sad",
+    "lonely",
     "anxious",
     "angry",
+  ],
+  people: [
+    "love",
+    "family",
+    "friends",
+    "chat",
+    "baby",
+    "child",
+    "cat",
+    "dog",
+    "wedding",
+    "faith",
     "grief",
+    "remembrance",
   ],
   weather: [
     "sun",
@@ -28,67 +44,90 @@ const IDS = {
     "autumn",
     "cold",
   ],
-  people: [
-    "family",
-    "friends",
-    "baby",
-    "chat",
-    "cat",
-    "dog",
+  health: [
     "ill",
     "doctor",
+    "hospital",
     "medicine",
     "dentist",
-    "bath",
+    "period",
     "sleep",
+    "bath",
+    "haircut",
+    "exercise",
+    "run",
+    "yoga",
   ],
-  home: [
+  food: [
     "tea",
     "coffee",
     "breakfast",
     "noodles",
     "pizza",
+    "salad",
+    "sweets",
+    "drinks",
     "cooking",
     "baking",
-    "drinks",
+    "restaurant",
+    "shopping",
+  ],
+  home: [
     "home",
     "cleaning",
     "laundry",
     "plant",
-  ],
-  work: [
+    "repair",
+    "moving",
     "work",
     "computer",
     "study",
     "idea",
     "deadline",
     "money",
+  ],
+  hobbies: [
     "book",
+    "writing",
     "music",
     "film",
+    "theatre",
     "games",
     "art",
-    "exercise",
+    "craft",
+    "photo",
+    "sport",
+    "swim",
+    "bike",
   ],
   outings: [
     "walk",
-    "bike",
     "hike",
+    "camping",
     "beach",
-    "sport",
     "train",
     "car",
     "plane",
-    "shopping",
     "birthday",
     "gift",
     "party",
+    "halloween",
+    "christmas",
   ],
 } as const;
 
-const SHEET_ORDER: SheetId[] = ["feelings", "weather", "people", "home", "work", "outings"];
+const SHEET_ORDER: SheetId[] = [
+  "feelings",
+  "people",
+  "weather",
+  "health",
+  "food",
+  "home",
+  "hobbies",
+  "outings",
+];
 
-type SheetId = keyof typeof IDS;
+export type SheetId = keyof typeof IDS;
 export type StickerId = (typeof IDS)[SheetId][number];
 export type Sticker = { id: string; emojiOrAsset: string; labelKey: string };
 export type Sheet = { id: SheetId; stickers: Sticker[] };
@@ -101,6 +140,11 @@ const BY_ID = new Map(
 
 export function findSticker(id: string): Sticker | undefined {
   return BY_ID.get(id);
+}
+
+/** Whether this release can show the id: as a drawing, or as an emoji on a badge. */
+export function isSticker(id: string): boolean {
+  return BY_ID.has(id) || emojiOf(id) !== undefined;
 }
 
 function toSticker(id: StickerId): Sticker {

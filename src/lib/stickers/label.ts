@@ -1,12 +1,13 @@
 import type { Translate } from "../i18n/translate";
-import { findSticker } from "./catalogue";
+import { findSticker, isSticker } from "./catalogue";
+import { emojiOf } from "./emoji";
 
-/** "Rain". A sticker from a newer release has a neutral name. */
+/** "Rain". An emoji is its own name, and a sticker from a newer release has a neutral one. */
 export function stickerName(t: Translate, id: string): string {
-  return t(findSticker(id) ? `stickerNames.${id}` : "stickers.unknown");
+  return emojiOf(id) ?? t(findSticker(id) ? `stickerNames.${id}` : "stickers.unknown");
 }
 
 /** "Rain sticker". */
 export function spokenSticker(t: Translate, id: string): string {
-  return findSticker(id) ? t("stickers.spoken", { name: stickerName(t, id) }) : stickerName(t, id);
+  return isSticker(id) ? t("stickers.spoken", { name: stickerName(t, id) }) : stickerName(t, id);
 }
