@@ -1,6 +1,8 @@
-import type { StyleProp, ViewStyle } from "react-native";
+import { useRef } from "react";
+import type { GestureResponderEvent, StyleProp, ViewStyle } from "react-native";
 
 import { useI18n } from "@/lib/live/i18n";
+import { emojiOf } from "@/lib/stickers/emoji";
 import { stickerName } from "@/lib/stickers/label";
 import { RADIUS, TOUCH } from "@/lib/theme";
 
@@ -8,6 +10,8 @@ import { pick, themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
 import { Touchable, type TouchableProps } from "../ui/touchable";
 import { Sticker } from "./sticker";
+
+const DOUBLE_TAP_MS = 500;
 
 type Props = Pick<TouchableProps, "onPressIn" | "onPressOut"> & {
   id: string;
@@ -22,18 +26,32 @@ type Props = Pick<TouchableProps, "onPressIn" | "onPressOut"> & {
 export function StickerButton({ id, size, chosen, named, style, onChoose, ...props }: Props) {
   const { t } = useI18n();
   const styles = useStyles();
+  const lastTap = useRef(-Infinity);
+
+  // Choosing the chosen sticker peels it off, which the second half of a double tap must not do.
+  function choose(tap?: GestureResponderEvent) {
+    const isSecond = tap !== undefined && tap.timeStamp - lastTap.current < DOUBLE_TAP_MS;
+    lastTap.current = tap?.timeStamp ?? -Infinity;
+    if (!isSecond) onChoose(id);
+  }
+
   return (
     <Touchable
       {...props}
       aria-label={stickerName(t, id)}
       pressed={chosen}
-      onPress={() => onChoose(id)}
+      onPress={choose}
       style={[pick(styles, "button", { chosen }), style]}
     >
       <Sticker id={id} size={size} />
       {named && (
-        <Text variant="caption" tone={chosen ? "accentInk" : "muted"} style={styles.name}>
-          {stickerName(t, id)}
+        <Text
+          variant="caption"
+          tone={chosen ? "accentInk" : "muted"}
+          numberOfLines={2}
+          style={styles.name}
+        >
+          {emojiOf(id) ? t("stickers.emoji") : stickerName(t, id)}
         </Text>
       )}
     </Touchable>
@@ -51,5 +69,5 @@ const useStyles = themedStyles((palette) => ({
     borderColor: "transparent",
   },
   chosen: { backgroundColor: palette.wash, borderColor: palette.accent },
-  name: { maxWidth: "100%", paddingBottom: 2, textAlign: "center" },
+  name: { maxWidth: "100%", textAlign: "center" },
 }));

@@ -1,60 +1,51 @@
-import { FlashList } from "@shopify/flash-list";
 import Eraser from "lucide-react-native/icons/eraser";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { Day } from "@/lib/dates";
 import { useData } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
-import { SHEETS } from "@/lib/stickers/catalogue";
+import { useToday } from "@/lib/live/now";
+import { emojiStickersIn } from "@/lib/stickers/emoji";
 import { recentStickers } from "@/lib/stickers/favourites";
-import { searchStickers, suggestStickers } from "@/lib/stickers/suggest";
 import { GUTTER } from "@/lib/theme";
 
 import { Button } from "../ui/button";
-import { EmptyState } from "../ui/empty-state";
 import { Field } from "../ui/field";
-import { LONG_LIST } from "../ui/long-list";
-import { usePageWidth, useTextZoom } from "../ui/measures";
-import { SectionTitle } from "../ui/section";
 import { Sheet } from "../ui/sheet";
-import { StickerButton } from "./sticker-button";
-
-// Each divides a sheet of twelve into full rows.
-const COLUMNS = [6, 4, 3];
-const CELL_WIDTH = 84;
+import { StickerGrid } from "./sticker-grid";
+import { useStickerSearch } from "./use-sticker-search";
+import { useSuggestions } from "./use-suggestions";
 
 type Props = {
-  /** Names the day when that is not plain from the screen behind. */
+  date?: Day;
   title?: string;
-  /** The day's words. The stickers that they suggest come first. */
   text?: string;
+  /** The day's words. The stickers that they suggest come first. */
+  line?: string;
+  body?: string;
   chosen: string | null;
   onChoose: (id: string | null) => void;
   onClose: () => void;
 };
 
-export function StickerPicker({ title, text = "", chosen, onChoose, onClose }: Props) {
-  const { t, language } = useI18n();
-  const width = usePageWidth();
-  const zoom = useTextZoom();
-  const recents = recentStickers(useData((data) => data.entries));
+export function StickerPicker({
+  date: day,
+  title,
+  text = "",
+  line = text,
+  body = "",
+  chosen,
+  onChoose,
+  onClose,
+}: Props) {
+  const today = useToday();
+  const date = day ?? today;
+  const { t, format } = useI18n();
   const [query, setQuery] = useState("");
-
-  const fit = (width - 2 * GUTTER) / (CELL_WIDTH * zoom);
-  const columns = COLUMNS.find((count) => count <= fit) ?? 2;
-  const groups = query.trim()
-    ? [{ title: t("stickers.matches"), ids: searchStickers(query, language) }]
-    : [
-        { title: t("stickers.offers"), ids: suggestStickers(text, language).slice(0, columns) },
-        { title: t("stickers.recent"), ids: recents.slice(0, columns) },
-        ...SHEETS.map(({ id, stickers }) => ({
-          title: t(`stickers.${id}`),
-          ids: stickers.map((sticker) => sticker.id),
-        })),
-      ];
-  const rows = groups.flatMap(({ title, ids }) =>
-    ids.length === 0 ? [] : [title, ...inRows(ids, columns)],
-  );
+  const found = useStickerSearch(query);
+  const { suggested } = useSuggestions({ date, line, body });
+  const recent = recentStickers(useData((data) => data.entries));
 
   function choose(id: string | null) {
     onClose();
@@ -62,71 +53,42 @@ export function StickerPicker({ title, text = "", chosen, onChoose, onClose }: P
   }
 
   return (
-    <Sheet tall list title={title ?? t("stickers.title")} onClose={onClose}>
+    <Sheet tall list title={title ?? format.title(date, "full")} onClose={onClose}>
       <View style={styles.search}>
         <Field
           bare
           label={t("stickers.search")}
-          placeholder={t("stickers.search")}
+          placeholder={t("stickers.searchPrompt")}
           value={query}
           onChangeText={setQuery}
           autoCorrect={false}
           enterKeyHint="search"
         />
       </View>
-      <FlashList
-        {...LONG_LIST}
-        data={rows}
-        extraData={chosen}
-        getItemType={(row) => typeof row}
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <EmptyState title={t("stickers.noMatch")} message={t("stickers.noMatchHint")} />
-        }
-        renderItem={({ item: row }) =>
-          typeof row === "string" ? (
-            <View style={styles.title}>
-              <SectionTitle title={row} />
-            </View>
-          ) : (
-            <View style={styles.row}>
-              {row.map((id) => (
-                <StickerButton
-                  key={id}
-                  named
-                  id={id}
-                  size={60}
-                  chosen={id === chosen}
-                  style={{ width: `${100 / columns}%` }}
-                  onChoose={choose}
-                />
-              ))}
-            </View>
-          )
-        }
+      <StickerGrid
+        // Each search starts from the top.
+        key={query.trim()}
+        matches={query.trim() ? [...new Set([...emojiStickersIn(query), ...found])] : undefined}
+        suggested={suggested}
+        recent={recent}
+        chosen={chosen}
+        onChoose={choose}
       />
-      <View style={styles.footer}>
-        <Button
-          kind="neutral"
-          icon={Eraser}
-          label={t("stickers.none")}
-          onPress={() => choose(null)}
-        />
-      </View>
+      {chosen !== null && (
+        <View style={styles.footer}>
+          <Button
+            kind="neutral"
+            icon={Eraser}
+            label={t("stickers.none")}
+            onPress={() => choose(null)}
+          />
+        </View>
+      )}
     </Sheet>
-  );
-}
-
-function inRows(ids: string[], columns: number): string[][] {
-  return Array.from({ length: Math.ceil(ids.length / columns) }, (_, row) =>
-    ids.slice(row * columns, (row + 1) * columns),
   );
 }
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 4 },
-  list: { paddingHorizontal: GUTTER, paddingBottom: 8 },
-  title: { paddingTop: 16, paddingBottom: 8 },
-  row: { flexDirection: "row", paddingBottom: 4 },
   footer: { paddingHorizontal: GUTTER, paddingVertical: 12 },
 });

@@ -20,12 +20,10 @@ import { themedStyles } from "../ui/styles";
 import { Touchable } from "../ui/touchable";
 import { Sticker } from "./sticker";
 
-const SIZE = 76;
-
-type Props = { id: string | null; date: Day; onPress: () => void };
+type Props = { id: string | null; date: Day; size?: number; onPress: () => void };
 
 /** The day's sticker, or the place for one. A new sticker is pressed down onto the page. */
-export function StickerSlot({ id, date, onPress }: Props) {
+export function StickerSlot({ id, date, size = 76, onPress }: Props) {
   const { t } = useI18n();
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
@@ -51,14 +49,14 @@ export function StickerSlot({ id, date, onPress }: Props) {
     <Touchable
       aria-label={id ? `${t("stickers.choose")}, ${spokenSticker(t, id)}` : t("stickers.choose")}
       onPress={onPress}
-      style={styles.slot}
+      style={[styles.slot, { width: size, height: size }]}
     >
       {id ? (
         <Animated.View style={landing}>
-          <Sticker id={id} size={SIZE} date={date} />
+          <Sticker id={id} size={size} date={date} />
         </Animated.View>
       ) : (
-        <View style={styles.outline}>
+        <View style={[styles.outline, { width: size - 12, height: size - 12, borderRadius: size }]}>
           <Icon icon={SmilePlus} tone="muted" size={26} />
         </View>
       )}
@@ -67,13 +65,10 @@ export function StickerSlot({ id, date, onPress }: Props) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  slot: { width: SIZE, height: SIZE, alignItems: "center", justifyContent: "center" },
+  slot: { alignItems: "center", justifyContent: "center" },
   outline: {
-    width: SIZE - 12,
-    height: SIZE - 12,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: SIZE,
     borderWidth: 1.5,
     borderStyle: "dashed",
     borderColor: palette.muted,
