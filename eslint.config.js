@@ -14,6 +14,8 @@ const DEVICE_PACKAGES = {
     "expo-file-system",
     "expo-sharing",
     "expo-document-picker",
+    "expo-local-authentication",
+    "expo-screen-capture",
     "react-native-android-widget",
     "@bacons/apple-targets",
   ],
@@ -102,6 +104,19 @@ module.exports = defineConfig([
             layer("records", ["i18n"]),
             layer("store", ["i18n", "records", "storage"]),
           ],
+        },
+      ],
+    },
+  },
+  {
+    files: ["src/**"],
+    ignores: ["src/components/ui/announce.ts"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        {
+          property: "announceForAccessibility",
+          message: "Use announce(), which stays silent behind the lock.",
         },
       ],
     },
