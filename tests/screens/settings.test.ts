@@ -4,23 +4,34 @@ import { Platform } from "react-native";
 import { PALETTES } from "@/lib/theme";
 
 import { phone } from "../fakes/phone";
-import { launch, openTab, press, restart, stored, wait } from "./app";
+import { launch, openTab, press, restart, seed, stored, wait } from "./app";
 
 function slider() {
   return screen.getByRole("adjustable", { name: "Text size" });
+}
+
+function track() {
+  return within(slider()).UNSAFE_getAllByProps({ min: 0.85 })[0];
+}
+
+async function dragTo(size: number) {
+  if (Platform.OS === "ios") fireEvent(track(), "editingChanged", true);
+  // A native slider reports a single-precision number.
+  fireEvent(track(), "valueChange", Math.fround(size));
+  await wait();
+}
+
+async function letGo() {
+  fireEvent(track(), Platform.OS === "ios" ? "editingChanged" : "valueChangeFinished", false);
+  await wait();
 }
 
 test("acceptance 11: dark, serif, size 1.3 and Spanish show at once, and last", async () => {
   await launch("/settings");
   await press("Dark", "radio");
   await press("Serif", "radio");
-  // A native slider reports a single-precision number.
-  fireEvent(
-    within(slider()).UNSAFE_getAllByProps({ step: 0.05 })[0],
-    "valueChange",
-    Math.fround(1.3),
-  );
-  await wait();
+  await dragTo(1.3);
+  await letGo();
   await press("Language, English");
   await press("Español", "radio");
 
@@ -30,6 +41,37 @@ test("acceptance 11: dark, serif, size 1.3 and Spanish show at once, and last", 
   expect(screen.getByText("27 de enero")).toHaveStyle({ fontFamily: "serif-bold" });
   await restart("/settings");
   expect(screen.getByText("Acerca de")).toHaveStyle(look);
+});
+
+test("the page keeps its size under a dragged slider, and takes the new one when it is let go", async () => {
+  await launch("/settings");
+  await dragTo(1.2);
+  await dragTo(1.5);
+  expect(screen.getByText("150%")).toBeOnTheScreen();
+  expect(screen.getByText("About")).toHaveStyle({ fontSize: 16 });
+
+  phone.storage.delayMs = 1000;
+  await letGo();
+  expect(track().props.value).toBe(1.5);
+  await wait(3000);
+  expect(screen.getByText("About")).toHaveStyle({ fontSize: 24 });
+});
+
+test("the slider goes back if its size cannot be saved", async () => {
+  await launch("/settings");
+  phone.storage.failsToWrite = () => true;
+  await dragTo(1.5);
+  await letGo();
+  expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+  expect(track().props.value).toBe(1);
+});
+
+test.each(["serif", "rounded", "mono"])("Japanese keeps its bold in the %s font", async (font) => {
+  await seed({ settings: { font, language: "ja" } });
+  await launch("/settings");
+  expect(screen.getByRole("heading", { name: "設定" })).toHaveStyle({ fontWeight: "700" });
+  expect(screen.getByText("100%")).toHaveStyle({ fontFamily: `${font}-bold` });
+  expect(screen.getByText(/日本語の文字の書体は変わりません/)).toBeOnTheScreen();
 });
 
 test("a screen reader steps the text size, within its range", async () => {

@@ -10,6 +10,7 @@ import { Labelled } from "../ui/labelled";
 import { Section } from "../ui/section";
 import { Segmented } from "../ui/segmented";
 import { SelectField } from "../ui/select-field";
+import { Text } from "../ui/text";
 import { useToastFailure } from "../ui/use-toast-failure";
 import { TextSizeField } from "./text-size-field";
 
@@ -27,7 +28,7 @@ export function Preferences() {
   const settings = useData((data) => data.settings);
 
   function change(changes: Partial<Settings>) {
-    void changeSettings(changes).then(toastFailure);
+    return changeSettings(changes).then(toastFailure);
   }
 
   return (
@@ -49,6 +50,11 @@ export function Preferences() {
               value={settings.font}
               onChange={(font) => change({ font })}
             />
+            {(settings.font !== "system" || settings.language === "ja") && (
+              <Text variant="caption" tone="muted">
+                {t("settings.fontNote")}
+              </Text>
+            )}
           </Labelled>
           <TextSizeField
             value={settings.textScale}

@@ -1,56 +1,52 @@
-import { Slider } from "@expo/ui/community/slider";
+import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useI18n } from "@/lib/live/i18n";
-import { useTheme } from "@/lib/live/theme";
 import { nearestTextScale, TEXT_SCALE } from "@/lib/records/settings";
-import { TOUCH } from "@/lib/theme";
 
 import { Text } from "../ui/text";
-import { SliderFrame } from "./slider-frame";
+import { Slider } from "./slider";
 
-type Props = { value: number; onChange: (value: number) => void };
+type Props = { value: number; onChange: (value: number) => Promise<unknown> };
 
+/** A new size lays out the page again, which moves the slider, so it waits for the finger to let go. */
 export function TextSizeField({ value, onChange }: Props) {
   const { t } = useI18n();
-  const { palette } = useTheme();
+  const [unsaved, setUnsaved] = useState<number>();
+  const [isHeld, setHeld] = useState(false);
+  const shown = unsaved ?? value;
   const label = t("settings.textSize");
-  const words = t("settings.percent", { percent: Math.round(value * 100) });
+  const words = t("settings.percent", { percent: Math.round(nearestTextScale(shown) * 100) });
 
-  function change(wanted: number) {
-    onChange(nearestTextScale(wanted));
-  }
+  const save = useEffectEvent(async (size: number) => {
+    await onChange(nearestTextScale(size));
+    setUnsaved((latest) => (latest === size ? undefined : latest));
+  });
+  useEffect(() => {
+    if (!isHeld && unsaved !== undefined) void save(unsaved);
+  }, [isHeld, unsaved]);
 
   return (
     <View>
       <View style={styles.line}>
-        <Text variant="label" tone="muted">
+        <Text variant="label" tone="muted" style={styles.label}>
           {label}
         </Text>
         <Text variant="label">{words}</Text>
       </View>
-      <SliderFrame
+      <Slider
         label={label}
         words={words}
-        onStep={(direction) => change(value + direction * TEXT_SCALE.step)}
-      >
-        <Slider
-          value={value}
-          minimumValue={TEXT_SCALE.min}
-          maximumValue={TEXT_SCALE.max}
-          step={TEXT_SCALE.step}
-          minimumTrackTintColor={palette.accent}
-          maximumTrackTintColor={palette.hairline}
-          thumbTintColor={palette.accent}
-          onValueChange={change}
-          style={styles.slider}
-        />
-      </SliderFrame>
+        value={shown}
+        range={TEXT_SCALE}
+        onChange={setUnsaved}
+        onHold={setHeld}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 8 },
-  slider: { width: "100%", minHeight: TOUCH, margin: 0 },
+  line: { flexDirection: "row", gap: 8 },
+  label: { flex: 1 },
 });

@@ -18,6 +18,12 @@ const FILES = {
   mono: { regular: JetBrainsMono_400Regular, bold: JetBrainsMono_700Bold },
 };
 
+/** It names its family, so that it does not inherit one from the text around it. */
+export const SYSTEM_BOLD: TextStyle = {
+  fontFamily: Platform.OS === "android" ? "sans-serif" : "System",
+  fontWeight: "700",
+};
+
 export async function loadFont(font: Font): Promise<void> {
   if (font === "system") return;
   await loadAsync({ [`${font}-regular`]: FILES[font].regular, [`${font}-bold`]: FILES[font].bold });
