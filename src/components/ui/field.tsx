@@ -1,4 +1,4 @@
-import type { Ref } from "react";
+import { useImperativeHandle, useRef, type Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
 import { useI18n } from "@/lib/live/i18n";
@@ -10,6 +10,7 @@ import { Labelled } from "./labelled";
 import { pick, themedStyles } from "./styles";
 import { submitOnReturn } from "./submit-on-return";
 import { useTextStyle } from "./text";
+import { useAutoFocus } from "./use-auto-focus";
 
 export type FieldProps = Omit<TextInputProps, "maxLength" | "onSubmitEditing"> & {
   /** The accessible name. It is also shown, unless `bare`. */
@@ -26,6 +27,10 @@ export type FieldProps = Omit<TextInputProps, "maxLength" | "onSubmitEditing"> &
   ref?: Ref<TextInput>;
 };
 
+/**
+ * iOS drops a Japanese composition when `value` differs from what was just typed, or at a
+ * `maxLength`. So `value` must follow `onChangeText` exactly and at once; tidy text when saving.
+ */
 export function Field({
   label,
   bare,
@@ -34,13 +39,18 @@ export function Field({
   limit,
   error,
   multiline = wraps,
+  autoFocus = false,
   style,
   onSubmitEditing,
+  ref,
   ...props
 }: FieldProps) {
   const { t } = useI18n();
   const { palette } = useTheme();
   const styles = useStyles();
+  const input = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
+  const focuses = useAutoFocus(input, autoFocus);
   const { lineHeight, ...type } = useTextStyle(paper ? "prose" : "body");
   const over = limit === undefined ? 0 : excess(props.value ?? "", limit);
   const problem = over > 0 ? t("common.tooLong", { count: over }) : error;
@@ -50,6 +60,8 @@ export function Field({
   return (
     <Labelled label={bare ? undefined : label} error={problem}>
       <TextInput
+        ref={input}
+        autoFocus={focuses}
         aria-label={label}
         placeholderTextColor={palette.muted}
         cursorColor={palette.accent}
