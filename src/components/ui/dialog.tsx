@@ -1,4 +1,5 @@
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createCell } from "@/lib/cell";
 import { useCell } from "@/lib/live/hooks";
@@ -7,6 +8,7 @@ import { GUTTER } from "@/lib/theme";
 
 import { Button, type ButtonKind } from "./button";
 import { Layer } from "./layer";
+import { ScrollingText } from "./scrolling-text";
 import { themedStyles } from "./styles";
 import { Text } from "./text";
 
@@ -49,19 +51,23 @@ export async function confirm(question: {
 export function DialogHost() {
   const { t } = useI18n();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const question = useCell(shown, (value) => value);
   if (!question) return null;
 
   return (
     <Layer key={question.title} label={question.title} onClose={question.onCancel}>
-      <View pointerEvents="box-none" style={styles.frame}>
+      <View
+        pointerEvents="box-none"
+        style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}
+      >
         <View style={styles.dialog}>
-          <ScrollView style={styles.words} contentContainerStyle={styles.content}>
+          <ScrollingText contentStyle={styles.content}>
             <Text role="heading" aria-level={2} variant="heading">
               {question.title}
             </Text>
             {question.message !== undefined && <Text tone="muted">{question.message}</Text>}
-          </ScrollView>
+          </ScrollingText>
           {/* The safe answer comes first for the keyboard, and sits last on the screen. */}
           <View style={styles.answers}>
             <Button
@@ -82,7 +88,7 @@ export function DialogHost() {
 }
 
 const useStyles = themedStyles((palette) => ({
-  frame: { flex: 1, justifyContent: "center", paddingHorizontal: GUTTER, paddingVertical: 44 },
+  frame: { flex: 1, justifyContent: "center", paddingHorizontal: GUTTER, paddingVertical: 12 },
   dialog: {
     flexShrink: 1,
     width: "100%",
@@ -93,13 +99,12 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.hairline,
   },
-  words: { flexGrow: 0 },
   content: { gap: 8, padding: GUTTER, paddingBottom: 8 },
   answers: {
     flexDirection: "column-reverse",
     gap: 8,
     padding: GUTTER,
-    paddingTop: 12,
+    paddingTop: 14,
   },
   choices: { gap: 8 },
 }));
