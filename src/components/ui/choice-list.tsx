@@ -1,6 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 
+import { arrowKeys } from "./arrow-keys";
 import { RowCard } from "./card";
 import { Icon } from "./icon";
 import { Row } from "./row";
@@ -15,7 +16,7 @@ type Props<Value> = {
 /** One of several choices, each on a row. */
 export function ChoiceList<Value>({ label, options, value, onChange }: Props<Value>) {
   return (
-    <RowCard role="radiogroup" aria-label={label}>
+    <RowCard role="radiogroup" aria-label={label} {...arrowKeys("focus")}>
       {options.map((option) => (
         <Row
           key={String(option.value)}

@@ -1,8 +1,9 @@
 import X from "lucide-react-native/icons/x";
 import { useEffect, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { ActivityIndicator, Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useI18n } from "@/lib/live/i18n";
+import { useTheme } from "@/lib/live/theme";
 import { GUTTER } from "@/lib/theme";
 
 import { Button } from "./button";
@@ -13,6 +14,8 @@ import { Notice } from "./notice";
 import { Page, PageScroll } from "./page";
 import { Text } from "./text";
 import { dismissToast } from "./toast";
+import { useAnnouncement } from "./use-announcement";
+import { useEscape } from "./use-escape";
 
 // With less room than this at normal text size, the title does not fit beside Save.
 const TITLED_WIDTH = 290;
@@ -23,38 +26,56 @@ type Props = {
   onSave?: () => void;
   /** Why the last save failed. It stays in view however far the form is scrolled. */
   error?: string;
+  /** Names a write that is under way. Until it ends, the page takes no input. */
+  busy?: string;
   children: ReactNode;
 };
 
 /** A modal editor. Save sits in the bar at the top, where no keyboard can cover it. */
-export function EditorPage({ title, onSave, error, children }: Props) {
+export function EditorPage({ title, onSave, error, busy, children }: Props) {
   const { t } = useI18n();
+  const { palette } = useTheme();
+  const isBusy = busy !== undefined;
   const { width } = useWindowDimensions();
   const zoom = useTextZoom();
   // An Undo from the screen behind would change what the form has just read.
   useEffect(() => dismissToast(), []);
+  useEffect(() => {
+    if (isBusy) Keyboard.dismiss();
+  }, [isBusy]);
+  useAnnouncement(busy);
+  useEscape(goBack);
   const isTight = width / zoom < TITLED_WIDTH;
   const heading = (
     <Text role="heading" variant="label" tone="muted">
-      {title}
+      {busy ?? title}
     </Text>
   );
   return (
     <Page modal>
       <View style={styles.bar}>
-        <IconButton label={t("common.close")} icon={X} onPress={goBack} />
+        <IconButton label={t("common.close")} icon={X} disabled={isBusy} onPress={goBack} />
         <View style={styles.title}>{!isTight && heading}</View>
-        {onSave && <Button label={t("common.save")} onPress={onSave} />}
+        {isBusy && <ActivityIndicator aria-hidden color={palette.accent} style={styles.spinner} />}
+        {onSave && <Button label={t("common.save")} disabled={isBusy} onPress={onSave} />}
       </View>
       {error !== undefined && (
         <View style={styles.error}>
           <Notice kind="error" message={error} />
         </View>
       )}
-      <PageScroll clearance={56}>
-        {isTight && heading}
-        {children}
-      </PageScroll>
+      <View
+        aria-hidden={isBusy}
+        pointerEvents={isBusy ? "none" : "auto"}
+        // Otherwise dimming it would move the whole form to a new native parent.
+        collapsable={false}
+        style={[styles.form, isBusy && styles.dimmed]}
+      >
+        <PageScroll clearance={56}>
+          {isTight && heading}
+          {children}
+        </PageScroll>
+      </View>
     </Page>
   );
 }
@@ -69,5 +90,8 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   title: { flex: 1 },
+  spinner: { marginEnd: 8 },
+  form: { flex: 1 },
+  dimmed: { opacity: 0.5 },
   error: { paddingHorizontal: GUTTER, paddingBottom: 8 },
 });

@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { RADIUS, TOUCH } from "@/lib/theme";
 
+import { arrowKeys } from "./arrow-keys";
 import { pick, themedStyles } from "./styles";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -17,7 +18,7 @@ type Props<Value> = {
 export function Segmented<Value>({ label, options, value, onChange }: Props<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} {...arrowKeys("choose")} style={styles.track}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
