@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
 
-import { PALETTES } from "./theme";
+import { MOOD_COLOURS, OUTLINE, PALETTES } from "./theme";
 
 const GROUNDS = ["page", "card", "well", "wash"];
 const PAIRS = [
@@ -30,4 +30,13 @@ test.each(Object.entries(PALETTES))("text in the %s theme has a contrast of 4.5"
   expect(PAIRS.filter(([text, ground]) => contrast(palette[text], palette[ground]) < 4.5)).toEqual(
     [],
   );
+});
+
+test("each mood is plainly lighter than the one before, and a face shows on all of them", () => {
+  const colours = Object.values(MOOD_COLOURS);
+  for (const [at, colour] of colours.entries()) {
+    if (at > 0) expect(luminance(colour) - luminance(colours[at - 1])).toBeGreaterThan(0.08);
+    expect(contrast(colour, OUTLINE)).toBeGreaterThan(3);
+    expect(contrast(colour, PALETTES.dark.card)).toBeGreaterThan(3);
+  }
 });

@@ -24,8 +24,8 @@ export type Palette = {
 
 /** Night to sunshine. Each is lighter than the one before, so the order holds without hue too. */
 export const MOOD_COLOURS = {
-  1: "#8784d6",
-  2: "#c398dc",
+  1: "#7590dc",
+  2: "#c49ae0",
   3: "#f7a8b4",
   4: "#ffbf80",
   5: "#ffe066",

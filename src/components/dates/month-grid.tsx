@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { GestureDetector } from "react-native-gesture-handler";
 
 import { addMonths, isDay, weeksOf, type Day, type Month } from "@/lib/dates";
 import { useI18n } from "@/lib/live/i18n";
@@ -8,8 +8,7 @@ import { useI18n } from "@/lib/live/i18n";
 import { pick, themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
 import { MonthHeader } from "./month-header";
-
-const SWIPE_DISTANCE = 56;
+import { turnGesture } from "./turn-gesture";
 
 type Props = {
   month: Month;
@@ -32,14 +31,7 @@ export function MonthGrid({ month, onMonthChange, marked, ruled = false, renderD
     if (isDay(`${next}-01`)) onMonthChange(next);
   }
 
-  const swipe = Gesture.Pan()
-    .withTestId("month-swipe")
-    .runOnJS(true)
-    .activeOffsetX([-20, 20])
-    .failOffsetY([-20, 20])
-    .onEnd(({ translationX }, isComplete) => {
-      if (isComplete && Math.abs(translationX) > SWIPE_DISTANCE) turn(translationX < 0 ? 1 : -1);
-    });
+  const swipe = turnGesture(turn).withTestId("month-swipe");
 
   return (
     <View>

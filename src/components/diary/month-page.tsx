@@ -4,7 +4,9 @@ import type { Month } from "@/lib/dates";
 import { useCell } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
 import type { Months } from "@/lib/records/months";
+import { TOUCH } from "@/lib/theme";
 
+import { SharePictureButton } from "../picture/share-picture-button";
 import { DamageNotice } from "../shell/damage-notice";
 import { PageScroll } from "../ui/page";
 import { Text } from "../ui/text";
@@ -31,11 +33,14 @@ export function MonthPage({ months, onChooseSticker }: Props) {
   return (
     <PageScroll key={jump}>
       <DamageNotice />
-      <View style={styles.planner}>
+      <View>
         <Planner months={months} month={month} onMonthChange={place.set} />
-        <Text variant="caption" tone="muted" style={styles.hint}>
-          {t("diary.holdHint")}
-        </Text>
+        <View style={styles.below}>
+          <Text variant="caption" tone="muted" style={styles.hint}>
+            {t("diary.holdHint")}
+          </Text>
+          {entries && <SharePictureButton month={month} />}
+        </View>
       </View>
       {entries && <MonthStickers entries={entries} onChoose={onChooseSticker} />}
       {entries && <MonthTrends month={month} entries={entries} />}
@@ -44,4 +49,13 @@ export function MonthPage({ months, onChooseSticker }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ planner: { gap: 8 }, hint: { textAlign: "center" } });
+const styles = StyleSheet.create({
+  below: {
+    minHeight: TOUCH,
+    flexDirection: "row",
+    alignItems: "center",
+    marginEnd: -12,
+    marginBottom: -8,
+  },
+  hint: { flex: 1 },
+});

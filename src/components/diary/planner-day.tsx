@@ -1,72 +1,89 @@
-import { StyleSheet, View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
+import PencilLine from "lucide-react-native/icons/pencil-line";
+import { View } from "react-native";
 
-import type { Day } from "@/lib/dates";
+import { monthOf, type Day } from "@/lib/dates";
 import { spokenDay } from "@/lib/diary/spoken";
 import { useI18n } from "@/lib/live/i18n";
-import { useTheme } from "@/lib/live/theme";
-import type { Entry, Step } from "@/lib/records/entry";
 
 import { DayCell } from "../dates/day-cell";
+import { MoodFace } from "../mood/mood-face";
 import { Sticker } from "../stickers/sticker";
-import { dotColour } from "./dot-colour";
+import { Icon } from "../ui/icon";
+import { themedStyles } from "../ui/styles";
 import { openDay } from "./open-entry";
-
-const DOT = 16;
+import { place } from "./place";
+import { useDayMarks } from "./use-day-marks";
 
 type Props = {
   date: Day;
   today: Day;
-  entry: Entry | undefined;
   /** The side of a sticker. */
   size: number;
   onPickSticker: (date: Day) => void;
 };
 
 /** A tap opens the day. A long press, or a screen reader's action, picks its sticker. */
-export function PlannerDay({ date, today, entry, size, onPickSticker }: Props) {
+export function PlannerDay({ date, today, size, onPickSticker }: Props) {
   const { t, format } = useI18n();
+  const styles = useStyles();
+  const marks = useDayMarks(date);
+  const { stickerId, mood, isWritten, hasDraft } = marks;
   // After a flight west, a written day can lie in the future.
-  const isAhead = date > today && !entry;
+  const isAhead = date > today && !isWritten;
+
+  function open() {
+    // Coming back finds this month, even if another has begun since.
+    place.set(monthOf(date));
+    openDay(date);
+  }
+
   return (
     <DayCell
       date={date}
-      label={spokenDay(t, format, date, {
-        stickerId: entry?.stickerId ?? null,
-        mood: entry?.mood ?? null,
-        isWritten: !!entry,
-        hasDraft: false,
-      })}
+      label={spokenDay(t, format, date, marks)}
       accessibilityHint={date === today ? t("shell.today") : undefined}
       today={date === today}
       quiet={isAhead}
-      onPress={() => openDay(date)}
+      onPress={open}
       {...(!isAhead && {
         onLongPress: () => onPickSticker(date),
         accessibilityActions: [{ name: "sticker", label: t("stickers.choose") }],
         onAccessibilityAction: () => onPickSticker(date),
       })}
     >
-      <View pointerEvents="none" style={[styles.mark, { height: size }]}>
-        {entry?.stickerId ? (
-          <Sticker id={entry.stickerId} size={size} date={date} />
+      <View pointerEvents="none" style={[styles.marks, { width: size, height: size }]}>
+        {stickerId !== null ? (
+          <Sticker id={stickerId} size={size} date={date} />
+        ) : mood !== null ? (
+          <MoodFace mood={mood} size={24} />
         ) : (
-          entry && <Dot mood={entry.mood} />
+          isWritten && <View testID="dot-plain" style={styles.dot} />
+        )}
+        {stickerId !== null && mood !== null && (
+          <View style={[styles.badge, styles.mood]}>
+            <MoodFace mood={mood} size={Math.round(size / 3)} />
+          </View>
+        )}
+        {hasDraft && (
+          <View testID="draft-mark" style={isWritten && [styles.badge, styles.draft]}>
+            <Icon icon={PencilLine} tone="accent" size={isWritten ? 14 : 18} />
+          </View>
         )}
       </View>
     </DayCell>
   );
 }
 
-function Dot({ mood }: { mood: Step | null }) {
-  const { palette } = useTheme();
-  return (
-    <Svg aria-hidden testID={`dot-${mood ?? "plain"}`} width={DOT} height={DOT}>
-      <Circle cx={DOT / 2} cy={DOT / 2} r={mood ? 7.5 : 4} fill={dotColour(palette, mood)} />
-    </Svg>
-  );
-}
-
-const styles = StyleSheet.create({
-  mark: { alignItems: "center", justifyContent: "center", marginTop: -2, marginBottom: -2 },
-});
+const useStyles = themedStyles((palette) => ({
+  marks: { alignItems: "center", justifyContent: "center", marginVertical: -2 },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: palette.muted },
+  badge: {
+    position: "absolute",
+    bottom: 0,
+    padding: 1.5,
+    borderRadius: 10,
+    backgroundColor: palette.card,
+  },
+  mood: { end: 1 },
+  draft: { start: 1, padding: 3 },
+}));

@@ -2,93 +2,103 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { daysOf, type Month } from "@/lib/dates";
-import type { Reading, Trend } from "@/lib/diary/trend";
+import type { Trend } from "@/lib/diary/trend";
 import { useTheme } from "@/lib/live/theme";
 import { STEPS } from "@/lib/records/entry";
+import { MOOD_COLOURS, OUTLINE } from "@/lib/theme";
 
+import { MoodFace } from "../mood/mood-face";
 import { useTextZoom } from "../ui/measures";
 import { Text } from "../ui/text";
-import { dotColour } from "./dot-colour";
 import { Dots } from "./dots";
 
-export const BAR_OPACITY = 0.4;
-
-const STEP_HEIGHT = 20;
-const AXIS_WIDTH = 16;
-const LABELLED_STEPS = [1, 3, 5];
+// The mood's faces stand in this margin. The other charts keep it, so that their days line up.
+const LEFT = 24;
+const MOOD_RISE = 21;
+const FACE = 17;
+const BAR_RISE = 7;
 const LABELLED_DAYS = [1, 7, 14, 21, 28];
 
-type Props = { month: Month; width: number; mood?: Trend; energy?: Trend };
+type Frame = { month: Month; width: number };
+type Props = Frame & { trend: Trend };
 
-/** Mood as a line of dots over energy as bars. A day without a value has no mark. */
-export function ScaleChart({ month, width, mood, energy }: Props) {
+/** Mood as a line of dots, beside its five faces. A day without a mood breaks the line. */
+export function MoodChart({ trend, ...frame }: Props) {
   const { palette } = useTheme();
-  const zoom = useTextZoom();
-  const left = AXIS_WIDTH * zoom;
-  const rise = STEP_HEIGHT * Math.max(1, zoom * 0.7);
-  const floor = rise * (STEPS.length + 0.4);
-  const pitch = (width - left) / daysOf(month).length;
-
-  const xOf = (day: number) => left + (day - 0.5) * pitch;
-  const yOf = (step: number) => floor - step * rise;
-  const rules = [0, ...STEPS].map((step) => `M${left} ${yOf(step)}H${width}`);
-  const bars = readings(energy).map(({ day, step }) => `M${xOf(day)} ${floor}V${yOf(step)}`);
-  const lines = (mood?.stretches ?? []).map(
+  const { pitch, xOf } = columnsOf(frame);
+  const yOf = (step: number) => (STEPS.length + 0.5 - step) * MOOD_RISE;
+  const rules = STEPS.map((step) => `M${LEFT} ${yOf(step)}H${frame.width}`);
+  const lines = trend.stretches.map(
     (stretch) => `M${stretch.map(({ day, step }) => `${xOf(day)} ${yOf(step)}`).join("L")}`,
   );
-  const dots = readings(mood).map(({ day, step }) => ({
+  const dots = trend.stretches.flat().map(({ day, step }) => ({
     x: xOf(day),
     y: yOf(step),
-    radius: Math.min(5, pitch * 0.44),
-    colour: dotColour(palette, step),
+    radius: Math.min(5, pitch * 0.42),
+    colour: MOOD_COLOURS[step],
   }));
 
-  function label(value: number, x: number, y: number) {
-    const box = { left: x - left, top: y - 10 * zoom, width: 2 * left, height: 20 * zoom };
-    return (
-      <View key={value} style={[styles.label, box]}>
-        <Text variant="caption" tone="muted">
-          {value}
-        </Text>
-      </View>
-    );
-  }
-
   return (
-    <View aria-hidden style={{ height: floor + 20 * zoom }}>
-      <Svg width={width} height={floor + 1}>
+    <View>
+      <Svg width={frame.width} height={STEPS.length * MOOD_RISE}>
         <Path d={rules.join("")} stroke={palette.well} />
-        {energy && (
-          <Path
-            testID="energy-bars"
-            d={bars.join("")}
-            stroke={palette.muted}
-            strokeOpacity={BAR_OPACITY}
-            strokeWidth={pitch * 0.6}
-          />
-        )}
-        {mood && (
-          <Path
-            testID="mood-line"
-            d={lines.join("")}
-            fill="none"
-            stroke={palette.ink}
-            strokeWidth={1.25}
-            strokeLinejoin="round"
-          />
-        )}
-        <Dots dots={dots} />
+        <Path
+          d={lines.join("")}
+          fill="none"
+          stroke={palette.muted}
+          strokeWidth={1.25}
+          strokeLinejoin="round"
+        />
+        <Dots dots={dots} outline={OUTLINE} />
       </Svg>
-      {LABELLED_STEPS.map((step) => label(step, left / 4, yOf(step)))}
-      {LABELLED_DAYS.map((day) => label(day, xOf(day), floor + 12 * zoom))}
+      {STEPS.map((step) => (
+        <View key={step} style={[styles.face, { top: yOf(step) - FACE / 2 }]}>
+          <MoodFace mood={step} size={FACE} />
+        </View>
+      ))}
     </View>
   );
 }
 
-function readings(trend?: Trend): Reading[] {
-  return trend?.stretches.flat() ?? [];
+/** A scale as a bar for each recorded day, on a track as tall as a 5. */
+export function BarChart({ trend, ...frame }: Props) {
+  const { palette } = useTheme();
+  const { pitch, xOf } = columnsOf(frame);
+  const floor = STEPS.length * BAR_RISE;
+  const tracks = daysOf(frame.month).map((_, index) => `M${xOf(index + 1)} ${floor}V0`);
+  const bars = trend.stretches
+    .flat()
+    .map(({ day, step }) => `M${xOf(day)} ${floor}v${-step * BAR_RISE}`);
+  return (
+    <Svg width={frame.width} height={floor}>
+      <Path d={tracks.join("")} stroke={palette.well} strokeWidth={pitch * 0.55} />
+      <Path d={bars.join("")} stroke={palette.muted} strokeWidth={pitch * 0.55} />
+    </Svg>
+  );
+}
+
+export function DayAxis(frame: Frame) {
+  const height = 18 * useTextZoom();
+  const { xOf } = columnsOf(frame);
+  return (
+    <View style={{ height }}>
+      {LABELLED_DAYS.map((day) => (
+        <View key={day} style={[styles.day, { left: xOf(day) - height, width: 2 * height }]}>
+          <Text variant="caption" tone="muted">
+            {day}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function columnsOf({ month, width }: Frame) {
+  const pitch = (width - LEFT) / daysOf(month).length;
+  return { pitch, xOf: (day: number) => LEFT + (day - 0.5) * pitch };
 }
 
 const styles = StyleSheet.create({
-  label: { position: "absolute", alignItems: "center", justifyContent: "center" },
+  face: { position: "absolute", left: 0 },
+  day: { position: "absolute", top: -6, alignItems: "center" },
 });

@@ -1,12 +1,14 @@
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
+import Svg from "react-native-svg";
 
 import { spokenStep } from "@/lib/diary/labels";
 import { useI18n } from "@/lib/live/i18n";
 import { useTheme } from "@/lib/live/theme";
 import { STEPS, type Fields, type Step } from "@/lib/records/entry";
 
+import { MoodFace } from "../mood/mood-face";
 import { Text } from "../ui/text";
+import { Dots } from "./dots";
 
 const PITCH = 11;
 
@@ -15,32 +17,40 @@ export function ScaleDots({ entry: { mood, energy } }: { entry: Fields }) {
   if (mood === null && energy === null) return null;
   return (
     <View style={styles.scales}>
-      {mood !== null && <Dots scale="mood" step={mood} />}
-      {energy !== null && <Dots scale="energy" step={energy} />}
+      {mood !== null && <NamedDots scale="mood" step={mood} />}
+      {energy !== null && <NamedDots scale="energy" step={energy} />}
     </View>
   );
 }
 
-function Dots({ scale, step }: { scale: "mood" | "energy"; step: Step }) {
-  const { t } = useI18n();
+/** Five dots, filled up to the step. */
+export function StepDots({ step }: { step: Step }) {
   const { palette } = useTheme();
-  const colour = scale === "mood" ? palette.moods[step - 1] : palette.muted;
+  const dots = STEPS.map((dot) => ({
+    x: PITCH * (dot - 1) + 4,
+    y: PITCH / 2,
+    radius: 4,
+    colour: dot <= step ? palette.muted : palette.hairline,
+  }));
+  return (
+    <Svg aria-hidden width={PITCH * STEPS.length} height={PITCH}>
+      <Dots dots={dots} />
+    </Svg>
+  );
+}
+
+function NamedDots({ scale, step }: { scale: "mood" | "energy"; step: Step }) {
+  const { t } = useI18n();
   return (
     <View accessible role="img" aria-label={spokenStep(t, scale, step)} style={styles.scale}>
-      <Text variant="caption" tone="muted">
-        {t(`scales.${scale}`)}
-      </Text>
-      <Svg width={PITCH * STEPS.length} height={PITCH}>
-        {STEPS.map((dot) => (
-          <Circle
-            key={dot}
-            cx={PITCH * (dot - 0.5)}
-            cy={PITCH / 2}
-            r={4}
-            fill={dot <= step ? colour : palette.hairline}
-          />
-        ))}
-      </Svg>
+      {scale === "mood" ? (
+        <MoodFace mood={step} size={20} />
+      ) : (
+        <Text variant="caption" tone="muted">
+          {t(`scales.${scale}`)}
+        </Text>
+      )}
+      <StepDots step={step} />
     </View>
   );
 }

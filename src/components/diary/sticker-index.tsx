@@ -1,18 +1,22 @@
 import { FlashList } from "@shopify/flash-list";
 import Check from "lucide-react-native/icons/check";
+import { StyleSheet, View } from "react-native";
 
-import { spokenCount } from "@/lib/diary/spoken";
-import { countStickers } from "@/lib/diary/sticker-counts";
+import { spokenAverageMood, spokenCount } from "@/lib/diary/spoken";
+import { averageMoods, countStickers } from "@/lib/diary/sticker-counts";
 import { useI18n } from "@/lib/live/i18n";
+import { STEPS } from "@/lib/records/entry";
 import { allEntries, type Months } from "@/lib/records/months";
 import { stickerName } from "@/lib/stickers/label";
 
+import { MoodFace } from "../mood/mood-face";
 import { Sticker } from "../stickers/sticker";
 import { EmptyState } from "../ui/empty-state";
 import { Icon } from "../ui/icon";
 import { LONG_LIST } from "../ui/long-list";
 import { Row } from "../ui/row";
 import { Sheet } from "../ui/sheet";
+import { Text } from "../ui/text";
 
 type Props = {
   months: Months;
@@ -24,6 +28,8 @@ type Props = {
 /** Every sticker in the diary, most used first. Choosing the chosen one again shows all days. */
 export function StickerIndex({ months, chosen, onChoose, onClose }: Props) {
   const { t, format } = useI18n();
+  const entries = allEntries(months);
+  const moods = averageMoods(entries);
 
   function choose(id: string) {
     onClose();
@@ -34,7 +40,7 @@ export function StickerIndex({ months, chosen, onChoose, onClose }: Props) {
     <Sheet tall list title={t("diary.byStickers")} onClose={onClose}>
       <FlashList
         {...LONG_LIST}
-        data={countStickers(allEntries(months))}
+        data={countStickers(entries)}
         keyExtractor={({ id }) => id}
         ListEmptyComponent={
           <EmptyState title={t("diary.noStickers")} message={t("diary.stickerHint")} />
@@ -45,7 +51,12 @@ export function StickerIndex({ months, chosen, onChoose, onClose }: Props) {
             detail={spokenCount(t, format, item)}
             pressed={item.id === chosen}
             leading={<Sticker id={item.id} size={48} />}
-            trailing={item.id === chosen && <Icon icon={Check} tone="accent" />}
+            trailing={
+              <>
+                <AverageMood average={moods.get(item.id)} />
+                {item.id === chosen && <Icon icon={Check} tone="accent" />}
+              </>
+            }
             onPress={() => choose(item.id)}
           />
         )}
@@ -53,3 +64,19 @@ export function StickerIndex({ months, chosen, onChoose, onClose }: Props) {
     </Sheet>
   );
 }
+
+function AverageMood({ average }: { average: number | undefined }) {
+  const { t, format } = useI18n();
+  if (average === undefined) return null;
+  const nearest = STEPS.find((step) => step === Math.round(average));
+  return (
+    <View role="img" aria-label={spokenAverageMood(t, format, average)} style={styles.mood}>
+      {nearest && <MoodFace mood={nearest} size={26} />}
+      <Text variant="caption" tone="muted">
+        {format.average(average)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ mood: { minWidth: 32, alignItems: "center", gap: 2 } });

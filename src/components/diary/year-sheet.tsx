@@ -11,8 +11,10 @@ import { useToday } from "@/lib/live/now";
 import type { Months } from "@/lib/records/months";
 import { GUTTER } from "@/lib/theme";
 
+import { SharePictureButton } from "../picture/share-picture-button";
 import { IconButton } from "../ui/icon-button";
 import { usePageWidth, useTextZoom } from "../ui/measures";
+import { Segmented } from "../ui/segmented";
 import { Sheet } from "../ui/sheet";
 import { themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
@@ -36,6 +38,7 @@ export function YearSheet({ months, month: open, onChoose, onClose }: Props) {
   const styles = useStyles();
   const today = useToday();
   const [year, setYear] = useState(yearOf(open));
+  const [showsMood, setShowsMood] = useState(false);
 
   const zoom = useTextZoom();
   const layout = layOutYear(year, {
@@ -68,14 +71,39 @@ export function YearSheet({ months, month: open, onChoose, onClose }: Props) {
         </View>
         <IconButton label={t("diary.nextYear")} icon={ChevronRight} onPress={() => turn(1)} />
       </View>
+      <View style={styles.header}>
+        <View style={styles.switch}>
+          <Segmented
+            label={t("month.show")}
+            options={[
+              { value: false, label: t("month.stickers") },
+              { value: true, label: t("scales.mood") },
+            ]}
+            value={showsMood}
+            onChange={setShowsMood}
+          />
+        </View>
+        <SharePictureButton year={year} />
+      </View>
+      {showsMood && !entries.some((entry) => entry.mood !== null) && (
+        <Text variant="caption" tone="muted" style={styles.count}>
+          {t("month.noMoods")}
+        </Text>
+      )}
       <View>
         <View pointerEvents="none">
-          <YearDrawing key={year} layout={layout} entries={entries} today={today} />
+          <YearDrawing
+            key={year}
+            layout={layout}
+            entries={entries}
+            today={today}
+            showsMood={showsMood}
+          />
         </View>
         {layout.boxes.map(({ month, ...box }) => (
           <Touchable
             key={month}
-            aria-label={spokenMonth(t, format, month, months[month] ?? [])}
+            aria-label={spokenMonth(t, format, month, months[month] ?? [], showsMood)}
             onPress={() => choose(month)}
             style={[styles.month, box]}
           >
@@ -93,6 +121,7 @@ export function YearSheet({ months, month: open, onChoose, onClose }: Props) {
 
 const useStyles = themedStyles((palette) => ({
   header: { flexDirection: "row", alignItems: "center" },
+  switch: { flex: 1, marginEnd: 4 },
   titles: { flex: 1, alignItems: "center" },
   count: { textAlign: "center" },
   month: { position: "absolute" },

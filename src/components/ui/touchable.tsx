@@ -1,7 +1,8 @@
-import { useId } from "react";
+import { useId, useRef } from "react";
 import {
   Platform,
   Pressable,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -21,11 +22,25 @@ const PRESSED = Platform.OS === "web" ? "aria-pressed" : "aria-selected";
 export function Touchable({ style, role = "button", pressed, onPress, ...props }: TouchableProps) {
   // A list may reuse this view for its next row, under another name.
   const target = `${useId()} ${props["aria-label"]}`;
+  const isHeld = useRef(false);
+
+  function hold(touch: GestureResponderEvent) {
+    isHeld.current = true;
+    props.onLongPress?.(touch);
+  }
+
+  // A browser would turn the lifted finger into a click on whatever the hold has opened beneath it.
+  function lift(touch: GestureResponderEvent) {
+    if (isHeld.current) touch.preventDefault();
+    isHeld.current = false;
+  }
+
   return (
     <Pressable
       role={role}
       {...{ [PRESSED]: pressed }}
       {...props}
+      {...(props.onLongPress && { onLongPress: hold, onTouchEnd: lift })}
       onPress={(tap) => isStrayTap(tap, target) || onPress?.(tap)}
       style={(touch) => [
         style,

@@ -11,8 +11,8 @@ const CHEEKS = line("M15 35.5h2M47 35.5h2", 5, "#f58a7e");
 const FEATURES: Record<Step, Layer[]> = {
   1: [
     line("M18.5 28.5q5 .5 8.5-4M45.5 28.5q-5 .5-8.5-4", 3),
-    shape("M23 45c0-6 4-9.5 9-9.5s9 3.5 9 9.5q-9-3-18 0z", OUTLINE),
-    { ...shape("M16.5 33c2 3 3 4.5 3 6a3 3 0 0 1-6 0c0-1.5 1-3 3-6z", "#b7def5"), stroke: "none" },
+    shape("M25 44.5c0-4.5 3-7 7-7s7 2.5 7 7q-7-3-14 0z", OUTLINE),
+    { ...shape("M16.5 33c2 3 3 4.5 3 6a3 3 0 0 1-6 0c0-1.5 1-3 3-6z", "#ffffff"), stroke: "none" },
   ],
   2: [EYES, line("M24.5 43q7.5-7.5 15 0", 3)],
   3: [EYES, line("M25 40.5h14", 3)],

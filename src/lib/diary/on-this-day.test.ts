@@ -2,7 +2,7 @@ import { expect, test } from "bun:test";
 
 import { entryOf } from "../../../scripts/samples/entries";
 import { groupByMonth } from "../records/months";
-import { onThisDay } from "./on-this-day";
+import { inOtherYears, onThisDay } from "./on-this-day";
 
 const months = groupByMonth(
   ["2020-02-29", "2024-02-28", "2024-02-29", "2026-02-28", "2026-03-28", "2027-02-28"].map((date) =>
@@ -17,4 +17,11 @@ test.each([
   ["2027-03-01", []],
 ])("%s recalls %j", (today, dates) => {
   expect(onThisDay(months, today).map((entry) => entry.date)).toEqual(dates);
+});
+
+test("a day's page also recalls later years, but never its own", () => {
+  expect(inOtherYears(months, "2024-02-28").map((entry) => entry.date)).toEqual([
+    "2027-02-28",
+    "2026-02-28",
+  ]);
 });

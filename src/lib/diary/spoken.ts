@@ -4,6 +4,7 @@ import type { Translate } from "../i18n/translate";
 import type { Entry } from "../records/entry";
 import { spokenSticker } from "../stickers/label";
 import { countStickers, type StickerCount } from "./sticker-counts";
+import { trendOf } from "./trend";
 
 /** What a day shows in a month or a week. */
 export type DayMarks = Pick<Entry, "stickerId" | "mood"> & {
@@ -21,17 +22,25 @@ export function spokenDay(t: Translate, format: Format, date: Day, marks: DayMar
   return [format.day(date, "long"), ...parts].join(t("common.comma"));
 }
 
-/** "May 2027, 12 days written, most often Rain sticker". */
+/** "May 2027, 12 days written, most often Rain sticker", or its mood in the sticker's place. */
 export function spokenMonth(
   t: Translate,
   format: Format,
   month: Month,
   entries: readonly Entry[],
+  showsMood: boolean,
 ): string {
   const parts = [format.month(month), t("diary.daysWritten", { count: entries.length })];
-  const [favourite] = countStickers(entries);
+  const mood = showsMood ? trendOf(entries, "mood") : undefined;
+  const [favourite] = showsMood ? [] : countStickers(entries);
+  if (mood) parts.push(spokenAverageMood(t, format, mood.average));
   if (favourite) parts.push(t("diary.mostUsed", { sticker: spokenSticker(t, favourite.id) }));
   return parts.join(t("common.comma"));
+}
+
+/** "average mood 3.5 of 5". */
+export function spokenAverageMood(t: Translate, format: Format, average: number): string {
+  return t("month.averageMood", { average: format.average(average) });
 }
 
 /** "12 days, latest 3 May 2027". */

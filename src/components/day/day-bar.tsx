@@ -1,0 +1,52 @@
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import PenLine from "lucide-react-native/icons/pen-line";
+import { StyleSheet, View } from "react-native";
+
+import type { Day } from "@/lib/dates";
+import { useI18n } from "@/lib/live/i18n";
+
+import { openEntry } from "../diary/open-entry";
+import { Button } from "../ui/button";
+import { IconButton } from "../ui/icon-button";
+import { goBack } from "../ui/leave-guard";
+import { usePageWidth, useTextZoom } from "../ui/measures";
+import { Text } from "../ui/text";
+import { useEscape } from "../ui/use-escape";
+
+// With less room than this at normal text size, Edit is only its icon.
+const WIDTH_FOR_WORD = 280;
+
+type Props = { date: Day; results?: readonly Day[] };
+
+/** Back, the day's place among the results if there are any, and Edit. */
+export function DayBar({ date, results = [] }: Props) {
+  const { t } = useI18n();
+  useEscape(goBack);
+  const hasRoom = usePageWidth() / useTextZoom() >= WIDTH_FOR_WORD;
+  const edit = { label: t("day.edit"), icon: PenLine, onPress: () => openEntry(date) };
+  const position = results.filter((other) => other <= date).length;
+  return (
+    <View style={styles.bar}>
+      <IconButton label={t("day.back")} icon={ArrowLeft} onPress={goBack} />
+      <View style={styles.position}>
+        {results.includes(date) && (
+          <Text variant="label" tone="muted">
+            {t("day.position", { position, count: results.length })}
+          </Text>
+        )}
+      </View>
+      {hasRoom ? <Button kind="quiet" {...edit} /> : <IconButton tone="accentInk" {...edit} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+  },
+  position: { flex: 1 },
+});

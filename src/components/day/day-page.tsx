@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import { useEffect, useState } from "react";
+
+import type { Day } from "@/lib/dates";
+import { neighboursAmong, writtenNeighbours } from "@/lib/diary/neighbours";
+import { useI18n } from "@/lib/live/i18n";
+import { unsavedFields, withDraft } from "@/lib/records/draft";
+import { entryOn } from "@/lib/records/months";
+
+import { openedFrom } from "../diary/open-entry";
+import { useDataInView } from "../diary/use-data-in-view";
+import { Page } from "../ui/page";
+import { useAnnouncement } from "../ui/use-announcement";
+import { DayBar } from "./day-bar";
+import { DayLeaf } from "./day-leaf";
+import { EmptyDay } from "./empty-day";
+import { OtherYears } from "./other-years";
+import { PageTurner } from "./page-turner";
+import { TurnBar } from "./turn-bar";
+
+/** One day, to be read. It turns through the diary, or through the results that it came from. */
+export function DayPage({ date }: { date: Day }) {
+  const { format } = useI18n();
+  const months = useDataInView((data) => data.entries);
+  const drafts = useDataInView((data) => data.drafts);
+  const [{ among, marks }] = useState(openedFrom.get);
+  // They are this page's alone: one that a link opens later has none.
+  useEffect(() => openedFrom.set({}), []);
+  const [areYearsOpen, setYearsOpen] = useState(false);
+  useAnnouncement(format.day(date, "full"));
+
+  const entry = entryOn(months, date);
+  const isDraft = Object.keys(unsavedFields(entry, drafts[date])).length > 0;
+  const hasPage = entry !== undefined || isDraft;
+  const [shown, setShown] = useState<{ date: Day; id?: string }>();
+  if (hasPage && (shown?.date !== date || shown.id !== entry?.id))
+    setShown({ date, id: entry?.id });
+
+  const results = among?.filter((day) => entryOn(months, day) ?? drafts[day]);
+  const neighbours = results ? neighboursAmong(results, date) : writtenNeighbours(months, date);
+  if (!hasPage) return <EmptyDay date={date} was={shown?.date === date ? shown : undefined} />;
+
+  return (
+    <Page footer={<TurnBar {...neighbours} onTurn={turnTo} />}>
+      <DayBar date={date} results={results} />
+      <PageTurner date={date} {...neighbours} onTurn={turnTo}>
+        <DayLeaf
+          key={date}
+          date={date}
+          fields={withDraft(entry, drafts[date])}
+          isDraft={isDraft}
+          marks={marks}
+        />
+        <OtherYears
+          months={months}
+          date={date}
+          isOpen={areYearsOpen}
+          onToggle={() => setYearsOpen(!areYearsOpen)}
+          onChoose={turnTo}
+        />
+      </PageTurner>
+    </Page>
+  );
+}
+
+/** In place, so that Back leads to the list however many pages were read. */
+function turnTo(date: Day): void {
+  router.setParams({ date });
+}

@@ -1,0 +1,58 @@
+import { View } from "react-native";
+
+import { spokenStep, stepWord } from "@/lib/diary/labels";
+import { useI18n } from "@/lib/live/i18n";
+import { SCALES, type Fields } from "@/lib/records/entry";
+
+import { StepDots } from "../diary/scale-dots";
+import { MoodFace } from "../mood/mood-face";
+import { themedStyles } from "../ui/styles";
+import { Text } from "../ui/text";
+
+/** Mood, energy and focus in words, at the foot of the page. Nothing if none was recorded. */
+export function DayScales({ fields }: { fields: Fields }) {
+  const { t } = useI18n();
+  const styles = useStyles();
+  if (SCALES.every((scale) => fields[scale] === null)) return null;
+  return (
+    <View style={styles.scales}>
+      {SCALES.map((scale) => {
+        const step = fields[scale];
+        if (step === null) return null;
+        const word = stepWord(t, scale, step);
+        return (
+          <View
+            key={scale}
+            accessible
+            role="img"
+            aria-label={[spokenStep(t, scale, step), word].join(t("common.comma"))}
+            style={styles.scale}
+          >
+            {scale === "mood" && <MoodFace mood={step} size={48} />}
+            <View style={styles.words}>
+              <Text variant="caption" tone="muted">
+                {t(`scales.${scale}`)}
+              </Text>
+              <Text variant="strong">{word}</Text>
+              <StepDots step={step} />
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scales: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: 24,
+    rowGap: 12,
+    paddingTop: 16,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
+  scale: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 8 },
+  words: { flexShrink: 1, gap: 2 },
+}));

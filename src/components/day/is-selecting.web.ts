@@ -1,0 +1,3 @@
+export function isSelecting(): boolean {
+  return getSelection()?.type === "Range";
+}

@@ -1,0 +1,59 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { StyleSheet, View } from "react-native";
+
+import type { Day } from "@/lib/dates";
+import type { Neighbours } from "@/lib/diary/neighbours";
+import { useI18n } from "@/lib/live/i18n";
+import { PAGE_WIDTH, TOUCH } from "@/lib/theme";
+
+import { Icon } from "../ui/icon";
+import { usePageWidth, useTextZoom } from "../ui/measures";
+import { pick } from "../ui/styles";
+import { Text } from "../ui/text";
+import { Touchable } from "../ui/touchable";
+
+// With less room than this at normal text size, the buttons are only their arrows.
+const WIDTH_FOR_WORDS = 280;
+
+type Props = Neighbours & { onTurn: (date: Day) => void };
+
+export function TurnBar({ previous, next, onTurn }: Props) {
+  return (
+    <View style={styles.bar}>
+      <TurnButton way="previous" to={previous} onTurn={onTurn} />
+      <TurnButton way="next" to={next} onTurn={onTurn} />
+    </View>
+  );
+}
+
+type ButtonProps = Pick<Props, "onTurn"> & { way: keyof Neighbours; to?: Day };
+
+function TurnButton({ way, to, onTurn }: ButtonProps) {
+  const { t, format } = useI18n();
+  const hasRoom = usePageWidth() / useTextZoom() >= WIDTH_FOR_WORDS;
+  return (
+    <Touchable
+      aria-label={t(`day.${way}`)}
+      accessibilityHint={to && format.day(to, "full")}
+      disabled={to === undefined}
+      onPress={() => to && onTurn(to)}
+      style={pick(styles, "button", way)}
+    >
+      <Icon icon={way === "next" ? ChevronRight : ChevronLeft} size={24} />
+      {hasRoom && (
+        <Text variant="label" style={styles.label}>
+          {t(`day.${way}`)}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", width: "100%", maxWidth: PAGE_WIDTH, alignSelf: "center" },
+  button: { flex: 1, minHeight: TOUCH + 8, alignItems: "center", gap: 4, paddingHorizontal: 16 },
+  previous: { flexDirection: "row" },
+  next: { flexDirection: "row-reverse" },
+  label: { flexShrink: 1 },
+});
