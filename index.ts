@@ -1,4 +1,4 @@
 import "expo-router/entry";
-import { registerWidgetTask } from "@/widgets/task";
+import { registerWidgetTask } from "@/lib/device/widgets/task";
 
 registerWidgetTask();

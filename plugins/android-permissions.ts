@@ -1,4 +1,7 @@
-/** Beside these, the libraries declare the calendar, notification, boot and wake-lock ones. */
+/**
+ * Beside these, the libraries declare the calendar, notification, boot, wake-lock,
+ * biometric and screen-capture ones. expo-screen-capture fails at start without its own.
+ */
 export const PERMISSIONS = [
   "android.permission.VIBRATE",
   // Without an exact alarm, Android may hold a reminder back by many minutes.
@@ -16,6 +19,7 @@ export const BLOCKED_PERMISSIONS = [
   "android.permission.SYSTEM_ALERT_WINDOW",
   "android.permission.READ_EXTERNAL_STORAGE",
   "android.permission.WRITE_EXTERNAL_STORAGE",
+  "android.permission.READ_MEDIA_IMAGES",
 
   // WorkManager, which runs the widget task with no network condition and no foreground service.
   "android.permission.ACCESS_NETWORK_STATE",

@@ -3,27 +3,25 @@ import type { WithAndroidWidgetsParams } from "react-native-android-widget";
 
 import { version } from "../package.json";
 import { LANGUAGES } from "../src/lib/i18n/languages";
+import { shell } from "../src/lib/i18n/strings/shell";
 import { widgets } from "../src/lib/i18n/strings/widgets";
 import { APP_GROUP, APP_ID, SCHEME } from "../src/lib/identity";
 import { PALETTES } from "../src/lib/theme";
 import { ANDROID_NAMES, WIDGET_KINDS } from "../src/lib/widgets/kinds";
 import { BLOCKED_PERMISSIONS, PERMISSIONS } from "./android-permissions";
-import {
-  androidPickerTexts,
-  iosPermissionTexts,
-  permissions,
-  pickerResource,
-} from "./native-words";
+import { androidPickerTexts, iosPermissionTexts, pickerResource } from "./native-strings";
 import { withAndroidApp } from "./with-android-app";
 import { withIosCaret } from "./with-ios-caret";
 import { withIosPrivacy } from "./with-ios-privacy";
 import { withIosWidgetFiles } from "./with-ios-widget-files";
+import { withOwnerSigning } from "./with-owner-signing";
 import { withPrivateWidgetPictures } from "./with-private-widget-pictures";
 
 const { light, dark } = PALETTES;
 const HALF_HOUR = 30 * 60_000;
 const OWN_PLUGINS = [
   withAndroidApp,
+  withOwnerSigning,
   withPrivateWidgetPictures,
   withIosCaret,
   withIosPrivacy,
@@ -93,6 +91,8 @@ export function appConfig(): ExpoConfig {
     web: { output: "single", favicon: image("favicon") },
     plugins: [
       ["expo-router", { sitemap: false }],
+      // Built with Xcode 27, an app that has not adopted scenes stops at launch on iOS 27.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
       [
         "expo-splash-screen",
         {
@@ -105,8 +105,9 @@ export function appConfig(): ExpoConfig {
       ["expo-localization", { supportedLocales: LANGUAGES, supportsRTL: false }],
       [
         "expo-calendar",
-        { calendarPermission: permissions.en.calendar, remindersPermission: false },
+        { calendarPermission: shell.en.calendarPermission, remindersPermission: false },
       ],
+      ["expo-local-authentication", { faceIDPermission: shell.en.faceIdPermission }],
       ["expo-notifications", { icon: image("notification-icon"), color: light.accent }],
       ["react-native-android-widget", ANDROID_WIDGETS],
       "@bacons/apple-targets",

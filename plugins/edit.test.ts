@@ -3,6 +3,7 @@ import { expect, test } from "bun:test";
 import { applyEdit } from "./edit";
 import { allowMetro } from "./with-android-app";
 import { keepOutOfBackups } from "./with-ios-privacy";
+import { signWithOwnerKey } from "./with-owner-signing";
 
 const EDIT = { file: "Main.java", find: "run();", replacement: "check($&); run();" };
 
@@ -17,5 +18,6 @@ test("an edit names the file when its place is missing or ambiguous", () => {
 
 test("prebuild stops if Expo's template has drifted", () => {
   expect(() => keepOutOfBackups("class AppDelegate {}")).toThrow("AppDelegate.swift has changed");
+  expect(() => signWithOwnerKey("android {}")).toThrow("build.gradle has changed");
   expect(() => allowMetro("<manifest/>")).toThrow("AndroidManifest.xml has changed");
 });

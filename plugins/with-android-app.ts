@@ -12,7 +12,7 @@ import {
 
 import { INTERNET, OLD_EXACT_ALARM } from "./android-permissions";
 import { applyEdit, writeFile } from "./edit";
-import { androidPickerTexts } from "./native-words";
+import { androidPickerTexts } from "./native-strings";
 
 type Manifest = AndroidConfig.Manifest.AndroidManifest;
 type Named = { $: { "android:name": string } };

@@ -7,7 +7,7 @@ import { withDangerousMod } from "expo/config-plugins";
 import { LANGUAGES } from "../src/lib/i18n/languages";
 import { widgets } from "../src/lib/i18n/strings/widgets";
 import { APP_GROUP } from "../src/lib/identity";
-import { stickerSvg } from "../src/lib/stickers/art";
+import { badgeSvg, EMOJI_SCALE, stickerSvg } from "../src/lib/stickers/art";
 import { SHEETS } from "../src/lib/stickers/catalogue";
 import { PALETTES } from "../src/lib/theme";
 import { SNAPSHOT_KEY, UNKNOWN_STICKER, WIDGET_KINDS, widgetLink } from "../src/lib/widgets/kinds";
@@ -29,7 +29,7 @@ export function withIosWidgetFiles(config: ExpoConfig): ExpoConfig {
       const folder = join(mod.modRequest.projectRoot, FOLDER);
       const files: Files = {
         "Shared.swift": constants(),
-        "Localizable.xcstrings": words(),
+        "Localizable.xcstrings": localizedStrings(),
         "Assets.xcassets/Contents.json": JSON.stringify({ info: INFO }),
         ...colours(),
         ...(await stickers()),
@@ -48,11 +48,12 @@ function constants(): string {
     ...WIDGET_KINDS.map((kind) => [`${kind}Link`, widgetLink(kind)]),
   ];
   const lines = values.map(([name, value]) => `  static let ${name} = "${value}"\n`);
-  return `enum Shared {\n${lines.join("")}}\n`;
+  const scale = `  static let emojiScale: Double = ${EMOJI_SCALE}\n`;
+  return `enum Shared {\n${lines.join("")}${scale}}\n`;
 }
 
 /** For the widget gallery, and for a widget that has no snapshot to take its words from. */
-function words(): string {
+function localizedStrings(): string {
   const keys = [
     ...WIDGET_KINDS.flatMap((kind) => [kind, `${kind}About`] as const),
     "openApp",
@@ -95,11 +96,15 @@ async function stickers(): Promise<Files> {
   const { Resvg } = await import("@resvg/resvg-js");
   const ids = SHEETS.flatMap((sheet) => sheet.stickers.map((sticker) => sticker.id));
   const files: Files = {};
-  for (const id of [...ids, UNKNOWN_STICKER]) {
-    const set = `Assets.xcassets/sticker-${id}.imageset`;
+  const drawings = [...ids, UNKNOWN_STICKER].map((id) => ({
+    name: `sticker-${id}`,
+    svg: stickerSvg(id),
+  }));
+  for (const { name, svg } of [...drawings, { name: "badge", svg: badgeSvg() }]) {
+    const set = `Assets.xcassets/${name}.imageset`;
     const images = SCALES.map((scale) => {
-      const filename = `${id}@${scale}x.png`;
-      files[`${set}/${filename}`] = new Resvg(stickerSvg(id), {
+      const filename = `${name}@${scale}x.png`;
+      files[`${set}/${filename}`] = new Resvg(svg, {
         fitTo: { mode: "width", value: STICKER_POINTS * scale },
         font: { loadSystemFonts: false },
       })

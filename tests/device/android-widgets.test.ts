@@ -3,7 +3,7 @@ import { PixelRatio } from "react-native";
 import { groupByMonth } from "@/lib/records/months";
 import { defaultSettings } from "@/lib/records/settings";
 import { groupByPage } from "@/lib/records/task-pages";
-import { stickerSvg } from "@/lib/stickers/art";
+import { badgeSvg, stickerSvg } from "@/lib/stickers/art";
 import { emptyData } from "@/lib/store/documents";
 import { PALETTES } from "@/lib/theme";
 import { buildSnapshot } from "@/lib/widgets/build";
@@ -65,6 +65,19 @@ function propsOf(kind, name: string) {
     storeSnapshot("from-the-future");
     await runWidgetTask();
     expect(propsOf("diary", "svgString")).toEqual([stickerSvg("from-the-future")]);
+  });
+
+  test("draws an emoji sticker in the middle of a blank badge, at the same tilt", async () => {
+    storeSnapshot("emoji:🦔");
+    await runWidgetTask();
+    const [badge, middle] = nodesOf(drawing("diary").light).find(
+      ({ type }) => type === "FrameLayoutWidget",
+    ).children;
+    const { width, height, rotation, svgString } = badge.props;
+    expect(svgString).toBe(badgeSvg());
+    expect(middle.props).toMatchObject({ width, height, rotation, gravity: 17 });
+    expect(middle.children).toMatchObject([{ props: { text: "🦔" } }]);
+    expect(middle.children[0].props.fontSize).toBeLessThan(0.6 * width);
   });
 
   test("gives each widget light and dark colours, a spoken label and a link to its tab", async () => {

@@ -55,11 +55,14 @@ test("with the installed libraries' manifests merged in, a release asks only for
   const merged = new Set(declared).difference(new Set(removed(manifest["uses-permission"])));
   expect([...merged].sort()).toEqual(
     [
+      "DETECT_SCREEN_CAPTURE",
       "POST_NOTIFICATIONS",
       "READ_CALENDAR",
       "RECEIVE_BOOT_COMPLETED",
       "SCHEDULE_EXACT_ALARM",
+      "USE_BIOMETRIC",
       "USE_EXACT_ALARM",
+      "USE_FINGERPRINT",
       "VIBRATE",
       "WRITE_CALENDAR",
     ].map((name) => `android.permission.${name}`),
@@ -76,6 +79,22 @@ test("a release has no network, and debug builds can reach Metro", async () => {
   for (const variant of ["debug", "debugOptimized"]) {
     expect(kept((await manifestOf(variant))["uses-permission"])).toContain(INTERNET);
   }
+});
+
+test("a release is signed with the key that the environment names, never with the debug key", () => {
+  const gradle = project.read("android/app/build.gradle");
+  const [, debug, release] = /buildTypes \{\s+debug \{([^}]*)\}\s+release \{([^}]*)\}/.exec(gradle);
+  expect(debug).toContain("signingConfigs.debug");
+  expect(release.match(/signingConfigs\.\w+/g)).toEqual(["signingConfigs.personal"]);
+  expect(gradle).toMatch(/personal \{\s+storeFile = ownerKeystore\s+storePassword = ownerPassword/);
+});
+
+test("a release without a key stops, and says how to make one as the docs do", () => {
+  const gradle = project.read("android/app/build.gradle");
+  const docs = readFileSync("docs/phones.md", "utf8");
+  expect(gradle).toMatch(/whenReady[^}]*:preReleaseBuild[^}]*throw new GradleException/);
+  expect(docs).toContain(/keytool .*/.exec(gradle)[0]);
+  for (const name of gradle.match(/DIARY_\w+/g)) expect(docs).toContain(name);
 });
 
 test("Firebase neither starts nor listens, and the badge permissions are gone", () => {

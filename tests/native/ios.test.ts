@@ -6,7 +6,7 @@ import { Resvg } from "@resvg/resvg-js";
 import { Glob } from "bun";
 
 import { LANGUAGES } from "@/lib/i18n/languages";
-import { stickerSvg } from "@/lib/stickers/art";
+import { badgeSvg, stickerSvg } from "@/lib/stickers/art";
 import { SHEETS } from "@/lib/stickers/catalogue";
 import { SnapshotSchema } from "@/lib/widgets/snapshot";
 
@@ -49,6 +49,17 @@ test("the app has its name, link scheme, languages, icon and splash, and follows
   ).toContain('"dark"');
 });
 
+test("the app adopts scenes, without which iOS 27 stops it at launch", () => {
+  expect(info).toContain("<key>UIApplicationSupportsMultipleScenes</key><false/>");
+  const [, name] = /<key>UISceneDelegateClassName<\/key><string>(\w+)</.exec(info);
+  expect(
+    readFileSync("node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift", "utf8"),
+  ).toContain(`@objc(${name})`);
+  expect(appDelegate).toContain("AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider {");
+  // The scene makes the window and starts JavaScript, after the app delegate's launch has ended.
+  expect(appDelegate).not.toMatch(/UIWindow\(|startReactNative/);
+});
+
 test("the widget extension is embedded, runs on the app's oldest iOS and has the team's id", () => {
   expect(setting("productType")).toContain("com.apple.product-type.app-extension");
   expect(xcode).toContain("DiaryWidgets.appex in Embed Foundation Extensions");
@@ -72,14 +83,22 @@ test("the App Group is the only entitlement of the app and of the widgets, so th
   expect(project.read(`${GENERATED}/Shared.swift`)).toContain(`appGroup = "${GROUP}"`);
 });
 
-test("only the calendar is asked for, in words of each language", () => {
-  const asked = ["NSCalendarsFullAccessUsageDescription", "NSCalendarsUsageDescription"];
+test("only the calendar and Face ID are asked for, in words of each language", () => {
+  const asked = [
+    "NSCalendarsFullAccessUsageDescription",
+    "NSCalendarsUsageDescription",
+    "NSFaceIDUsageDescription",
+  ];
   expect(matches(info, /<key>(\w+UsageDescription)</g)).toEqual(asked);
   const texts = LANGUAGES.map((language) =>
     project.read(`ios/Diary/Supporting/${language}.lproj/InfoPlist.strings`),
   );
   for (const text of texts) expect(matches(text, /^(\w+) = "[^"]+";$/gm)).toEqual(asked);
-  expect(new Set(texts).size).toBe(LANGUAGES.length);
+  for (const key of asked) {
+    expect(matches(texts.join("\n"), new RegExp(`^${key} = (.*)`, "gm"))).toHaveLength(
+      LANGUAGES.length,
+    );
+  }
 });
 
 test("there are no updates over the air, no background modes and no sharing of the app's files", () => {
@@ -93,7 +112,7 @@ test("the safety copy and the snapshot are marked as not for backup before JavaS
   const [, folder] = /appendingPathComponent\("([\w-]+)"/.exec(appDelegate);
   expect(readFileSync("src/lib/device/files.ts", "utf8")).toContain(`= "${folder}";`);
   expect(appDelegate).toMatch(
-    /didFinishLaunching[^}]*keepDiaryOutOfBackups\(\)[^}]*startReactNative/,
+    /didFinishLaunching[^}]*keepDiaryOutOfBackups\(\)[^}]*return super\.application/,
   );
   expect(appDelegate).toMatch(
     new RegExp(`"${GROUP}"[^]*Library/Preferences[^]*isExcludedFromBackup = true`),
@@ -118,7 +137,7 @@ test("every field that Swift decodes is in the TypeScript snapshot, with the sam
     return PLAIN[type] ?? mapValues(structs[type], swiftShape);
   }
   function schemaShape(schema) {
-    if (schema.type === "nullable") return { nullable: schemaShape(schema.wrapped) };
+    if (/^null(able|ish)$/.test(schema.type)) return { nullable: schemaShape(schema.wrapped) };
     if (schema.type === "array") return { array: schemaShape(schema.item) };
     return schema.type === "object" ? mapValues(schema.entries, schemaShape) : schema.type;
   }
@@ -158,14 +177,16 @@ test("there are three widgets, and the diary line is marked as private", () => {
   expect(widgetSwift).toMatch(/Text\(content\.todaySummary.*(\s+\..*)*\s+\.privacySensitive\(\)/);
 });
 
-test("every sticker, and the blank one, has an image made from the app's own drawing", () => {
+test("every sticker, the blank one and the emoji badge have an image made from the app's own drawing", () => {
   const ids = SHEETS.flatMap((sheet) => sheet.stickers.map((sticker) => sticker.id));
   expect(ids).not.toContain("unknown");
-  for (const id of [...ids, "unknown"]) {
-    const set = `${GENERATED}/Assets.xcassets/sticker-${id}.imageset`;
+  expect(widgetSwift).toContain('StickerImage(name: "badge")');
+  const drawings = [...ids, "unknown"].map((id) => [`sticker-${id}`, stickerSvg(id)]);
+  for (const [name, svg] of [...drawings, ["badge", badgeSvg()]]) {
+    const set = `${GENERATED}/Assets.xcassets/${name}.imageset`;
     const { filename } = JSON.parse(project.read(`${set}/Contents.json`)).images.at(-1);
     const options = { fitTo: { mode: "width", value: 216 }, font: { loadSystemFonts: false } };
-    const drawn = new Resvg(stickerSvg(id), options).render().asPng();
+    const drawn = new Resvg(svg, options).render().asPng();
     expect(readFileSync(join(project.root, set, filename)).equals(drawn)).toBe(true);
   }
 });

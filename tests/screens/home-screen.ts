@@ -1,7 +1,7 @@
 import { AppRegistry, Platform } from "react-native";
 
+import { registerWidgetTask } from "@/lib/device/widgets/task";
 import { frameAt } from "@/lib/widgets/snapshot";
-import { registerWidgetTask } from "@/widgets/task";
 
 import { phone } from "../fakes/phone";
 import { homeScreen, nodesOf, widgetInfo } from "../fakes/widgets";

@@ -7,7 +7,7 @@ test("the app starts and saves without the widgets' native modules, as in Expo G
   delete NativeModules.AndroidWidget;
   delete globalThis.expo.modules.ExtensionStorage;
   homeScreen.placed = ["DiaryWidget"];
-  jest.requireActual("@/widgets/task").registerWidgetTask();
+  jest.requireActual("@/lib/device/widgets/task").registerWidgetTask();
 
   await launch();
   await type("One line", "Rainy but calm");

@@ -5,7 +5,7 @@ import { useColorScheme } from "react-native";
 
 import { loadFont, type Font } from "@/lib/device/fonts";
 import { deviceRegion } from "@/lib/device/locale";
-import { dressWindow } from "@/lib/device/window";
+import { applyWindowTheme } from "@/lib/device/window";
 import { createFormat, type Region } from "@/lib/i18n/format";
 import { translatorFor } from "@/lib/i18n/translate";
 import { useData } from "@/lib/live/hooks";
@@ -36,7 +36,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
     notification: palette.danger,
   };
 
-  useEffect(() => dressWindow({ theme, palette, language }), [theme, palette, language]);
+  useEffect(() => applyWindowTheme({ theme, palette, language }), [theme, palette, language]);
 
   return (
     <ThemeContext value={{ palette, font, textScale }}>

@@ -4,13 +4,18 @@ import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
 
+import { Concealed, useHasBeenVisible } from "./concealed";
 import { isStrayTap } from "./stray-tap";
 import { themedStyles } from "./styles";
 
 type Props = { label: string; onClose: () => void; children: ReactNode };
 
 /** Dims the whole window, tab bar and editors included, and shows its children on top. */
-export function Layer({ label, onClose, children }: Props) {
+export function Layer(props: Props) {
+  return useHasBeenVisible() && <OpenLayer {...props} />;
+}
+
+function OpenLayer({ label, onClose, children }: Props) {
   const styles = useStyles();
   useEffect(() => {
     if (Platform.OS !== "web") Keyboard.dismiss();
@@ -25,15 +30,17 @@ export function Layer({ label, onClose, children }: Props) {
 
   const content = (
     <GestureHandlerRootView>
-      <View collapsable={false} style={styles.scrim} onAccessibilityEscape={onClose}>
-        <View
-          aria-hidden
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={(tap) => isStrayTap(tap, "scrim") || onClose()}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
-      </View>
+      <Concealed>
+        <View collapsable={false} style={styles.scrim} onAccessibilityEscape={onClose}>
+          <View
+            aria-hidden
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={(tap) => isStrayTap(tap, "scrim") || onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </View>
+      </Concealed>
     </GestureHandlerRootView>
   );
 

@@ -5,10 +5,10 @@ import type { Language } from "../i18n/languages";
 import type { Settings } from "../records/settings";
 import type { Palette } from "../theme";
 
-export type WindowLook = { theme: Settings["theme"]; palette: Palette; language: Language };
+export type WindowTheme = { theme: Settings["theme"]; palette: Palette; language: Language };
 
 /** Makes what the system draws, such as the keyboard and pickers, match the app. */
-export function dressWindow({ theme, palette }: WindowLook): void {
+export function applyWindowTheme({ theme, palette }: WindowTheme): void {
   Appearance.setColorScheme(
     theme === "system" ? "unspecified" : theme === "dark" ? "dark" : "light",
   );

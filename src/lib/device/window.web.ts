@@ -1,7 +1,7 @@
 import { PALETTES } from "../theme";
-import type { WindowLook } from "./window";
+import type { WindowTheme } from "./window";
 
-export function dressWindow({ palette, language }: WindowLook): void {
+export function applyWindowTheme({ palette, language }: WindowTheme): void {
   const root = document.documentElement;
   root.lang = language;
   root.style.colorScheme = palette === PALETTES.dark ? "dark" : "light";

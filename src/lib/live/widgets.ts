@@ -1,44 +1,36 @@
 import { AppState } from "react-native";
 
-import { widgetHost } from "@/widgets/host";
-
+import { watchInputs } from "../cell";
 import { deviceClock, deviceRegion } from "../device/locale";
+import { widgetHost } from "../device/widgets/host";
+import { isLockOn } from "../lock/lock";
+import { createQueue } from "../queue";
+import { hasDamage } from "../store/damage";
 import { buildSnapshot } from "../widgets/build";
 import { readSnapshot, type WidgetHost } from "../widgets/snapshot";
 import { upcoming } from "./calendar";
+import { lock } from "./lock";
 import { foregrounds, now } from "./now";
 import { store } from "./services";
 
 /** Keeps the work away from the first screen and from a save, and joins a run of changes. */
-const DELAY = 500;
+const DELAY_MS = 500;
 
 /** Publishes a snapshot after every change that a widget could show. */
 export function startWidgets(): () => void {
-  return widgetHost ? keepFresh(widgetHost) : () => {};
+  return widgetHost ? publishOnChange(widgetHost) : () => {};
 }
 
-function keepFresh(host: WidgetHost): () => void {
-  let seen: unknown[] = [];
+function publishOnChange(host: WidgetHost): () => void {
+  const enqueue = createQueue();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isAway = AppState.currentState === "background";
-  let queue = Promise.resolve();
-
-  function check() {
-    const { status, damage, data } = store.get();
-    const { date, zone } = now.get();
-    const stored = [status, damage, data.entries, data.tasks, data.settings.language];
-    const inputs = [...stored, upcoming.get(), date, zone, foregrounds.get()];
-    if (inputs.every((input, index) => input === seen[index])) return;
-    seen = inputs;
-    if (isAway) flush();
-    else timer ??= setTimeout(flush, DELAY);
-  }
 
   function flush() {
     clearTimeout(timer);
     timer = undefined;
     // After a failure, the next change or return to the app tries again.
-    queue = queue.then(() => publish(host)).catch(() => undefined);
+    enqueue(() => publish(host)).catch(() => undefined);
   }
 
   // Timers stop in the background, which is just when the widgets come into view.
@@ -46,25 +38,34 @@ function keepFresh(host: WidgetHost): () => void {
     isAway = state !== "active";
     if (isAway && timer !== undefined) flush();
   });
-  const stops = [store, upcoming, now, foregrounds].map((cell) => cell.subscribe(check));
-  check();
+  const stopWatching = watchInputs([store, upcoming, now, foregrounds, lock], readInputs, () => {
+    if (isAway) flush();
+    else timer ??= setTimeout(flush, DELAY_MS);
+  });
 
   return () => {
     clearTimeout(timer);
     appState.remove();
-    for (const stop of stops) stop();
+    stopWatching();
   };
 }
 
+function readInputs(): unknown[] {
+  const { status, damage, data } = store.get();
+  const { date, zone } = now.get();
+  const stored = [status, damage, data.entries, data.tasks, data.settings.language];
+  return [...stored, lock.get().setting, upcoming.get(), date, zone, foregrounds.get()];
+}
+
 async function publish(host: WidgetHost): Promise<void> {
-  const isDamaged = Object.keys(store.get().damage).length > 0;
-  const previous = isDamaged ? await readSnapshot(host) : undefined;
+  const previous = hasDamage(store.get().damage) ? await readSnapshot(host) : undefined;
   const state = store.get();
-  if (state.status === "loading") return;
+  if (state.status === "loading" || lock.get().setting === "loading") return;
   await host.publish(
     buildSnapshot({
       state,
       previous,
+      isLockOn: isLockOn(lock.get()),
       calendar: upcoming.get(),
       now: deviceClock.now(),
       zone: deviceClock.zone(),

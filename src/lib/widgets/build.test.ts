@@ -31,6 +31,7 @@ function build({
   zone = "Europe/London",
   uses24Hours = true,
   previous = undefined,
+  isLockOn = false,
 } = {}) {
   const data = {
     ...emptyData(defaultSettings(language)),
@@ -46,6 +47,7 @@ function build({
     zone,
     region: { locales: ["en-GB"], weekStart: 1, uses24Hours },
     previous,
+    isLockOn,
   });
 }
 
@@ -234,4 +236,27 @@ test.each(LANGUAGES)("in %s the snapshot has the stored shape and every word", (
   const snapshot = build({ language, entries: [RAINY], access: "missing" });
   expect(v.parse(SnapshotSchema, JSON.parse(JSON.stringify(snapshot)))).toEqual(snapshot);
   expect(JSON.stringify(snapshot)).not.toMatch(/\[missing|undefined|%\{/);
+});
+
+test("an emoji sticker carries its emoji, and an id that only looks like one is the blank sticker", () => {
+  const frameWith = (stickerId) => at(build({ entries: [{ ...RAINY, stickerId }] }));
+  expect(frameWith("emoji:👩🏽‍🚀")).toMatchObject({ stickerId: "emoji:👩🏽‍🚀", stickerEmoji: "👩🏽‍🚀" });
+  expect(frameWith("rain").stickerEmoji).toBeNull();
+  expect(frameWith("emoji:secret")).toMatchObject({ stickerId: "unknown", stickerEmoji: null });
+});
+
+test("a snapshot stored by 0.1.0, which has no emoji field, is still read", () => {
+  const snapshot = build({ entries: [RAINY] });
+  const frames = snapshot.frames.map(({ stickerEmoji: _, ...frame }) => frame);
+  expect(v.parse(SnapshotSchema, { ...snapshot, frames })).toEqual(snapshot);
+});
+
+test("with the lock on, a snapshot is the same whatever the diary holds or held", () => {
+  const blank = build({ isLockOn: true });
+  const previous = build({ entries: [RAINY] });
+  expect(at(blank)).toMatchObject({ dateLabel: "Wed 27 Jan", diary: { message: "Locked" } });
+  expect(build({ isLockOn: true, entries: [RAINY] })).toEqual(blank);
+  expect(build({ isLockOn: true, previous, damage: { "entries/2027-01": "corrupt" } })).toEqual(
+    blank,
+  );
 });

@@ -6,14 +6,15 @@ import { headline } from "../records/entry";
 import { entryOn } from "../records/months";
 import type { Task } from "../records/task";
 import { stickerTilt } from "../stickers/art";
-import { findSticker } from "../stickers/catalogue";
+import { isSticker } from "../stickers/catalogue";
+import { emojiOf } from "../stickers/emoji";
 import { spokenSticker, stickerName } from "../stickers/label";
 import { damagedIn } from "../store/damage";
 import type { State } from "../store/store";
 import { openTasksOn } from "../tasks/lists";
 import { excerpt, LINE_LIMIT } from "../text";
 import { UNKNOWN_STICKER, type WidgetKind } from "./kinds";
-import { blankFrame, spoken, type Frame, type WidgetSnapshot, type Words } from "./snapshot";
+import { blankFrame, spoken, type Frame, type WidgetSnapshot, type Texts } from "./snapshot";
 
 const DAYS_AHEAD = 14;
 /** A very full calendar ends the snapshot sooner, so that it stays one small stored value. */
@@ -31,12 +32,14 @@ export type Sources = {
   now: number;
   zone: string;
   region: Region;
+  /** With the lock on, the snapshot holds nothing of the entries. */
+  isLockOn: boolean;
   /** Supplies the line of a month that did not load. */
   previous?: WidgetSnapshot;
 };
 
-/** A day, and the means to write about it. */
-type Page = Sources & { date: Day; spokenDate: string; t: Translate; format: Format };
+/** The sources, with the day that a frame is for and the language to write it in. */
+type DayContext = Sources & { date: Day; spokenDate: string; t: Translate; format: Format };
 
 /**
  * Everything the widgets will show until the app next runs: a frame for now, for each midnight
@@ -52,27 +55,37 @@ export function buildSnapshot(sources: Sources): WidgetSnapshot {
   let { date } = wallClock(now, zone);
 
   for (let day = 0; day < DAYS_AHEAD && frames.length < FRAME_LIMIT; day++) {
-    const page = { ...sources, date, spokenDate: format.day(date, "long"), t, format };
+    const context = { ...sources, date, spokenDate: format.day(date, "long"), t, format };
     const daily = {
       date,
       dateLabel: format.day(date, "short"),
-      ...diaryOf(page),
-      ...tasksOf(page),
+      ...(sources.isLockOn ? lockedDiaryOf(context) : diaryOf(context)),
+      ...tasksOf(context),
     };
     date = addDays(date, 1);
     const midnight = instantAt(date, "00:00", zone);
 
     while (from < midnight && frames.length < FRAME_LIMIT) {
       const next = events.filter(({ end }) => end > from).slice(0, EVENT_COUNT);
-      frames.push({ from, ...daily, ...calendarOf(page, next) });
+      frames.push({ from, ...daily, ...calendarOf(context, next) });
       from = Math.min(midnight, ...next.map(({ end }) => end));
     }
   }
   return { updatedAt: stampOf(now), frames: [...frames, blankFrame(t, from)] };
 }
 
-function diaryOf(page: Page): Pick<Frame, "todaySummary" | "stickerId" | "stickerTilt" | "diary"> {
-  const { state, previous, date, t } = page;
+type DiaryPart = Pick<
+  Frame,
+  "todaySummary" | "stickerId" | "stickerEmoji" | "stickerTilt" | "diary"
+>;
+
+function lockedDiaryOf(context: DayContext): DiaryPart {
+  const diary = textsFor(context, "diary", context.t("widgets.diaryLocked"), []);
+  return { todaySummary: "", stickerId: null, stickerEmoji: null, stickerTilt: 0, diary };
+}
+
+function diaryOf(context: DayContext): DiaryPart {
+  const { state, previous, date, t } = context;
   const entry = entryOn(state.data.entries, date);
   const isDamaged = damagedIn(state.damage, "entries").includes(monthOf(date));
   const kept =
@@ -85,30 +98,31 @@ function diaryOf(page: Page): Pick<Frame, "todaySummary" | "stickerId" | "sticke
     if (line !== "") return "";
     if (id !== null) return stickerName(t, id);
     if (entry) return t("widgets.diaryWordless");
-    return t(isDamaged || state.status !== "ready" ? "widgets.unreadable" : "widgets.diaryEmpty");
+    return t(isDamaged || state.status !== "ready" ? "widgets.notLoaded" : "widgets.diaryEmpty");
   }
 
   return {
     todaySummary: line,
-    stickerId: id === null || findSticker(id) ? id : UNKNOWN_STICKER,
+    stickerId: id === null || isSticker(id) ? id : UNKNOWN_STICKER,
+    stickerEmoji: emojiOf(id ?? "") ?? null,
     stickerTilt: stickerTilt(date),
-    diary: wordsFor(page, "diary", message(), [sticker, line]),
+    diary: textsFor(context, "diary", message(), [sticker, line]),
   };
 }
 
-function tasksOf(page: Page): Pick<Frame, "topTasks" | "tasks"> {
-  const { state, date, t } = page;
+function tasksOf(context: DayContext): Pick<Frame, "topTasks" | "tasks"> {
+  const { state, date, t } = context;
   const topTasks = openTasksOn(state.data.tasks, date)
     .slice(0, TASK_COUNT)
-    .map((task) => ({ title: task.title, time: timeOf(page, task) }));
-  const isWhole = state.status === "ready" && damagedIn(state.damage, "tasks").length === 0;
+    .map((task) => ({ title: task.title, time: timeOf(context, task) }));
+  const isLoaded = state.status === "ready" && damagedIn(state.damage, "tasks").length === 0;
   const message =
-    topTasks.length > 0 ? "" : t(isWhole ? "widgets.tasksEmpty" : "widgets.unreadable");
+    topTasks.length > 0 ? "" : t(isLoaded ? "widgets.tasksEmpty" : "widgets.notLoaded");
   const rows = topTasks.flatMap(({ title, time }) => [title, time]);
-  return { topTasks, tasks: wordsFor(page, "tasks", message, rows) };
+  return { topTasks, tasks: textsFor(context, "tasks", message, rows) };
 }
 
-function timeOf({ date, t, format }: Page, { dueDate, time }: Task): string {
+function timeOf({ date, t, format }: DayContext, { dueDate, time }: Task): string {
   if (dueDate !== null && dueDate < date) return t("widgets.overdue");
   if (dueDate !== null && dueDate > date) return format.day(dueDate, "short");
   return time === null ? "" : format.time(time);
@@ -117,18 +131,18 @@ function timeOf({ date, t, format }: Page, { dueDate, time }: Task): string {
 const NO_EVENTS = {
   granted: "widgets.calendarEmpty",
   missing: "widgets.calendarAccess",
-  unknown: "widgets.unreadable",
-  unavailable: "widgets.unreadable",
+  unknown: "widgets.notLoaded",
+  unavailable: "widgets.notLoaded",
 } as const;
 
 function calendarOf(
-  page: Page,
+  context: DayContext,
   events: readonly CalendarEvent[],
 ): Pick<Frame, "nextEvents" | "needsCalendarAccess" | "calendar"> {
-  const { calendar, t } = page;
+  const { calendar, t } = context;
   const nextEvents = events.map((event) => ({
     title: excerpt(event.title, LINE_LIMIT) || t("calendar.untitled"),
-    start: startOf(page, event),
+    start: startOf(context, event),
     color: event.color,
   }));
   const message = events.length > 0 ? "" : t(NO_EVENTS[calendar.access]);
@@ -136,11 +150,11 @@ function calendarOf(
   return {
     nextEvents,
     needsCalendarAccess: calendar.access === "missing",
-    calendar: wordsFor(page, "calendar", message, rows),
+    calendar: textsFor(context, "calendar", message, rows),
   };
 }
 
-function startOf({ date, zone, t, format }: Page, event: CalendarEvent): string {
+function startOf({ date, zone, t, format }: DayContext, event: CalendarEvent): string {
   const { firstDay, allDay, start } = event;
   if (allDay) return firstDay > date ? format.day(firstDay, "short") : t("calendar.allDay");
   if (firstDay < date) return t("widgets.now");
@@ -148,12 +162,12 @@ function startOf({ date, zone, t, format }: Page, event: CalendarEvent): string 
   return firstDay > date ? `${format.day(firstDay, "short")} ${time}` : time;
 }
 
-function wordsFor(
-  { t, spokenDate }: Page,
+function textsFor(
+  { t, spokenDate }: DayContext,
   kind: WidgetKind,
   message: string,
   content: string[],
-): Words {
+): Texts {
   const title = t(`widgets.${kind}`);
   return { title, message, spoken: spoken([title, spokenDate, spoken(content) || message]) };
 }

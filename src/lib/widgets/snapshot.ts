@@ -5,7 +5,7 @@ import type { WidgetKind } from "./kinds";
 
 // targets/widget/Snapshot.swift decodes the same shape. Every text is ready to be shown.
 
-const WordsSchema = v.object({
+const TextsSchema = v.object({
   title: v.string(),
   /** Shown when the widget has no line or rows. */
   message: v.string(),
@@ -20,20 +20,22 @@ const FrameSchema = v.object({
   dateLabel: v.string(),
   todaySummary: v.string(),
   stickerId: v.nullable(v.string()),
+  /** Drawn on a blank badge. A snapshot stored by 0.1.0 lacks the field. */
+  stickerEmoji: v.nullish(v.string(), null),
   stickerTilt: v.number(),
   nextEvents: v.array(v.object({ title: v.string(), start: v.string(), color: v.string() })),
   needsCalendarAccess: v.boolean(),
   topTasks: v.array(v.object({ title: v.string(), time: v.string() })),
-  diary: WordsSchema,
-  calendar: WordsSchema,
-  tasks: WordsSchema,
+  diary: TextsSchema,
+  calendar: TextsSchema,
+  tasks: TextsSchema,
 });
 
 export const SnapshotSchema = v.object({ updatedAt: v.string(), frames: v.array(FrameSchema) });
 
 const StoredSchema = v.pipe(v.string(), v.parseJson(), SnapshotSchema);
 
-export type Words = v.InferOutput<typeof WordsSchema>;
+export type Texts = v.InferOutput<typeof TextsSchema>;
 export type Frame = v.InferOutput<typeof FrameSchema>;
 export type WidgetSnapshot = v.InferOutput<typeof SnapshotSchema>;
 
@@ -55,7 +57,7 @@ export function frameAt({ frames }: WidgetSnapshot, instant: number): Frame | un
 
 /** For when nothing is known about the day. */
 export function blankFrame(t: Translate, from: number): Frame {
-  function words(kind: WidgetKind): Words {
+  function texts(kind: WidgetKind): Texts {
     const [title, message] = [t(`widgets.${kind}`), t("widgets.openApp")];
     return { title, message, spoken: spoken([title, message]) };
   }
@@ -65,13 +67,14 @@ export function blankFrame(t: Translate, from: number): Frame {
     dateLabel: "",
     todaySummary: "",
     stickerId: null,
+    stickerEmoji: null,
     stickerTilt: 0,
     nextEvents: [],
     needsCalendarAccess: false,
     topTasks: [],
-    diary: words("diary"),
-    calendar: words("calendar"),
-    tasks: words("tasks"),
+    diary: texts("diary"),
+    calendar: texts("calendar"),
+    tasks: texts("tasks"),
   };
 }
 

@@ -7,6 +7,9 @@ export const shell = defineStrings({
     calendar: "Calendar",
     tasks: "Tasks",
     settings: "Settings",
+    calendarPermission:
+      "Diary shows your events beside your days, and saves the ones you create or edit.",
+    faceIdPermission: "Face ID unlocks your diary.",
     missingTitle: "No such page",
     missing: "This link leads nowhere. Your diary is just as you left it.",
     goToToday: "Go to Today",
@@ -27,6 +30,9 @@ export const shell = defineStrings({
     calendar: "Calendario",
     tasks: "Tareas",
     settings: "Ajustes",
+    calendarPermission:
+      "Diary muestra tus eventos junto a tus días y guarda los que creas o editas.",
+    faceIdPermission: "Face ID desbloquea tu diario.",
     missingTitle: "Esta página no existe",
     missing: "Este enlace no lleva a ningún sitio. Tu diario sigue como lo dejaste.",
     goToToday: "Ir a Hoy",
@@ -48,6 +54,9 @@ export const shell = defineStrings({
     calendar: "Kalender",
     tasks: "Aufgaben",
     settings: "Optionen",
+    calendarPermission:
+      "Diary zeigt deine Termine neben deinen Tagen und speichert, was du anlegst oder änderst.",
+    faceIdPermission: "Face ID entsperrt dein Tagebuch.",
     missingTitle: "Diese Seite gibt es nicht",
     missing: "Dieser Link führt ins Leere. Dein Tagebuch ist unverändert.",
     goToToday: "Zu Heute",
@@ -69,6 +78,9 @@ export const shell = defineStrings({
     calendar: "Agenda",
     tasks: "Tâches",
     settings: "Réglages",
+    calendarPermission:
+      "Diary affiche vos événements à côté de vos journées et enregistre ceux que vous créez ou modifiez.",
+    faceIdPermission: "Face ID déverrouille votre journal.",
     missingTitle: "Cette page n’existe pas",
     missing: "Ce lien ne mène nulle part. Votre journal est tel que vous l’avez laissé.",
     goToToday: "Aller à Aujourd’hui",
@@ -90,6 +102,9 @@ export const shell = defineStrings({
     calendar: "カレンダー",
     tasks: "タスク",
     settings: "設定",
+    calendarPermission:
+      "予定を日記と一緒に表示し、作成・編集した予定を保存するためにカレンダーを使用します。",
+    faceIdPermission: "日記のロックを解除するためにFace IDを使用します。",
     missingTitle: "ページが見つかりません",
     missing: "このリンクの先には何もありません。日記はそのまま残っています。",
     goToToday: "今日へ移動",

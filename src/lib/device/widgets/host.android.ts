@@ -1,9 +1,8 @@
 import { requestWidgetUpdate } from "react-native-android-widget";
 
-import { deviceStorage } from "@/lib/device/storage";
-import { ANDROID_NAMES, SNAPSHOT_KEY, WIDGET_KINDS } from "@/lib/widgets/kinds";
-import type { WidgetHost } from "@/lib/widgets/snapshot";
-
+import { ANDROID_NAMES, SNAPSHOT_KEY, WIDGET_KINDS } from "../../widgets/kinds";
+import type { WidgetHost } from "../../widgets/snapshot";
+import { deviceStorage } from "../storage";
 import { drawWidget } from "./android/draw";
 
 export const widgetHost: WidgetHost = {

@@ -1,4 +1,4 @@
-import type { WidgetHost } from "@/lib/widgets/snapshot";
+import type { WidgetHost } from "../../widgets/snapshot";
 
 /** A browser has no widgets. */
 export const widgetHost: WidgetHost | undefined = undefined;

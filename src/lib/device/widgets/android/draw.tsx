@@ -3,12 +3,11 @@
 import { PixelRatio } from "react-native";
 import type { WidgetRepresentation } from "react-native-android-widget";
 
-import { deviceClock, deviceLanguage } from "@/lib/device/locale";
-import { translatorFor } from "@/lib/i18n/translate";
-import { PALETTES } from "@/lib/theme";
-import type { WidgetKind } from "@/lib/widgets/kinds";
-import { blankFrame, frameAt, type WidgetSnapshot } from "@/lib/widgets/snapshot";
-
+import { translatorFor } from "../../../i18n/translate";
+import { PALETTES } from "../../../theme";
+import type { WidgetKind } from "../../../widgets/kinds";
+import { blankFrame, frameAt, type WidgetSnapshot } from "../../../widgets/snapshot";
+import { deviceClock, deviceLanguage } from "../../locale";
 import type { Size } from "./parts";
 import { CalendarView, DiaryView, TasksView } from "./views";
 
@@ -30,7 +29,7 @@ export function drawWidget(
   const zoom = Math.min(PixelRatio.getFontScale(), width / ROOM.width, height / ROOM.height);
   const View = VIEWS[kind];
   return {
-    light: <View frame={frame} look={{ palette: PALETTES.light, zoom, width, height }} />,
-    dark: <View frame={frame} look={{ palette: PALETTES.dark, zoom, width, height }} />,
+    light: <View frame={frame} canvas={{ palette: PALETTES.light, zoom, width, height }} />,
+    dark: <View frame={frame} canvas={{ palette: PALETTES.dark, zoom, width, height }} />,
   };
 }

@@ -3,22 +3,22 @@
 import type { ReactNode } from "react";
 import { FlexWidget, TextWidget, type HexColor } from "react-native-android-widget";
 
-import type { Palette } from "@/lib/theme";
-import { widgetLink, type WidgetKind } from "@/lib/widgets/kinds";
-import type { Frame } from "@/lib/widgets/snapshot";
+import type { Palette } from "../../../theme";
+import { widgetLink, type WidgetKind } from "../../../widgets/kinds";
+import type { Frame } from "../../../widgets/snapshot";
 
 // The library calls these as plain functions: no hooks, no fragments and no null results.
 
 export type Size = { width: number; height: number };
-export type Look = Size & { palette: Palette; zoom: number };
+export type Canvas = Size & { palette: Palette; zoom: number };
 
 /** Before zoom. */
 export const PADDING = 12;
 export const LINE_HEIGHT = 20;
 
-type CardProps = { kind: WidgetKind; frame: Frame; look: Look; children: ReactNode };
+type CardProps = { kind: WidgetKind; frame: Frame; canvas: Canvas; children: ReactNode };
 
-export function Card({ kind, frame, look, children }: CardProps) {
+export function Card({ kind, frame, canvas, children }: CardProps) {
   return (
     <FlexWidget
       clickAction="OPEN_URI"
@@ -27,9 +27,9 @@ export function Card({ kind, frame, look, children }: CardProps) {
       style={{
         width: "match_parent",
         height: "match_parent",
-        padding: PADDING * look.zoom,
+        padding: PADDING * canvas.zoom,
         borderRadius: 16,
-        backgroundColor: hex(look.palette.card),
+        backgroundColor: hex(canvas.palette.card),
       }}
     >
       {children}
@@ -39,14 +39,14 @@ export function Card({ kind, frame, look, children }: CardProps) {
 
 type LabelProps = {
   text: string;
-  look: Look;
+  canvas: Canvas;
   tone?: "ink" | "muted" | "accent";
   size?: number;
   bold?: boolean;
   lines?: number;
 };
 
-export function Label({ text, look, tone = "ink", size = 14, bold, lines = 1 }: LabelProps) {
+export function Label({ text, canvas, tone = "ink", size = 14, bold, lines = 1 }: LabelProps) {
   return (
     <TextWidget
       text={text}
@@ -54,18 +54,24 @@ export function Label({ text, look, tone = "ink", size = 14, bold, lines = 1 }: 
       truncate="END"
       allowFontScaling={false}
       style={{
-        fontSize: size * look.zoom,
+        fontSize: size * canvas.zoom,
         fontWeight: bold ? "700" : "400",
-        color: hex(look.palette[tone]),
+        color: hex(canvas.palette[tone]),
       }}
     />
   );
 }
 
-type RowProps = { look: Look; height?: number; mark?: ReactNode; main: ReactNode; aside: string };
+type RowProps = {
+  canvas: Canvas;
+  height?: number;
+  mark?: ReactNode;
+  main: ReactNode;
+  aside: string;
+};
 
 /** The main text gives way to the one beside it. */
-export function Row({ look, height, mark, main, aside }: RowProps) {
+export function Row({ canvas, height, mark, main, aside }: RowProps) {
   return (
     <FlexWidget
       style={{
@@ -77,7 +83,7 @@ export function Row({ look, height, mark, main, aside }: RowProps) {
     >
       {mark}
       <FlexWidget style={{ width: 0, flex: 1, marginRight: 8 }}>{main}</FlexWidget>
-      <Label text={aside} look={look} tone="muted" size={12} />
+      <Label text={aside} canvas={canvas} tone="muted" size={12} />
     </FlexWidget>
   );
 }

@@ -1,8 +1,7 @@
 import { registerWidgetTaskHandler } from "react-native-android-widget";
 
-import { ANDROID_NAMES, WIDGET_KINDS } from "@/lib/widgets/kinds";
-import { readSnapshot } from "@/lib/widgets/snapshot";
-
+import { ANDROID_NAMES, WIDGET_KINDS } from "../../widgets/kinds";
+import { readSnapshot } from "../../widgets/snapshot";
 import { drawWidget } from "./android/draw";
 import { widgetHost } from "./host.android";
 

@@ -1,8 +1,8 @@
 import { ExtensionStorage } from "@bacons/apple-targets";
 
-import { APP_GROUP } from "@/lib/identity";
-import { SNAPSHOT_KEY } from "@/lib/widgets/kinds";
-import type { WidgetHost } from "@/lib/widgets/snapshot";
+import { APP_GROUP } from "../../identity";
+import { SNAPSHOT_KEY } from "../../widgets/kinds";
+import type { WidgetHost } from "../../widgets/snapshot";
 
 const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 
