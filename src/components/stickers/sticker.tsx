@@ -8,6 +8,8 @@ const EMOJI_SIZE = STICKER_BOX * EMOJI_SCALE;
 // The middle of an emoji lies about this far above its baseline in Apple's and Google's fonts.
 const EMOJI_BASELINE = STICKER_BOX / 2 + 0.35 * EMOJI_SIZE;
 
+const ROUND = { strokeLinejoin: "round", strokeLinecap: "round" } as const;
+
 type Props = {
   id: string;
   size: number;
@@ -19,6 +21,7 @@ type Props = {
 export function Sticker({ id, size, date }: Props) {
   return (
     <Svg
+      {...ROUND}
       aria-hidden
       testID={`sticker-${id}`}
       width={size}
@@ -26,15 +29,20 @@ export function Sticker({ id, size, date }: Props) {
       viewBox={`0 0 ${STICKER_BOX} ${STICKER_BOX}`}
       style={{ flexShrink: 0, transform: [{ rotate: `${date ? stickerTilt(date) : 0}deg` }] }}
     >
-      <StickerPaths id={id} />
+      {shapesOf(id)}
     </Svg>
   );
 }
 
+/** A sticker inside a larger `Svg`. */
 export function StickerPaths({ id }: { id: string }) {
+  return <G {...ROUND}>{shapesOf(id)}</G>;
+}
+
+function shapesOf(id: string) {
   const emoji = emojiOf(id);
   return (
-    <G strokeLinejoin="round" strokeLinecap="round">
+    <>
       {stickerLayers(id).map((layer, index) => (
         <Path key={index} {...layer} />
       ))}
@@ -43,6 +51,6 @@ export function StickerPaths({ id }: { id: string }) {
           {emoji}
         </Text>
       )}
-    </G>
+    </>
   );
 }

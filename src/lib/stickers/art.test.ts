@@ -7,10 +7,10 @@ const PLACEHOLDER = stickerLayers("unicorn");
 
 test("every sticker has a drawing of its own on one die-cut outline", () => {
   for (const { id } of SHEETS.flatMap((sheet) => sheet.stickers)) {
-    const [rim, backing] = stickerLayers(id);
+    const [backing] = stickerLayers(id);
     expect(stickerLayers(id)).not.toEqual(PLACEHOLDER);
-    expect(rim?.d).toMatch(/^M[^Mm]+z$/);
-    expect(backing).toMatchObject({ d: rim?.d, fill: "#ffffff" });
+    expect(backing?.d).toMatch(/^M[^Mm]+z$/);
+    expect(backing?.fill).toBe("#ffffff");
   }
 });
 
@@ -23,7 +23,7 @@ test.each(["", "constructor", "__proto__", "emoji:", "emoji:🦔🦔", '"/><scri
 );
 
 test("an emoji lies on a blank white badge", () => {
-  expect(stickerLayers("emoji:🦔").map((layer) => layer.fill)).toEqual(["none", "#ffffff"]);
+  expect(stickerLayers("emoji:🦔").map((layer) => layer.fill)).toEqual(["#ffffff"]);
   expect(stickerSvg("emoji:🦔")).toBe(badgeSvg());
 });
 

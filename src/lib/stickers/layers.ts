@@ -1,5 +1,5 @@
 export const STICKER_BOX = 64;
-export const RIM_WIDTH = 1.5;
+export const RIM_WIDTH = 0.9;
 
 const RIM = "#d8cfc6";
 
@@ -9,11 +9,7 @@ export type StickerLayer = { d: string; fill: string; stroke: string; strokeWidt
 export type Drawing = { edge: string; layers: StickerLayer[] };
 
 export function withDieCut({ edge, layers }: Drawing): StickerLayer[] {
-  return [
-    { d: edge, fill: "none", stroke: RIM, strokeWidth: RIM_WIDTH },
-    { d: edge, fill: "#ffffff", stroke: "none", strokeWidth: 0 },
-    ...layers,
-  ];
+  return [{ d: edge, fill: "#ffffff", stroke: RIM, strokeWidth: RIM_WIDTH }, ...layers];
 }
 
 export function layersMarkup(layers: StickerLayer[]): string {

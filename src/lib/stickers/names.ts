@@ -1,7 +1,9 @@
 import type { Language } from "@/lib/i18n/languages";
 
+import type { StickerId } from "./catalogue";
+
 // Functions, so that only the interface language's names are ever built.
-const NAMES: Record<Language, () => Record<string, string>> = {
+const NAMES: Record<Language, () => Record<StickerId, string>> = {
   en: () => ({
     happy: "Happy",
     calm: "Calm",
@@ -494,6 +496,6 @@ const NAMES: Record<Language, () => Record<string, string>> = {
   }),
 };
 
-export function stickerNames(language: Language): Record<string, string> {
+export function stickerNames(language: Language): Record<StickerId, string> {
   return NAMES[language]();
 }
