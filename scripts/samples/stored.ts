@@ -1,5 +1,7 @@
+import type { Day } from "@/lib/dates";
 import type { Storage } from "@/lib/ports";
 import type { Entry } from "@/lib/records/entry";
+import type { Fields } from "@/lib/records/fields";
 import { groupByMonth } from "@/lib/records/months";
 import { defaultSettings, type CalendarPref, type Settings } from "@/lib/records/settings";
 import type { Task } from "@/lib/records/task";
@@ -9,6 +11,7 @@ import { createStore, type Store } from "@/lib/store/store";
 
 export type Content = {
   entries?: readonly Entry[];
+  drafts?: Record<Day, Partial<Fields>>;
   tasks?: readonly Task[];
   calendarPrefs?: CalendarPref[];
   settings?: Partial<Settings>;
@@ -24,7 +27,13 @@ export function memoryStorage(values: Map<string, string>): Storage {
 }
 
 export async function openStore(storage: Storage): Promise<Store> {
-  const store = createStore(storage, () => defaultSettings("en"));
+  const store = createStore({
+    storage,
+    clock: { now: Date.now, zone: () => "UTC" },
+    newId: () => crypto.randomUUID(),
+    defaults: () => defaultSettings("en"),
+    mayGoWithoutVersion: async () => false,
+  });
   await store.open();
   return store;
 }
@@ -35,6 +44,9 @@ export async function storedValues(content: Content): Promise<Record<string, str
   const store = await openStore(memoryStorage(values));
   await store.update((next) => {
     next.entries = groupByMonth(content.entries ?? []);
+    for (const [date, fields] of Object.entries(content.drafts ?? {})) {
+      next.drafts[date] = { fields, updatedAt: `${date}T21:00:00.000Z` };
+    }
     next.tasks = groupByPage(content.tasks ?? []);
     if (content.calendarPrefs) next.calendarPrefs = content.calendarPrefs;
     if (content.settings) Object.assign(next.settings, content.settings);

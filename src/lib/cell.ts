@@ -14,7 +14,13 @@ export function createCell<Value>(initial: Value): Cell<Value> {
     set(next) {
       if (Object.is(next, value)) return;
       value = next;
-      for (const listener of listeners) listener();
+      for (const listener of listeners) {
+        try {
+          listener();
+        } catch {
+          // A watcher's fault must not fail the write that it watches, or starve the other watchers.
+        }
+      }
     },
     subscribe(listener) {
       listeners.add(listener);

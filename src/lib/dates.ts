@@ -14,6 +14,9 @@ export type Stamp = string;
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
+/** Until this time the small hours still belong to the day before. */
+export const NIGHT_ENDS: Time = "04:00";
+
 /** The most custom repeat dates that a task or an event can have. */
 export const REPEAT_LIMIT = 50;
 

@@ -1,5 +1,6 @@
 import { createDiary } from "@/lib/diary/actions";
 import { createDrafts } from "@/lib/diary/drafts";
+import { createVersions } from "@/lib/diary/versions";
 import { createWriting } from "@/lib/diary/writing";
 import { defaultSettings } from "@/lib/records/settings";
 import { createStore } from "@/lib/store/store";
@@ -23,12 +24,22 @@ export function createFakeClock(at = "2027-01-27T12:00:00Z", zone = "Europe/Lond
 
 /** The app without its screens. Call it again with the same storage for a restart. */
 export function startServices({ storage = createFakeStorage(), clock = createFakeClock() } = {}) {
-  const store = createStore(storage, () => defaultSettings("en"));
-  const services = { store, clock, newId: () => `id-${++lastId}` };
-  const diary = createDiary(services);
-  const drafts = createDrafts(store);
-  const writing = createWriting(store, diary, drafts);
-  return { ...services, storage, diary, drafts, writing, opened: store.open() };
+  const newId = () => `id-${++lastId}`;
+  /** The user's answer when storage has no room for an earlier version, and how often it was asked. */
+  const noRoom = { mayGoOn: false, asked: 0 };
+  const store = createStore({
+    storage,
+    clock,
+    newId,
+    defaults: () => defaultSettings("en"),
+    mayGoWithoutVersion: async () => ++noRoom.asked > 0 && noRoom.mayGoOn,
+  });
+  const services = { store, clock, newId };
+  const drafts = createDrafts(services);
+  const diary = createDiary(services, drafts);
+  const writing = createWriting(services, diary, drafts);
+  const versions = createVersions(services);
+  return { ...services, storage, diary, drafts, writing, versions, noRoom, opened: store.open() };
 }
 
 export async function openServices(options?: Parameters<typeof startServices>[0]) {

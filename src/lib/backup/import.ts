@@ -1,9 +1,10 @@
 import { stampOf } from "../dates";
 import type { Drafts } from "../diary/drafts";
-import { allEntries, entryOn, groupByMonth } from "../records/months";
+import { allEntries, groupByMonth } from "../records/months";
 import { allTasks, groupByPage } from "../records/task-pages";
 import { fail, ok, type Result } from "../result";
 import type { Data } from "../store/documents";
+import type { Intent } from "../store/keep-versions";
 import type { Services, State, WriteError } from "../store/store";
 import { combineEntries, combineTasks, withDistinctIds, type Mode } from "./combine";
 import type { Backup } from "./format";
@@ -15,8 +16,9 @@ export async function importBackup(
   mode: Mode,
 ): Promise<Result<undefined, WriteError>> {
   await services.store.reread();
-  await blindDrafts(services.drafts, services.store.get().data, backup, mode);
-  return updateWhole(services, (next, saved) => {
+  await services.drafts.leave();
+  return updateWhole(services, (next, saved, intent) => {
+    intent.cause = mode;
     putRecords(next, saved, previewImport(saved, backup, mode), services.newId);
     if (mode === "merge") return;
     // The diary is now what the file holds, so the file is its last export.
@@ -24,16 +26,6 @@ export async function importBackup(
     Object.assign(next.settings, backup.settings, { lastExportAt: stampOf(exported) });
     next.calendarPrefs = backup.calendarPrefs;
   });
-}
-
-/** A draft was typed without sight of the entry that comes in, so saving it must keep that text. */
-function blindDrafts(drafts: Drafts, data: Data, backup: Backup, mode: Mode): Promise<void> {
-  const drafted = backup.entries.filter(({ date }) => drafts.on(date));
-  const local = drafted.flatMap(({ date }) => entryOn(data.entries, date) ?? []);
-  for (const { date } of combineEntries(local, drafted, mode).taken) {
-    drafts.change(date, (draft) => ({ ...draft, blind: true }));
-  }
-  return drafts.flush();
 }
 
 export type Preview = ReturnType<typeof previewImport>;
@@ -49,12 +41,12 @@ export function previewImport(data: Data, backup: Backup, mode: Mode) {
 /** An update that must know the whole diary: what cannot be read could not be compared or removed. */
 export async function updateWhole(
   { store }: Services,
-  change: (next: Data, saved: Data) => void,
+  change: (next: Data, saved: Data, intent: Intent) => void,
 ): Promise<Result<undefined, WriteError>> {
   await store.reread();
-  return store.update((next, saved) => {
+  return store.update((next, saved, intent) => {
     if (hasUnreadable(store.get())) return fail("unreadable");
-    change(next, saved);
+    change(next, saved, intent);
     return ok(undefined);
   });
 }

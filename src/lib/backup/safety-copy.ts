@@ -1,8 +1,7 @@
 import { createCell } from "../cell";
 import { todayOn, type Day } from "../dates";
 import type { Drafts } from "../diary/drafts";
-import { unsavedFields } from "../records/draft";
-import { BLANK, changedFields, type Entry } from "../records/entry";
+import { type Entry } from "../records/entry";
 import { entryOn } from "../records/months";
 import { fail, ok, type Result } from "../result";
 import { splitName, type Data } from "../store/documents";
@@ -83,14 +82,7 @@ export function createSafetyCopy(services: Services, drafts: Drafts, place: Copy
 
     // A day written again after the loss must neither hide the lost entry nor be lost itself.
     const rewritten = rewrittenDays(store.get().data, backup);
-    for (const entry of rewritten) {
-      drafts.change(entry.date, (draft) => ({
-        blind: true,
-        form: { ...changedFields(BLANK, entry), ...unsavedFields(entry, draft) },
-      }));
-    }
-    await drafts.flush();
-    if (rewritten.length > 0 && drafts.get().atRisk) return fail("writeFailed");
+    await drafts.leave();
 
     const result = await updateWhole(services, (next, saved) => {
       const preview = previewImport(without(saved, rewritten), backup, "merge");

@@ -77,7 +77,7 @@ test("any text comes back as typed, less its outer whitespace", async () => {
     fc.asyncProperty(fc.array(fc.oneof(markup, fc.string({ unit: "binary" }))), async (pieces) => {
       const text = `a${pieces.join("")}z`;
       const { diary, storage } = await open();
-      await diary.save(TODAY, { body: ` ${text}\n`, gratitude: [text] });
+      await diary.save(TODAY, { body: `\n${text}\n`, gratitude: [text] });
       expect((await open({ storage })).on(TODAY)).toMatchObject({ body: text, gratitude: [text] });
     }),
     { seed: 1 },
@@ -93,7 +93,8 @@ test("an entry written in Auckland stays editable in Honolulu, where its day is 
   expect(on("2027-01-01")).toMatchObject({ summary: "New year", mood: 5 });
   expect(await diary.save("2027-01-02", { summary: "No" })).toEqual({ ok: false, error: "future" });
 
-  await diary.restore((await diary.remove("2027-01-01")).value.before);
+  const { date, before } = (await diary.remove("2027-01-01")).value;
+  await diary.restore({ date, ...before });
   expect(on("2027-01-01").summary).toBe("New year");
 });
 
@@ -114,8 +115,8 @@ test("updatedAt rises when the clock is set back, and rests when nothing changed
 test.each(["2027-01-05", "2026-03-01"])("an entry moves to %s with its id", async (to) => {
   const { diary, on, storage } = await open();
   await diary.save("2027-01-10", { summary: "Stays" });
-  const { id } = (await diary.save(TODAY, { summary: "Moves" })).value.after;
-  await diary.save(TODAY, {}, { to });
+  const { id } = (await diary.save(TODAY, { summary: "Moves" })).value.after.entry;
+  await diary.move(TODAY, to);
   expect(on(TODAY)).toBeUndefined();
   expect(allEntries((await open({ storage })).store.get().data.entries)).toMatchObject([
     { id, date: to, summary: "Moves" },
@@ -127,40 +128,19 @@ test("an entry never moves onto another or into the future", async () => {
   const { diary } = await open();
   await diary.save("2027-01-10", { summary: "There" });
   await diary.save(TODAY, { summary: "Here" });
-  expect((await diary.save(TODAY, {}, { to: "2027-01-10" })).error).toBe("occupied");
-  expect((await diary.save(TODAY, {}, { to: "2027-01-28" })).error).toBe("future");
+  expect((await diary.move(TODAY, "2027-01-10")).error).toBe("occupied");
+  expect((await diary.move(TODAY, "2027-01-28")).error).toBe("future");
 });
 
-test("undoing a delete after the day was written again keeps both", async () => {
+test("a line break in the line becomes a space, and a first paragraph keeps its indent", async () => {
   const { diary, on } = await open();
-  await diary.save(TODAY, { summary: "Old line", body: "Old body", mood: 2 });
-  const { before } = (await diary.remove(TODAY)).value;
-  await diary.save(TODAY, { summary: "New", stickerId: "sun" });
-  await diary.restore(before);
-  expect(on(TODAY)).toMatchObject({
-    summary: "New",
-    body: "Old body\n\nOld line",
-    mood: 2,
-    stickerId: "sun",
+  const text = "\u3000雨。\n\u3000散歩。";
+  await diary.save(TODAY, {
+    summary: " One \r\n\n two",
+    body: ` \n\n${text} \n`,
+    reflection: text,
   });
-});
-
-test("undoing a sticker does not bring back a line cleared since", async () => {
-  const { diary, on } = await open();
-  await diary.save(TODAY, { summary: "Gone", stickerId: "sun" });
-  const peeled = await diary.save(TODAY, { stickerId: null });
-  await diary.save(TODAY, { summary: "" });
-  await diary.undoSticker(TODAY, peeled.value);
-  expect(on(TODAY)).toMatchObject({ summary: "", stickerId: "sun" });
-});
-
-test("undoing a sticker keeps a line saved since", async () => {
-  const { diary, on } = await open();
-  await diary.save(TODAY, { stickerId: "sun" });
-  const peeled = await diary.save(TODAY, { stickerId: null });
-  await diary.save(TODAY, { summary: "Later" });
-  await diary.undoSticker(TODAY, peeled.value);
-  expect(on(TODAY)).toMatchObject({ summary: "Later", stickerId: "sun" });
+  expect(on(TODAY)).toMatchObject({ summary: "One two", body: text, reflection: text });
 });
 
 test("an entry without a summary is shown by the first 120 characters of its body", async () => {

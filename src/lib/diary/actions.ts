@@ -1,87 +1,130 @@
-import * as v from "valibot";
-
-import { todayOn, type Day } from "../dates";
+import { nextStamp, todayOn, type Day } from "../dates";
+import { draftWhere, isFuture } from "../records/draft";
+import { revise, type Entry } from "../records/entry";
 import {
-  BLANK,
   changedFields,
-  FieldsSchema,
-  revise,
-  textsOf,
-  type Entry,
+  fieldsOf,
+  hasFields,
+  isBlank,
+  isWithinLimits,
   type Fields,
-} from "../records/entry";
-import { entryOn, setDay } from "../records/months";
+} from "../records/fields";
+import { allEntries, setDay } from "../records/months";
+import { dropVersions, type DayContent, type Version } from "../records/version";
 import { fail, ok, type Result } from "../result";
+import { dayIn, type Data } from "../store/data";
 import type { Services, WriteError } from "../store/store";
+import type { Drafts } from "./drafts";
 
 export type DiaryError = WriteError | "future" | "tooLong" | "occupied";
 
-/** A day before and after a save. Either side is missing when the day was or became empty. */
-export type Change = { before: Entry | undefined; after: Entry | undefined };
+/** A day before and after an action. `restore({ date, ...before })` undoes it. */
+export type DayChange = { date: Day; before: DayContent; after: DayContent };
 
-type Options = {
-  /** An empty day to move the entry to. */
-  to?: Day;
-  /** The writer could not see what the day held, so none of its text may be replaced. */
-  blind?: boolean;
-};
-
-export type Outcome = Promise<Result<Change, DiaryError>>;
+export type DiaryResult = Result<DayChange, DiaryError>;
 
 export type Diary = ReturnType<typeof createDiary>;
 
-export function createDiary({ store, clock, newId }: Services) {
-  /** Changes the given fields and no others. */
-  function save(date: Day, typed: Partial<Fields>, { to = date, blind }: Options = {}): Outcome {
-    return store.update<Change, DiaryError>((next, saved) => {
-      const before = entryOn(saved.entries, date);
-      const changes = blind && before ? keepingDisplaced(before, typed) : typed;
-      if (before?.date !== to && to > todayOn(clock)) return fail("future");
-      if (to !== date && entryOn(saved.entries, to)) return fail("occupied");
-      if (!fits(changes)) return fail("tooLong");
+/** All that can be done to a day. The store keeps what any of these displaces. */
+export function createDiary({ store, clock, newId }: Services, drafts: Drafts) {
+  /** Saves the given fields and no others, in place of what the draft has for them. */
+  function save(date: Day, changes: Partial<Fields>): Promise<DiaryResult> {
+    const shown = drafts.shown(date);
+    return drafts.update<DayChange, DiaryError>(date, (next, saved, intent) => {
+      const before = dayIn(saved, date);
+      if (!before.entry && isFuture(date, todayOn(clock), before.draft)) return fail("future");
+      if (!isWithinLimits(changes)) return fail("tooLong");
 
-      const after = revise(before, changes, { date: to, now: clock.now(), newId });
-      if (after === before) return ok({ before, after });
-      if (to !== date) setDay(next.entries, saved.entries, date, undefined);
-      setDay(next.entries, to === date ? saved.entries : next.entries, to, after);
-      return ok({ before, after });
+      const entry = revise(before.entry, changes, { date, now: clock.now(), newId });
+      // What was typed while this save waited its turn is the later choice.
+      const later = changedFields(shown, before.draft?.fields ?? {});
+      const draft = draftWhere(before.draft, (name) => !(name in changes) || name in later);
+      // Peeling a day's only sticker is too slight a thing to list as a deletion.
+      if (!entry && !isBlank({ ...before.entry, stickerId: null })) intent.cause = "delete";
+      put(next, saved, date, { entry, draft });
+      return ok({ date, before: { entry: before.entry }, after: { entry } });
     });
   }
 
-  function remove(date: Day): Outcome {
-    return save(date, BLANK);
-  }
-
-  /** Undo for a delete: the entry comes back exactly, under whatever its day has gained since. */
-  function restore(entry: Entry): Outcome {
-    return store.update<Change, DiaryError>((next, saved) => {
-      const { date } = entry;
-      const before = entryOn(saved.entries, date);
-      const since = before && keepingDisplaced(entry, changedFields(BLANK, before));
-      if (since && !fits(since)) return fail("occupied");
-      const after = since ? revise(entry, since, { date, now: clock.now(), newId }) : entry;
-      setDay(next.entries, saved.entries, date, after);
-      return ok({ before, after });
+  /** Deletes the entry and its draft. */
+  function remove(date: Day): Promise<DiaryResult> {
+    return drafts.update<DayChange, DiaryError>(date, (next, saved, intent) => {
+      intent.cause = "delete";
+      put(next, saved, date, {});
+      return ok({ date, before: dayIn(saved, date), after: {} });
     });
   }
 
-  /** Undo for placing, replacing or peeling a sticker. Text saved since then stays. */
-  function undoSticker(date: Day, { before, after }: Change): Outcome {
-    if (before && !after) return restore(before);
-    return save(date, { stickerId: before?.stickerId ?? null });
+  /** Discards the draft, or replaces it with the fields to keep. */
+  function discard(date: Day, keep: Partial<Fields> = {}): Promise<DiaryResult> {
+    return drafts.update<DayChange, DiaryError>(date, (next, saved, intent) => {
+      const { entry, draft: old } = dayIn(saved, date);
+      const draft = old && hasFields(keep) ? { ...old, fields: keep } : undefined;
+      intent.cause = "discard";
+      put(next, saved, date, { entry, draft });
+      return ok({ date, before: { draft: old }, after: { draft } });
+    });
   }
 
-  return { save, remove, restore, undoSticker };
+  /** Takes a day's entry and draft to an empty day. */
+  async function move(from: Day, to: Day): Promise<Result<undefined, DiaryError>> {
+    await drafts.leave();
+    return drafts.update<undefined, DiaryError>(from, (next, saved) => {
+      const { entry, draft } = dayIn(saved, from);
+      if (isOccupied(to)) return fail("occupied");
+      if (to > todayOn(clock)) return fail("future");
+      const moved = revise(entry, {}, { date: to, now: clock.now(), newId });
+      put(next, saved, from, {});
+      put(next, next, to, { entry: moved, draft });
+      return ok(undefined);
+    });
+  }
+
+  /**
+   * Brings back an earlier version, or undoes an action. It sets the parts that `wanted` names, even
+   * to nothing, and takes them off the list of versions.
+   */
+  function restore({ date, ...wanted }: Version): Promise<DiaryResult> {
+    return drafts.update<DayChange, DiaryError>(date, (next, saved, intent) => {
+      const before = dayIn(saved, date);
+      const entry = "entry" in wanted ? inPlaceOf(before.entry, wanted.entry, saved) : before.entry;
+      const restored = changedFields(fieldsOf(before.entry), fieldsOf(entry));
+      const draft =
+        "draft" in wanted ? wanted.draft : draftWhere(before.draft, (name) => !(name in restored));
+      intent.cause = "restore";
+      put(next, saved, date, { entry, draft });
+      dropVersions(next.versions, saved.versions, (version) => holds(wanted, version));
+      return ok({ date, before, after: { entry, draft } });
+    });
+  }
+
+  /** An entry that comes back over another is the newer one in a later merge, and has its own id. */
+  function inPlaceOf(current: Entry | undefined, entry: Entry | undefined, data: Data) {
+    if (!entry || entry === current) return entry;
+    const isTaken = allEntries(data.entries).some(
+      (other) => other.id === entry.id && other !== current,
+    );
+    return {
+      ...entry,
+      id: isTaken ? newId() : entry.id,
+      updatedAt: current ? nextStamp(clock.now(), current.updatedAt) : entry.updatedAt,
+    };
+  }
+
+  function isOccupied(date: Day): boolean {
+    return dayIn(store.get().data, date).entry !== undefined || hasFields(drafts.unsaved(date));
+  }
+
+  return { save, remove, discard, move, restore, isOccupied };
 }
 
-function fits(changes: Partial<Fields>): boolean {
-  return v.is(FieldsSchema, { ...BLANK, ...changes });
+function put(next: Data, saved: Data, date: Day, { entry, draft }: DayContent): void {
+  const before = dayIn(saved, date);
+  if (entry !== before.entry) setDay(next.entries, saved.entries, date, entry);
+  if (!draft) delete next.drafts[date];
+  else if (draft !== before.draft) next.drafts[date] = draft;
 }
 
-/** The changes, with whatever text they would replace added to the body. */
-function keepingDisplaced(entry: Entry, changes: Partial<Fields>): Partial<Fields> {
-  const next = { ...entry, ...changes };
-  const kept = textsOf(next);
-  const displaced = textsOf(entry).filter((old) => !kept.some((text) => text.includes(old)));
-  return { ...changes, body: [next.body, ...displaced].join("\n\n") };
+function holds({ entry, draft }: DayContent, version: Version): boolean {
+  return (!version.entry || version.entry === entry) && (!version.draft || version.draft === draft);
 }

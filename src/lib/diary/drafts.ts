@@ -1,97 +1,126 @@
 import { createCell } from "../cell";
-import { monthOf, type Day } from "../dates";
-import { unsavedFields, withForm, type Draft } from "../records/draft";
+import { stampOf, todayOn, type Day } from "../dates";
+import { createQueue } from "../queue";
+import { draftWhere, layerDrafts, unsavedFields, withDraft, type Draft } from "../records/draft";
+import { changedFields, hasFields, type Fields } from "../records/fields";
 import { entryOn } from "../records/months";
 import { ok } from "../result";
-import { documentName } from "../store/documents";
-import type { Store } from "../store/store";
+import type { Data } from "../store/data";
+import type { Recipe, Services } from "../store/store";
 
-const KEEP_WITHIN_MS = 500;
+const STORE_WITHIN_MS = 500;
 
-type Typed = {
-  drafts: Readonly<Record<Day, Draft | undefined>>;
-  /** The last attempt to store a draft failed, so it lives in memory only. */
+type Typing = {
+  /** What has been typed since the stored drafts were written. */
+  pending: Readonly<Record<Day, Draft>>;
+  /** The last attempt to store it failed, so it lives in memory only. */
   atRisk: boolean;
 };
 
 export type Drafts = ReturnType<typeof createDrafts>;
 
-/** Drafts show as they are typed and reach storage within half a second, even in mid-flow. */
-export function createDrafts(store: Store) {
-  const typed = createCell<Typed>({ drafts: {}, atRisk: false });
-  const waiting = new Set<Day>();
-  // Dates that this module has loaded or stored. Any other stored draft was unreadable until now.
-  const seen = new Set<Day>();
+/** One draft a day. It shows as it is typed, and reaches storage within half a second. */
+export function createDrafts({ store, clock }: Pick<Services, "store" | "clock">) {
+  const typing = createCell<Typing>({ pending: {}, atRisk: false });
+  const enqueue = createQueue();
+  // For a stored draft that is still being typed, the draft that its writer came back to.
+  let origins = new WeakMap<Draft, Draft | undefined>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function on(date: Day): Draft | undefined {
-    return typed.get().drafts[date];
+  function draftIn(data: Data, date: Day): Draft | undefined {
+    return layerDrafts(data.drafts[date], typing.get().pending[date]);
   }
 
-  function change(date: Day, next: (draft: Draft | undefined) => Draft | undefined): void {
-    const draft = next(on(date));
-    if (draft === on(date)) return;
-    typed.set({ ...typed.get(), drafts: { ...typed.get().drafts, [date]: draft } });
-    waiting.add(date);
-    timer ??= setTimeout(flush, KEEP_WITHIN_MS);
+  function on(date: Day): Draft | undefined {
+    return draftIn(store.get().data, date);
+  }
+
+  /** The day as its writer sees it. */
+  function shown(date: Day): Fields {
+    return withDraft(entryOn(store.get().data.entries, date), on(date));
+  }
+
+  function unsaved(date: Day): Partial<Fields> {
+    return unsavedFields(entryOn(store.get().data.entries, date), on(date));
+  }
+
+  /** The days with unsaved writing. */
+  function dates(): Day[] {
+    const all = Object.keys({ ...store.get().data.drafts, ...typing.get().pending });
+    return all.filter((date) => hasFields(unsaved(date)));
+  }
+
+  function type(date: Day, typed: Partial<Fields>): void {
+    const fields = changedFields(shown(date), typed);
+    if (!hasFields(fields)) return;
+    const { pending } = typing.get();
+    const edit = { fields, typedOn: todayOn(clock), updatedAt: stampOf(clock.now()) };
+    setPending({ ...pending, [date]: layerDrafts(pending[date], edit) ?? edit });
+    timer ??= setTimeout(flush, STORE_WITHIN_MS);
+  }
+
+  /** A store update that sees all that has been typed on a day as stored, and stores it. */
+  function update<Value, Cause>(date: Day, recipe: Recipe<Value, Cause>, isTyping = false) {
+    return enqueue(async () => {
+      let seen: { stored?: Draft; typed?: Draft } = {};
+      const result = await store.update<Value, Cause>((next, saved, intent) => {
+        const [stored, draft] = [saved.drafts[date], draftIn(saved, date)];
+        if (isTyping) intent.cause = "typing";
+        seen = { stored, typed: typing.get().pending[date] };
+        if (!draft || draft === stored) return recipe(next, saved, intent);
+
+        const origin = originOf(stored);
+        if (origin) intent.setAside.push({ date, draft: origin });
+        intent.retyped.set(date, draft);
+        next.drafts[date] = draft;
+        return recipe(next, { ...saved, drafts: { ...saved.drafts, [date]: draft } }, intent);
+      });
+
+      const { [date]: typed, ...others } = typing.get().pending;
+      const stored = store.get().data.drafts[date];
+      if (result.ok) {
+        if (stored) origins.set(stored, isTyping ? originOf(seen.stored) : stored);
+        // What was typed during the write is still to be stored.
+        const later = draftWhere(typed, (name) => typed?.fields[name] !== seen.typed?.fields[name]);
+        setPending(later ? { ...others, [date]: later } : others);
+      } else if (seen.stored && !stored) {
+        // On full storage the draft gave up its room, and could not be put back.
+        setPending({ ...others, [date]: layerDrafts(seen.stored, typed) ?? seen.stored }, true);
+      }
+      return result;
+    });
+  }
+
+  function originOf(stored: Draft | undefined): Draft | undefined {
+    return stored && origins.has(stored) ? origins.get(stored) : stored;
+  }
+
+  function setPending(pending: Typing["pending"], atRisk = typing.get().atRisk): void {
+    typing.set({ pending, atRisk: atRisk && Object.keys(pending).length > 0 });
   }
 
   /** Stores what is waiting, and resolves when all that was typed has been tried. */
   async function flush(): Promise<void> {
     stopTimer();
-    const dates = [...waiting];
-    waiting.clear();
-    // A stored draft that cannot be read must not hold up the others.
-    const groups = [dates.filter((date) => !isHidden(date)), dates.filter(isHidden)];
-    const isKept = (await Promise.all(groups.map(keep))).every(Boolean);
-    if (dates.length > 0 && typed.get().atRisk === isKept) {
-      typed.set({ ...typed.get(), atRisk: !isKept });
-    }
+    const results = await Promise.all(
+      Object.keys(typing.get().pending).map((date) => update(date, () => ok(undefined), true)),
+    );
+    setPending(
+      typing.get().pending,
+      results.some((result) => !result.ok),
+    );
   }
 
-  async function keep(dates: readonly Day[]): Promise<boolean> {
-    const result = await store.update((next) => {
-      for (const date of dates) {
-        if (!isHidden(date)) seen.add(date);
-        const draft = on(date);
-        if (draft) next.drafts[date] = draft;
-        else delete next.drafts[date];
-      }
-      return ok(undefined);
-    });
-    if (!result.ok) for (const date of dates) waiting.add(date);
-    return result.ok;
-  }
-
-  function isHidden(date: Day): boolean {
-    return store.get().damage[documentName("drafts", date)] === "unreadable";
+  /** The writer has turned away. Typing over these drafts later keeps an earlier version. */
+  async function leave(): Promise<void> {
+    await flush();
+    origins = new WeakMap();
   }
 
   /** Forgets what was typed: for when the store is about to open, or everything is erased. */
   function forget(): void {
     stopTimer();
-    waiting.clear();
-    seen.clear();
-    typed.set({ drafts: {}, atRisk: false });
-  }
-
-  function adopt(): void {
-    const { drafts, entries } = store.get().data;
-    for (const [date, stored] of Object.entries(drafts)) {
-      if (seen.has(date)) continue;
-      seen.add(date);
-      const own = on(date);
-      const draft = withForm(
-        { ...stored, ...own, line: own?.line ?? stored.line },
-        { ...stored.form, ...own?.form },
-      );
-      typed.set({ ...typed.get(), drafts: { ...typed.get().drafts, [date]: draft } });
-      // A kill between a save and the clearing of its draft leaves one that changes nothing.
-      const isSpent = Object.keys(unsavedFields(entryOn(entries, date), draft)).length === 0;
-      if (isSpent && !store.get().damage[documentName("entries", monthOf(date))]) {
-        change(date, () => undefined);
-      }
-    }
+    typing.set({ pending: {}, atRisk: false });
   }
 
   function stopTimer(): void {
@@ -99,7 +128,23 @@ export function createDrafts(store: Store) {
     timer = undefined;
   }
 
-  store.subscribe(adopt);
+  /** Hears of every keystroke and every write. */
+  function subscribe(listener: () => void): () => void {
+    const stops = [typing.subscribe(listener), store.subscribe(listener)];
+    return () => stops.forEach((stop) => stop());
+  }
 
-  return { get: typed.get, subscribe: typed.subscribe, on, change, flush, forget };
+  return {
+    get: typing.get,
+    subscribe,
+    on,
+    shown,
+    unsaved,
+    dates,
+    type,
+    update,
+    flush,
+    leave,
+    forget,
+  };
 }

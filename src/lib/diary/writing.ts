@@ -1,107 +1,84 @@
-import { monthOf, type Day } from "../dates";
-import { draftLine, unsavedFields, withForm, withLine, type Draft } from "../records/draft";
-import { changedFields, fieldsOf, type Fields } from "../records/entry";
+import type { Day } from "../dates";
+import { hasText, isWithinLimits, pickFields, type Fields } from "../records/fields";
 import { entryOn } from "../records/months";
-import { fail, ok, type Result } from "../result";
-import { documentName } from "../store/documents";
-import type { Store } from "../store/store";
-import type { Diary, DiaryError, Outcome } from "./actions";
+import type { Result } from "../result";
+import type { Services } from "../store/store";
+import { LINE_LIMIT, splitOverflow } from "../text";
+import type { DayChange, Diary, DiaryResult } from "./actions";
 import type { Drafts } from "./drafts";
+import { createWritingDay } from "./writing-day";
 
-/** What Today's field and the editor do: typing goes to a draft, and saving empties the draft. */
-export function createWriting(store: Store, diary: Diary, drafts: Drafts) {
-  function saved(date: Day) {
-    return entryOn(store.get().data.entries, date);
+/** What one tap sets on a day, outside the editor. */
+export type Choice = Pick<Fields, "stickerId"> | Pick<Fields, "mood">;
+
+/** What Today's line and the editor do with a day's draft. */
+export function createWriting({ store, clock }: Services, diary: Diary, drafts: Drafts) {
+  const day = createWritingDay(clock, drafts);
+
+  function typeLine(date: Day, summary: string): void {
+    day.hold(date);
+    drafts.type(date, { summary });
   }
 
-  function unsaved(date: Day): Partial<Fields> {
-    return unsavedFields(saved(date), drafts.on(date));
+  function saveLine(date: Day): Promise<DiaryResult> {
+    return finishing(date, diary.save(date, unsavedLine(date)));
   }
 
-  function hasUnsaved(date: Day): boolean {
-    return Object.keys(unsaved(date)).length > 0;
+  /** A tap on Today saves the typed line with it, if there is one and it fits. */
+  function chooseWithLine(date: Day, choice: Choice): Promise<DiaryResult> {
+    const line = unsavedLine(date);
+    const isReady = hasText(line.summary ?? "") && isWithinLimits(line);
+    return finishing(date, diary.save(date, isReady ? { ...line, ...choice } : choice));
   }
 
-  function type(date: Day, draft: Draft | undefined): void {
-    const isHidden = store.get().damage[documentName("entries", monthOf(date))] === "unreadable";
-    drafts.change(date, () => (draft && isHidden ? { ...draft, blind: true } : draft));
+  /** Takes back the choice alone, whatever else has been saved with it or since. */
+  function undoChoice({ date, before, after }: DayChange, choice: Choice): Promise<DiaryResult> {
+    const isGone = !after.entry && !entryOn(store.get().data.entries, date);
+    if (isGone) return diary.restore({ date, ...before });
+    const earlier = { stickerId: null, mood: null, ...before.entry };
+    return diary.save(
+      date,
+      pickFields(earlier, (name) => name in choice),
+    );
   }
 
-  function save(date: Day, changes: Partial<Fields>): Outcome {
-    return diary.save(date, changes, { blind: drafts.on(date)?.blind });
+  function discardLine(date: Day): Promise<DiaryResult> {
+    const rest = pickFields(drafts.unsaved(date), (name) => name !== "summary");
+    return finishing(date, diary.discard(date, rest));
   }
 
-  function typeLine(date: Day, text: string): void {
-    const line = text === fieldsOf(saved(date)).summary ? undefined : text;
-    type(date, withLine(drafts.on(date), line));
+  /** What the line has no room for becomes the body's last paragraph. */
+  function moveOverflow(date: Day): void {
+    const { summary, body } = drafts.shown(date);
+    const { line, rest } = splitOverflow(summary, LINE_LIMIT);
+    drafts.type(date, { summary: line, body: [body.trimEnd(), rest].filter(hasText).join("\n\n") });
   }
 
-  async function saveLine(date: Day): Outcome {
-    const summary = draftLine(drafts.on(date));
-    const result = await save(date, summary === undefined ? {} : { summary });
-    // Whatever was typed while the write ran stays a draft.
-    if (result.ok && draftLine(drafts.on(date)) === summary) {
-      drafts.change(date, (draft) => withLine(draft, undefined));
-    }
-    void drafts.flush();
+  function unsavedLine(date: Day): Partial<Fields> {
+    return pickFields(drafts.unsaved(date), (name) => name === "summary");
+  }
+
+  async function finishing<Done extends Result<unknown, unknown>>(
+    date: Day,
+    action: Promise<Done>,
+  ) {
+    const result = await action;
+    if (result.ok) day.release(date);
     return result;
-  }
-
-  /** The editor starts with `values`, the saved entry under its draft, and reports to `onType`. */
-  function openForm(date: Day): { values: Fields; onType: (values: Fields) => void } {
-    const fields = fieldsOf(saved(date));
-    const beneath = { ...fields, summary: drafts.on(date)?.line ?? fields.summary };
-    return {
-      values: { ...beneath, ...drafts.on(date)?.form },
-      onType: (values) => type(date, withForm(drafts.on(date), changedFields(beneath, values))),
-    };
-  }
-
-  function discardForm(date: Day): void {
-    drafts.change(date, (draft) => withForm(draft, {}));
-    void drafts.flush();
-  }
-
-  function saveForm(date: Day): Outcome {
-    return spendDraft(date, save(date, unsaved(date)));
-  }
-
-  function deleteDay(date: Day): Outcome {
-    return spendDraft(date, diary.remove(date));
-  }
-
-  async function spendDraft(date: Day, write: Outcome): Outcome {
-    const spent = drafts.on(date);
-    const result = await write;
-    if (result.ok) drafts.change(date, (draft) => (draft === spent ? undefined : draft));
-    void drafts.flush();
-    return result;
-  }
-
-  function isOccupied(date: Day): boolean {
-    return saved(date) !== undefined || hasUnsaved(date);
-  }
-
-  /** Takes a day's entry, if it has one, and its unsaved text to an empty day. */
-  async function moveDay(from: Day, to: Day): Promise<Result<undefined, DiaryError>> {
-    if (isOccupied(to)) return fail("occupied");
-    const moved = await diary.save(from, {}, { to });
-    if (!moved.ok) return moved;
-    type(to, drafts.on(from));
-    drafts.change(from, () => undefined);
-    await drafts.flush();
-    return ok(undefined);
   }
 
   return {
-    hasUnsaved,
+    day,
     typeLine,
+    unsavedLine,
     saveLine,
-    openForm,
-    discardForm,
-    saveForm,
-    deleteDay,
-    isOccupied,
-    moveDay,
+    chooseWithLine,
+    undoChoice,
+    discardLine,
+    moveOverflow,
+    saveAll: (date: Day) => finishing(date, diary.save(date, drafts.unsaved(date))),
+    discard: (date: Day, keep: Partial<Fields>) => finishing(date, diary.discard(date, keep)),
+    remove: (date: Day) => finishing(date, diary.remove(date)),
+    move: (from: Day, to: Day) => finishing(from, diary.move(from, to)),
   };
 }

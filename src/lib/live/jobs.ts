@@ -1,7 +1,8 @@
 import { startBackupCare } from "./backup";
 import { startCalendar } from "./calendar";
+import { startDiary } from "./diary";
 import { startTasks } from "./tasks";
 import { startWidgets } from "./widgets";
 
 /** Work that runs beside the screens while the diary is open. Each returns its own stop. */
-export const JOBS = [startTasks, startCalendar, startWidgets, startBackupCare];
+export const JOBS = [startDiary, startTasks, startCalendar, startWidgets, startBackupCare];

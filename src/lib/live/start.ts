@@ -23,7 +23,7 @@ export function startApp(): () => void {
     stopJobs = JOBS.map((start) => start());
   });
   const appState = AppState.addEventListener("change", (state) => {
-    if (state !== "active") return void drafts.flush();
+    if (state !== "active") return void drafts.leave();
     refreshNow();
     void store.reread();
     foregrounds.set(foregrounds.get() + 1);

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { LANGUAGES, type Language } from "../i18n/languages";
-import { canonicalStamp, IdSchema, StampSchema, TimeSchema } from "./schema";
+import { canonicalStamp, DaySchema, IdSchema, StampSchema, TimeSchema } from "./schema";
 
 export const SCHEMA_VERSION = 1;
 export const THEMES = ["light", "dark", "sepia", "system"] as const;
@@ -41,6 +41,8 @@ export const CalendarPrefSchema = v.object({ calendarId: IdSchema, visible: v.bo
 /** What this device remembers about itself. It is not part of a backup. */
 export const DeviceNotesSchema = v.object({
   backupBannerDismissedAt: v.optional(StampSchema),
+  /** Earlier versions age by this count of days, which a wrong clock cannot hurry. */
+  daysOfUse: v.optional(v.object({ last: DaySchema, count: v.number() })),
   diaryView: v.optional(v.picklist(["timeline", "calendar"])),
   /** When to remind the diarist to write. None: the reminder is off. */
   writingReminderTime: v.optional(TimeSchema),

@@ -1,15 +1,25 @@
 import type { Storage } from "../ports";
-import { isOurs, pendingKey, readLayout, rescueKey, valueKey, type Place } from "./keys";
+import {
+  ERASING_KEY,
+  isOurs,
+  pendingKey,
+  readLayout,
+  rescueKey,
+  valueKey,
+  type Place,
+} from "./keys";
 import { toParts } from "./parts";
 
 /** Documents to write, by name. `null` removes one. */
 export type Changes = ReadonlyMap<string, unknown>;
 
+const FULL_DISK = /quota|SQLITE_FULL|disk is full|no space|out of space|enough space/i;
+
 export type Disk = Awaited<ReturnType<typeof openDisk>>;
 
 /** Named JSON documents on async-storage, where any set of changes is all or nothing. */
 export async function openDisk(storage: Storage) {
-  const { places, litter, rescues, ...layout } = readLayout(await storage.getAllKeys());
+  const { places, leftovers, rescues, ...layout } = readLayout(await listKeys(storage));
   let { lastRevision } = layout;
 
   function read(name: string): Promise<string[]> {
@@ -72,13 +82,13 @@ export async function openDisk(storage: Storage) {
       }
       await storage.removeItem(pendingKey(revision));
     } catch (error) {
-      litter.push(...[...written.values()].flatMap((place) => place.keys), pendingKey(revision));
+      leftovers.push(...[...written.values()].flatMap((place) => place.keys), pendingKey(revision));
       await sweep().catch(() => undefined);
       throw error;
     }
 
     for (const [{ name, isRemoval }, place] of written) {
-      litter.push(...(places.get(name)?.keys ?? []), ...(isRemoval ? place.keys : []));
+      leftovers.push(...(places.get(name)?.keys ?? []), ...(isRemoval ? place.keys : []));
       if (isRemoval) places.delete(name);
       else places.set(name, place);
     }
@@ -87,9 +97,9 @@ export async function openDisk(storage: Storage) {
   }
 
   async function sweep(): Promise<void> {
-    for (const key of [...litter]) {
+    for (const key of [...leftovers]) {
       await storage.removeItem(key);
-      litter.shift();
+      leftovers.shift();
     }
   }
 
@@ -112,14 +122,32 @@ export async function openDisk(storage: Storage) {
     read,
     write,
     rescue,
-    sweep,
   };
 }
 
-/** Removes every key of the app. It writes nothing, so it works on a full disk. */
+export function isFullDisk(error: unknown): boolean {
+  return FULL_DISK.test(String(error));
+}
+
+/** Removes every key of the app. Once the marker is written, the next start finishes the job. */
 export async function eraseDisk(storage: Storage): Promise<void> {
-  await (await openDisk(storage)).sweep();
-  for (const key of (await storage.getAllKeys()).filter(isOurs)) await storage.removeItem(key);
+  let isMarked = false;
+  for (const key of (await storage.getAllKeys()).filter(isOurs)) {
+    // Storage that is too full even for the marker has room for it after a removal.
+    isMarked ||= await storage.setItem(ERASING_KEY, "").then(
+      () => true,
+      (error: unknown) => (isFullDisk(error) ? false : Promise.reject(error)),
+    );
+    await storage.removeItem(key);
+  }
+  await storage.removeItem(ERASING_KEY);
+}
+
+async function listKeys(storage: Storage): Promise<readonly string[]> {
+  const keys = await storage.getAllKeys();
+  if (!keys.includes(ERASING_KEY)) return keys;
+  await eraseDisk(storage);
+  return [];
 }
 
 type Encoded = { name: string; isRemoval: boolean; parts: string[] };

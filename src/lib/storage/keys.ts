@@ -2,13 +2,16 @@ const VALUE_KEY = /^diary:(.+)@(\d+)(?:\.(\d+))?$/;
 const PENDING_KEY = /^diary-pending:(\d+)$/;
 const RESCUE_KEY = /^diary-rescue:(.+)#\d+$/;
 
+/** While this key exists, all the others are being removed and none of them counts. */
+export const ERASING_KEY = "diary-erasing";
+
 /** Where a document lives: the keys of its parts, in order, all of one revision. */
 export type Place = { revision: number; keys: string[] };
 
 export type Layout = {
   places: Map<string, Place>;
   /** Keys that an interrupted write left behind, in the order in which it is safe to remove them. */
-  litter: string[];
+  leftovers: string[];
   rescues: { name: string; key: string }[];
   lastRevision: number;
 };
@@ -40,13 +43,13 @@ export function readLayout(keys: readonly string[]): Layout {
     .sort((one, other) => other.revision - one.revision || one.part - other.part);
 
   const places = new Map<string, Place>();
-  const litter: string[] = [];
+  const leftovers: string[] = [];
   for (const { key, name, revision } of values) {
     const place = places.get(name);
-    if (markers.includes(pendingKey(revision))) litter.push(key);
+    if (markers.includes(pendingKey(revision))) leftovers.push(key);
     else if (!place) places.set(name, { revision, keys: [key] });
     else if (place.revision === revision) place.keys.push(key);
-    else litter.push(key);
+    else leftovers.push(key);
   }
 
   const rescues = keys.flatMap((key) => {
@@ -55,7 +58,7 @@ export function readLayout(keys: readonly string[]): Layout {
   });
   return {
     places,
-    litter: [...litter, ...markers],
+    leftovers: [...leftovers, ...markers],
     rescues,
     lastRevision: values[0]?.revision ?? 0,
   };

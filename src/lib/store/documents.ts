@@ -1,55 +1,40 @@
 import * as v from "valibot";
 
-import { isDay, type Day } from "../dates";
-import { DraftSchema, type Draft } from "../records/draft";
+import { isDay } from "../dates";
+import { DraftSchema } from "../records/draft";
 import { EntrySchema } from "../records/entry";
-import { entriesOfMonth, type Months } from "../records/months";
+import { migrate, type MigrationContext } from "../records/migrations";
+import { entriesOfMonth } from "../records/months";
 import {
   CalendarPrefSchema,
   DeviceNotesSchema,
   NewerSchema,
   SettingsSchema,
-  type CalendarPref,
-  type DeviceNotes,
-  type Settings,
 } from "../records/settings";
 import { TaskSchema } from "../records/task";
-import { pageOf, type TaskPages } from "../records/task-pages";
+import { pageOf } from "../records/task-pages";
+import { VersionSetSchema } from "../records/version";
 import type { Changes } from "../storage/disk";
 import { fromParts } from "../storage/parts";
+import { changedKeys, type Data } from "./data";
 
-/** Everything the app stores. */
-export type Data = {
-  entries: Months;
-  tasks: TaskPages;
-  drafts: Record<Day, Draft>;
-  calendarPrefs: CalendarPref[];
-  settings: Settings;
-  device: DeviceNotes;
-};
-
-// A shelf holds one document for each of its keys, such as `entries/2027-01`.
-const SHELVES = ["entries", "tasks", "drafts"] as const;
-const SINGLES = ["calendarPrefs", "settings", "device"] as const;
+export { emptyData, type Data } from "./data";
 
 export type Section = keyof Data;
 
-export function emptyData(settings: Settings): Data {
-  return { entries: {}, tasks: {}, drafts: {}, calendarPrefs: [], settings, device: {} };
-}
+// A collection has one document for each of its keys, such as `entries/2027-01`.
+const COLLECTIONS = ["entries", "tasks", "drafts", "versions"] as const;
+const SINGLES = ["calendarPrefs", "settings", "device", "removedIds"] as const;
+
+const IdsSchema = v.array(v.string());
 
 /** A copy that documents can be loaded into. */
-export function withOwnShelves(data: Data): Data {
-  return {
-    ...data,
-    entries: { ...data.entries },
-    tasks: { ...data.tasks },
-    drafts: { ...data.drafts },
-  };
+export function withOwnCollections(data: Data): Data {
+  return { ...data, ...Object.fromEntries(COLLECTIONS.map((name) => [name, { ...data[name] }])) };
 }
 
-export function documentName(shelf: (typeof SHELVES)[number], key: string): string {
-  return `${shelf}/${key}`;
+export function documentName(collection: (typeof COLLECTIONS)[number], key: string): string {
+  return `${collection}/${key}`;
 }
 
 export function splitName(name: string): { section: string; key: string } {
@@ -60,11 +45,10 @@ export function splitName(name: string): { section: string; key: string } {
 /** The documents that differ, told by identity. */
 export function changesBetween(before: Data, after: Data): Changes {
   const changes = new Map<string, unknown>();
-  for (const shelf of SHELVES) {
-    const [old, next] = [before[shelf], after[shelf]];
-    if (old === next) continue;
-    for (const key in next) if (next[key] !== old[key]) changes.set(`${shelf}/${key}`, next[key]);
-    for (const key in old) if (!(key in next)) changes.set(`${shelf}/${key}`, null);
+  for (const name of COLLECTIONS) {
+    for (const key of changedKeys<unknown>(before[name], after[name])) {
+      changes.set(documentName(name, key), after[name][key] ?? null);
+    }
   }
   for (const name of SINGLES) if (before[name] !== after[name]) changes.set(name, after[name]);
   return changes;
@@ -75,6 +59,7 @@ export function loadDocument(
   data: Data,
   name: string,
   parts: readonly string[],
+  context: MigrationContext,
 ): "sound" | "corrupt" | "newer" {
   let value: unknown;
   try {
@@ -83,58 +68,55 @@ export function loadDocument(
     return "corrupt";
   }
   if (v.is(NewerSchema, value)) return "newer";
-  return value === null || loadValue(data, name, value) ? "sound" : "corrupt";
+  return value === null || loadValue(data, name, value, context) ? "sound" : "corrupt";
 }
 
-function loadValue(data: Data, name: string, value: unknown): boolean {
+function loadValue(data: Data, name: string, value: unknown, context: MigrationContext): boolean {
   const { section, key } = splitName(name);
+
+  function loadOne<Value>(schema: v.GenericSchema<unknown, Value>, keep: (value: Value) => void) {
+    const parsed = v.safeParse(schema, migrate(section, value, context));
+    if (parsed.success) keep(parsed.output);
+    return parsed.success;
+  }
+
+  /** One bad record does not take its neighbours with it. `keep` returns the records it took. */
+  function loadList<Item>(schema: v.GenericSchema<unknown, Item>, keep: (items: Item[]) => Item[]) {
+    if (!Array.isArray(value)) return false;
+    const items: Item[] = [];
+    for (const item of value) {
+      const parsed = v.safeParse(schema, migrate(section, item, context));
+      if (parsed.success) items.push(parsed.output);
+    }
+    return keep(items).length === value.length;
+  }
+
   switch (section) {
     case "entries":
-      return loadList(EntrySchema, value, (records) => {
+      return loadList(EntrySchema, (records) => {
         const entries = entriesOfMonth(key, records);
         if (entries.length > 0) data.entries[key] = entries;
         return entries;
       });
     case "tasks":
-      return loadList(TaskSchema, value, (records) => {
+      return loadList(TaskSchema, (records) => {
         const tasks = records.filter((task) => pageOf(task) === key);
         if (tasks.length > 0) data.tasks[key] = tasks;
         return tasks;
       });
     case "calendarPrefs":
-      return loadList(CalendarPrefSchema, value, (prefs) => (data.calendarPrefs = prefs));
+      return loadList(CalendarPrefSchema, (prefs) => (data.calendarPrefs = prefs));
     case "drafts":
-      return isDay(key) && loadOne(DraftSchema, value, (draft) => (data.drafts[key] = draft));
+      return isDay(key) && loadOne(DraftSchema, (draft) => (data.drafts[key] = draft));
+    case "versions":
+      return loadOne(VersionSetSchema, (set) => (data.versions[key] = set));
     case "settings":
-      return loadOne(SettingsSchema, value, (settings) => (data.settings = settings));
+      return loadOne(SettingsSchema, (settings) => (data.settings = settings));
     case "device":
-      return loadOne(DeviceNotesSchema, value, (notes) => (data.device = notes));
+      return loadOne(DeviceNotesSchema, (notes) => (data.device = notes));
+    case "removedIds":
+      return loadOne(IdsSchema, (ids) => (data.removedIds = ids));
     default:
       return true;
   }
-}
-
-function loadOne<Value>(
-  schema: v.GenericSchema<unknown, Value>,
-  value: unknown,
-  keep: (value: Value) => void,
-): boolean {
-  const parsed = v.safeParse(schema, value);
-  if (parsed.success) keep(parsed.output);
-  return parsed.success;
-}
-
-/** One bad record does not take its neighbours with it. `keep` returns the records it took. */
-function loadList<Item>(
-  schema: v.GenericSchema<unknown, Item>,
-  value: unknown,
-  keep: (items: Item[]) => Item[],
-): boolean {
-  if (!Array.isArray(value)) return false;
-  const items: Item[] = [];
-  for (const item of value) {
-    const parsed = v.safeParse(schema, item);
-    if (parsed.success) items.push(parsed.output);
-  }
-  return keep(items).length === value.length;
 }

@@ -161,3 +161,26 @@ test("data from a newer version is left alone", async () => {
   });
   expect(storage.writes).toEqual([]);
 });
+
+test("a subscriber that throws fails no save, and the others still hear of it", async () => {
+  const { diary, store } = await openServices();
+  const heard = [];
+  store.subscribe(() => {
+    throw new Error("Broken");
+  });
+  store.subscribe(() => heard.push(allEntries(store.get().data.entries).length));
+  expect([(await diary.save(OLD.date, { summary: "New" })).ok, heard]).toEqual([true, [1]]);
+});
+
+test("a kill at any write of an erase leaves everything or nothing", async () => {
+  const entries = sampleEntries({ days: 90, kind: "lines" });
+  for (let writes = 0, isDone = false; !isDone; writes++) {
+    const { store, storage } = await openServices({
+      storage: createFakeStorage(await storedValues({ entries })),
+    });
+    storage.writesLeft = writes;
+    isDone = (await store.erase()).ok;
+    expect(await afterRestart(storage)).toEqual(writes === 0 ? entries : []);
+    if (writes > 0) expect(storage.values.size).toBe(0);
+  }
+});

@@ -1,0 +1,102 @@
+import type { Day, Stamp } from "../dates";
+import { draftWhere, unsavedFields, withDraft, type Draft } from "../records/draft";
+import type { Entry } from "../records/entry";
+import { changedFields, fieldsOf, hasFields, isBlank, textsOf } from "../records/fields";
+import { entryOn } from "../records/months";
+import { textsOfDay, type Version, type VersionCause, type VersionSet } from "../records/version";
+import { losesWords } from "../records/words";
+import { changedKeys, changedRecords, dayIn, type Data } from "./data";
+
+/** What a recipe may say about its write. One that says nothing still loses no word. */
+export type Intent = {
+  cause: VersionCause;
+  /** Drafts as their writer has edited them. Backspacing makes no version. */
+  retyped: Map<Day, Draft | undefined>;
+  /** Writing from outside the saved data, to keep unless its day already holds its words. */
+  setAside: Version[];
+};
+
+export function blankIntent(): Intent {
+  return { cause: "save", retyped: new Map(), setAside: [] };
+}
+
+/** Drops from the drafts of the changed days whatever their entries now hold. */
+export function withoutSpentDrafts(saved: Data, next: Data): Data {
+  let { drafts } = next;
+  const written = changedRecords(saved.entries, next.entries).into.map(({ date }) => date);
+  for (const date of [...written, ...changedKeys(saved.drafts, drafts)]) {
+    const draft = drafts[date];
+    if (!draft) continue;
+    const unsaved = unsavedFields(entryOn(next.entries, date), draft);
+    const rest = draftWhere(draft, (name) => name in unsaved);
+    if (rest === draft) continue;
+    const { [date]: _spent, ...others } = drafts;
+    drafts = rest ? { ...others, [date]: rest } : others;
+  }
+  return { ...next, drafts };
+}
+
+/** What the change from `saved` to `next` takes away, a version for each day. */
+export function displacedVersions(saved: Data, next: Data, intent: Intent): Version[] {
+  const { out, into } = changedRecords(saved.entries, next.entries);
+  const draftDates = changedKeys(saved.drafts, next.drafts);
+  const successors = new Map(into.map((entry) => [entry.id, entry]));
+  const movedDrafts = new Set(draftDates.map((date) => next.drafts[date]?.fields));
+  // A plain edit keeps only lost words. Anything else must be undoable, a deleted sticker too.
+  const isEdit = intent.cause === "save" || intent.cause === "typing";
+
+  function isEntryDisplaced(entry: Entry): boolean {
+    if (!isEdit) return true;
+    const successor = successors.get(entry.id) ?? entryOn(next.entries, entry.date);
+    return losesWords(textsOf(entry), textsOf(fieldsOf(successor)));
+  }
+
+  function isDraftDisplaced(date: Day, { fields }: Draft): boolean {
+    if (isBlank(fields) || movedDrafts.has(fields)) return false;
+    const { entry, draft } = dayIn(next, date);
+    const shown = withDraft(entry, draft);
+    if (!hasFields(changedFields(shown, fields))) return false;
+    return !isEdit || losesWords(textsOf(fields), textsOf(shown));
+  }
+
+  const byDate = new Map<Day, Version>();
+  for (const entry of out.filter(isEntryDisplaced)) {
+    byDate.set(entry.date, { date: entry.date, entry });
+  }
+  for (const date of new Set([...draftDates, ...intent.retyped.keys()])) {
+    const draft = intent.retyped.has(date) ? intent.retyped.get(date) : saved.drafts[date];
+    if (draft && isDraftDisplaced(date, draft))
+      byDate.set(date, { ...byDate.get(date), date, draft });
+  }
+  const displaced = [...byDate.values()];
+  return [...displaced, ...notHeld(intent.setAside, next, displaced)];
+}
+
+/** The set that is to hold these versions. */
+export function versionSetOf(
+  data: Data,
+  versions: Version[],
+  cause: VersionCause,
+  at: Stamp,
+): VersionSet {
+  const serial = Object.values(data.versions).reduce((last, set) => Math.max(last, set.serial), 0);
+  return { serial: serial + 1, cause, at, dayOfUse: data.device.daysOfUse?.count ?? 0, versions };
+}
+
+function notHeld(
+  offered: readonly Version[],
+  next: Data,
+  displaced: readonly Version[],
+): Version[] {
+  if (offered.length === 0) return [];
+  const earlier = new Map<Day, Version[]>();
+  for (const version of displaced.concat(
+    Object.values(next.versions).flatMap((set) => set.versions),
+  )) {
+    earlier.set(version.date, [...(earlier.get(version.date) ?? []), version]);
+  }
+  return offered.filter((version) => {
+    const holders = [dayIn(next, version.date), ...(earlier.get(version.date) ?? [])];
+    return holders.every((holder) => losesWords(textsOfDay(version), textsOfDay(holder)));
+  });
+}

@@ -1,0 +1,71 @@
+import { expect, test } from "bun:test";
+
+import { entryOf } from "../../../scripts/samples/entries";
+import { openDiary } from "../../../tests/fakes/diary";
+
+const TODAY = "2027-01-27";
+
+function page(word, length = 10_000) {
+  return `${word} `.repeat(length).slice(0, length).trim();
+}
+
+function leaveRoom(storage, room) {
+  storage.capacity = [...storage.values.values()].join("").length + room;
+}
+
+test("with room for 15,000 characters, a draft of 10,000 is saved", async () => {
+  const app = await openDiary([entryOf("2027-01-02", { body: page("older", 50_000) })]);
+  leaveRoom(app.storage, 15_000);
+  app.drafts.type(TODAY, { body: page("new") });
+  await app.drafts.flush();
+  expect((await app.writing.saveAll(TODAY)).ok).toBe(true);
+  const later = await app.restart();
+  expect([later.on(TODAY).body, later.drafts.dates()]).toEqual([page("new"), []]);
+});
+
+test("a draft that gave up its room for a save that then failed is still there", async () => {
+  const app = await openDiary();
+  app.drafts.type(TODAY, { body: page("new") });
+  await app.drafts.flush();
+  leaveRoom(app.storage, 0);
+  expect((await app.writing.saveAll(TODAY)).error).toBe("storageFull");
+  expect((await app.restart()).drafts.shown(TODAY).body).toBe(page("new"));
+
+  app.storage.failsToWrite = (key) => key.includes("drafts") && !app.storage.values.has(key);
+  expect((await app.writing.saveAll(TODAY)).ok).toBe(false);
+  expect([app.drafts.shown(TODAY).body, app.drafts.get().atRisk]).toEqual([page("new"), true]);
+});
+
+async function withThreeVersions() {
+  const dates = ["2027-01-01", "2027-01-02", "2027-01-03"];
+  const app = await openDiary(dates.map((date) => entryOf(date, { body: page("gone") })));
+  for (const date of dates) await app.diary.remove(date);
+  leaveRoom(app.storage, 0);
+  return app;
+}
+
+test("the oldest versions give way to new words", async () => {
+  const app = await withThreeVersions();
+  expect((await app.diary.save(TODAY, { body: page("new", 5000) })).ok).toBe(true);
+  const kept = (await app.restart()).earlier().map(([, date]) => date);
+  expect(kept).toEqual(["2027-01-03", "2027-01-02"]);
+});
+
+test("no version gives way to a write that does not fit anyway", async () => {
+  const app = await withThreeVersions();
+  expect((await app.diary.save(TODAY, { body: page("new", 90_000) })).error).toBe("storageFull");
+  expect((await app.restart()).earlier()).toHaveLength(3);
+});
+
+test("with no room for a version, a delete asks before it goes on without one", async () => {
+  const app = await openDiary([
+    entryOf(TODAY, { body: page("long") }),
+    entryOf("2027-01-02", { mood: 1 }),
+  ]);
+  leaveRoom(app.storage, 0);
+  expect((await app.diary.remove(TODAY)).error).toBe("storageFull");
+  expect(app.on(TODAY)).toBeDefined();
+  app.noRoom.mayGoOn = true;
+  expect((await app.diary.remove(TODAY)).ok).toBe(true);
+  expect([app.on(TODAY), app.earlier(), app.noRoom.asked]).toEqual([undefined, [], 2]);
+});
