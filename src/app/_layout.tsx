@@ -3,25 +3,32 @@ import { Platform } from "react-native";
 
 import { Gate } from "@/components/shell/gate";
 import { Providers } from "@/components/shell/providers";
+import { NoRoomQuestion } from "@/components/versions/no-room-question";
 
 export { CrashPage as ErrorBoundary } from "@/components/shell/crash-page";
 
 // A link straight into an editor still has the tabs behind it.
 export const unstable_settings = { anchor: "(tabs)" };
 
-// A browser would take the screen behind a plain modal out of layout, and its list would lose its place.
-const EDITOR = { presentation: Platform.OS === "web" ? "transparentModal" : "modal" } as const;
+// A browser would take the screen behind a plain one out of layout, and its list would lose its place.
+const isWeb = Platform.OS === "web";
+const PAGE = { headerShown: false, presentation: isWeb ? "transparentModal" : "card" } as const;
+const EDITOR = { presentation: isWeb ? "transparentModal" : "modal" } as const;
+// A back swipe from anywhere on the screen would fight the turning of pages.
+const DAY = { fullScreenGestureEnabled: false };
 
 export default function RootLayout() {
   return (
     <Providers>
       <Gate>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={PAGE}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="day/[date]" options={DAY} />
           <Stack.Screen name="entry/[date]" options={EDITOR} />
           <Stack.Screen name="task/[id]" options={EDITOR} />
           <Stack.Screen name="event/[id]" options={EDITOR} />
         </Stack>
+        <NoRoomQuestion />
       </Gate>
     </Providers>
   );

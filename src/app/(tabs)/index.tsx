@@ -4,6 +4,7 @@ import { TodayEvents } from "@/components/calendar/today-events";
 import { DamageNotice } from "@/components/shell/damage-notice";
 import { TodayTasks } from "@/components/tasks/today-tasks";
 import { OnThisDay } from "@/components/today/on-this-day";
+import { WeekStrip } from "@/components/today/week-strip";
 import { WritingDesk } from "@/components/today/writing-desk";
 import { Page, PageScroll } from "@/components/ui/page";
 import { PageHeader } from "@/components/ui/page-header";
@@ -20,6 +21,7 @@ export default function TodayRoute() {
       <PageScroll clearance={160}>
         <DamageNotice />
         <SafetyCopyOffer />
+        <WeekStrip />
         <WritingDesk />
         <BackupBanner />
         <TodayTasks />

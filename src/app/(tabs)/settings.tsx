@@ -4,6 +4,7 @@ import { HelpLinks } from "@/components/settings/help-links";
 import { Preferences } from "@/components/settings/preferences";
 import { Page, PageScroll } from "@/components/ui/page";
 import { PageHeader } from "@/components/ui/page-header";
+import { VersionsRow } from "@/components/versions/versions-row";
 import { useI18n } from "@/lib/live/i18n";
 
 export default function SettingsRoute() {
@@ -13,6 +14,7 @@ export default function SettingsRoute() {
       <PageHeader title={t("shell.settings")} />
       <PageScroll>
         <BackupSection />
+        <VersionsRow />
         <Preferences />
         <HelpLinks />
         <DeleteAllButton />

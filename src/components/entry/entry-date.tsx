@@ -1,14 +1,14 @@
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Day } from "@/lib/dates";
 import type { DiaryError } from "@/lib/diary/actions";
-import { drafts, useEntry, writing } from "@/lib/live/diary";
-import { useCell } from "@/lib/live/hooks";
+import { diary, drafts, useDrafts, writing } from "@/lib/live/diary";
+import { useData } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
-import { useToday } from "@/lib/live/now";
+import { hasFields } from "@/lib/records/fields";
 import { TOUCH } from "@/lib/theme";
 
 import { DateSheet } from "../dates/date-sheet";
@@ -16,6 +16,7 @@ import { DraftMark } from "../diary/draft-mark";
 import { ask } from "../ui/dialog";
 import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
+import { toast } from "../ui/toast";
 import { Touchable } from "../ui/touchable";
 
 type Props = { date: Day; onRefuse: (error: DiaryError) => void };
@@ -23,24 +24,24 @@ type Props = { date: Day; onRefuse: (error: DiaryError) => void };
 /** The entry's date, which is also the way to another day. */
 export function EntryDate({ date, onRefuse }: Props) {
   const { t, format } = useI18n();
-  const today = useToday();
-  const isSaved = useEntry(date) !== undefined;
-  const isDraft = useCell(drafts, (all) => all.drafts[date] !== undefined);
+  const navigation = useNavigation();
+  const months = useData((data) => data.entries);
+  const isDraft = useDrafts(() => hasFields(drafts.unsaved(date)));
   const [isPicking, setPicking] = useState(false);
 
+  function show(day: Day) {
+    if (navigation.isFocused()) router.setParams({ date: day, caret: undefined });
+  }
+
   async function whatToDo(to: Day): Promise<"move" | "open" | undefined> {
+    if (!diary.isOccupied(date)) return "open";
     const day = format.day(to, "full");
-    const open = { value: "open", label: t("entry.openDay"), kind: "soft" } as const;
-    const draftStays = writing.hasUnsaved(date) ? t("entry.draftStays") : undefined;
-    if (writing.isOccupied(to)) {
-      return ask({ title: t("entry.occupied", { day }), message: draftStays, choices: [open] });
-    }
-    if (to > today) return void onRefuse("future");
-    if (!isSaved) return "move";
-    return ask({
-      title: t("entry.moveTitle", { day }),
-      choices: [{ value: "move", label: t("entry.move") }, open],
-    });
+    const open = { value: "open", label: t("entry.openDay") } as const;
+    const move = { value: "move", label: t("entry.move"), kind: "soft" } as const;
+    const message = isDraft ? t("entry.draftStays") : undefined;
+    return diary.isOccupied(to)
+      ? ask({ title: t("entry.occupied", { day }), message, choices: [open] })
+      : ask({ title: t("entry.moveTitle", { day }), message, choices: [open, move] });
   }
 
   async function goTo(to: Day) {
@@ -48,10 +49,17 @@ export function EntryDate({ date, onRefuse }: Props) {
     const answer = to === date ? undefined : await whatToDo(to);
     if (answer === undefined) return;
     if (answer === "move") {
-      const result = await writing.moveDay(date, to);
+      const result = await writing.move(date, to);
       if (!result.ok) return onRefuse(result.error);
+      toast(t("entry.moved", { day: format.day(to, "long") }), () => moveBack(to));
     }
-    router.setParams({ date: to });
+    show(to);
+  }
+
+  async function moveBack(from: Day) {
+    const result = await writing.move(from, date);
+    if (result.ok) show(date);
+    return result;
   }
 
   return (
@@ -78,6 +86,7 @@ export function EntryDate({ date, onRefuse }: Props) {
         <DateSheet
           title={t("entry.date")}
           selected={[date]}
+          diary={months}
           onPick={goTo}
           onClose={() => setPicking(false)}
         />

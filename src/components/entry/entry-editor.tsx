@@ -1,129 +1,87 @@
-import { useEffect, useState } from "react";
-import { FormProvider, useForm } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { useEffect, useRef, useState } from "react";
 
 import type { Day } from "@/lib/dates";
-import type { Change, DiaryError } from "@/lib/diary/actions";
-import { drafts, useEntry, writing } from "@/lib/live/diary";
-import { useCell } from "@/lib/live/hooks";
+import type { DiaryError } from "@/lib/diary/actions";
+import { KEPT_DAYS } from "@/lib/diary/versions";
+import { drafts, useDrafts, useEntry, useWritingDay, writing } from "@/lib/live/diary";
 import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
-import { GRATITUDE_ITEMS, SCALES, type Fields } from "@/lib/records/entry";
-import type { Result } from "@/lib/result";
-import { BODY_LIMIT, NOTE_LIMIT } from "@/lib/text";
+import { isFuture } from "@/lib/records/draft";
+import { changedFields, fieldsOf, hasFields } from "@/lib/records/fields";
 
-import { useOfferRestore } from "../diary/use-offer-restore";
 import { Button } from "../ui/button";
-import { Card } from "../ui/card";
 import { confirm } from "../ui/dialog";
 import { EditorPage } from "../ui/editor-page";
-import { FormField } from "../ui/form-field";
 import { useLeaveGuard } from "../ui/leave-guard";
-import { Section } from "../ui/section";
+import type { Caret } from "./continue-entry";
 import { EntryDate } from "./entry-date";
-import { LineAndSticker } from "./line-and-sticker";
-import { ScaleField } from "./scale-field";
+import { EntryForm } from "./entry-form";
+import { useOfferUndo } from "./use-offer-undo";
+import { useReportSave } from "./use-report-save";
 
-const GRATITUDE = Array.from({ length: GRATITUDE_ITEMS }, (_, index) => index);
-
-/** Mount it with `key={date}`: the form starts from what that day holds. */
-export function EntryEditor({ date }: { date: Day }) {
+export function EntryEditor({ date, caret }: { date: Day; caret?: Caret }) {
   const { t } = useI18n();
   const entry = useEntry(date);
   const today = useToday();
-  const [{ values, onType }] = useState(() => writing.openForm(date));
-  const form = useForm<Fields>({ defaultValues: withEveryGratitudeItem(values) });
-  const hasChanges = useCell(drafts, (all) => all.drafts[date]?.form !== undefined);
-  const leave = useLeaveGuard(hasChanges, () => writing.discardForm(date));
-  const offerRestore = useOfferRestore();
-  const [error, setError] = useState<DiaryError>();
-
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback(state) {
-          setError(undefined);
-          onType(state.values);
-        },
-      }),
-    [subscribe, onType],
+  const carried = useCarriedLine(date);
+  const hasChanges = useDrafts(() =>
+    hasFields(changedFields({ ...fieldsOf(entry), ...carried }, drafts.shown(date))),
   );
+  const isTooEarly = useDrafts(() => !entry && isFuture(date, today, drafts.on(date)));
+  const leave = useLeaveGuard(hasChanges, discard);
+  const offerUndo = useOfferUndo();
+  const reportSave = useReportSave();
+  const [failure, setFailure] = useState<{ date: Day; error: DiaryError }>();
 
-  function finish(result: Result<Change, DiaryError>) {
-    if (!result.ok) return setError(result.error);
-    offerRestore(result.value);
-    leave();
+  // A slow write can end after the editor has turned to another day.
+  const shownDate = useRef(date);
+  useEffect(() => {
+    shownDate.current = date;
+    return () => void drafts.leave();
+  }, [date]);
+
+  async function save() {
+    const result = await writing.saveAll(date);
+    if (!result.ok) return setFailure({ date, error: result.error });
+    reportSave(result.value);
+    if (shownDate.current === date) leave();
+  }
+
+  async function discard() {
+    offerUndo("discarded", await writing.discard(date, carried));
   }
 
   async function remove() {
     const isSure = await confirm({
       title: t("entry.deleteTitle"),
-      message: t("entry.deleteMessage"),
+      message: t("entry.deleteMessage", { count: KEPT_DAYS }),
       action: t("common.delete"),
     });
-    if (isSure) finish(await writing.deleteDay(date));
+    if (!isSure) return;
+    const result = await writing.remove(date);
+    if (!result.ok) return setFailure({ date, error: result.error });
+    offerUndo("deleted", result);
+    if (shownDate.current === date) leave();
   }
 
-  const problem = error ?? (!entry && date > today ? "future" : undefined);
+  const problem = failure?.date === date ? failure.error : isTooEarly ? "future" : undefined;
   return (
-    <FormProvider {...form}>
-      <EditorPage
-        title={t(entry ? "entry.title" : "entry.newTitle")}
-        error={problem && t(`errors.${problem}`)}
-        onSave={async () => finish(await writing.saveForm(date))}
-      >
-        <EntryDate date={date} onRefuse={setError} />
-        <LineAndSticker date={date} />
-        <FormField
-          bare
-          paper
-          multiline
-          name="body"
-          label={t("entry.body")}
-          placeholder={t("entry.bodyPrompt")}
-          limit={BODY_LIMIT}
-          style={styles.body}
-        />
-        <Card style={styles.scales}>
-          {SCALES.map((scale) => (
-            <ScaleField key={scale} scale={scale} />
-          ))}
-        </Card>
-        <Section title={t("entry.gratitude")}>
-          {GRATITUDE.map((index) => (
-            <FormField
-              key={index}
-              bare
-              wraps
-              name={`gratitude.${index}`}
-              label={t("entry.gratitudeItem", { number: index + 1 })}
-              placeholder={`${index + 1}.`}
-              limit={NOTE_LIMIT}
-            />
-          ))}
-        </Section>
-        <FormField
-          multiline
-          name="reflection"
-          label={t("entry.reflection")}
-          placeholder={t("entry.reflectionPrompt")}
-          limit={NOTE_LIMIT}
-          style={styles.reflection}
-        />
-        {entry && <Button kind="danger" label={t("common.delete")} onPress={remove} />}
-      </EditorPage>
-    </FormProvider>
+    <EditorPage
+      title={t(entry ? "entry.title" : "entry.newTitle")}
+      error={problem && t(`errors.${problem}`)}
+      onSave={save}
+    >
+      <EntryDate date={date} onRefuse={(error) => setFailure({ date, error })} />
+      <EntryForm key={date} date={date} caret={caret} onType={() => setFailure(undefined)} />
+      {hasChanges && <Button kind="neutral" label={t("entry.discardDraft")} onPress={discard} />}
+      {entry && <Button kind="danger" label={t("common.delete")} onPress={remove} />}
+    </EditorPage>
   );
 }
 
-function withEveryGratitudeItem(values: Fields): Fields {
-  return { ...values, gratitude: GRATITUDE.map((index) => values.gratitude[index] ?? "") };
+/** The unsaved line that Today showed as the editor opened. Discarding here leaves it there. */
+function useCarriedLine(date: Day) {
+  const writingDay = useWritingDay();
+  const [carried] = useState(() => ({ date: writingDay, line: writing.unsavedLine(writingDay) }));
+  return carried.date === date ? carried.line : {};
 }
-
-const styles = StyleSheet.create({
-  body: { minHeight: 160 },
-  scales: { gap: 16 },
-  reflection: { minHeight: 96 },
-});

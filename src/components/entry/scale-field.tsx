@@ -8,6 +8,7 @@ import { useTheme } from "@/lib/live/theme";
 import { STEPS, type Fields, type Scale } from "@/lib/records/entry";
 import { RADIUS, TOUCH } from "@/lib/theme";
 
+import { MoodRow } from "../mood/mood-row";
 import { pick, themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
@@ -24,7 +25,7 @@ export function ScaleField({ scale }: { scale: Scale }) {
   } = useController<Fields, Scale>({ name: scale });
 
   return (
-    <View role="group" aria-label={t(`scales.${scale}`)} style={styles.scale}>
+    <View style={styles.scale}>
       <View style={styles.words}>
         <Text variant="label">{t(`scales.${scale}`)}</Text>
         <Text variant={value ? "label" : "caption"} tone={value ? "accentInk" : "muted"}>
@@ -33,27 +34,31 @@ export function ScaleField({ scale }: { scale: Scale }) {
             : `${stepWord(t, scale, 1)} – ${stepWord(t, scale, 5)}`}
         </Text>
       </View>
-      <View style={styles.steps}>
-        {STEPS.map((step) => (
-          <Touchable
-            key={step}
-            aria-label={`${spokenStep(t, scale, step)}, ${stepWord(t, scale, step)}`}
-            pressed={step === value}
-            onPress={() => onChange(step === value ? null : step)}
-            style={pick(styles, "step", { chosen: step === value })}
-          >
-            <Svg aria-hidden width={DOT_BOX} height={DOT_BOX}>
-              <Circle
-                cx={DOT_BOX / 2}
-                cy={DOT_BOX / 2}
-                r={scale === "mood" ? 11 : 2 + step * 2}
-                fill={scale === "mood" ? palette.moods[step - 1] : palette.muted}
-                opacity={value === null || step === value ? 1 : 0.35}
-              />
-            </Svg>
-          </Touchable>
-        ))}
-      </View>
+      {scale === "mood" ? (
+        <MoodRow value={value} onChange={onChange} />
+      ) : (
+        <View role="group" aria-label={t(`scales.${scale}`)} style={styles.steps}>
+          {STEPS.map((step) => (
+            <Touchable
+              key={step}
+              aria-label={`${spokenStep(t, scale, step)}, ${stepWord(t, scale, step)}`}
+              pressed={step === value}
+              onPress={() => onChange(step === value ? null : step)}
+              style={pick(styles, "step", { chosen: step === value })}
+            >
+              <Svg aria-hidden width={DOT_BOX} height={DOT_BOX}>
+                <Circle
+                  cx={DOT_BOX / 2}
+                  cy={DOT_BOX / 2}
+                  r={2 + step * 2}
+                  fill={palette.muted}
+                  opacity={value === null || step === value ? 1 : 0.35}
+                />
+              </Svg>
+            </Touchable>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

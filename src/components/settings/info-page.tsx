@@ -12,6 +12,20 @@ import { Text } from "../ui/text";
 
 /** A page to read, opened from Settings. */
 export function InfoPage({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <SettingsPage>
+      <PageScroll>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {children}
+      </PageScroll>
+    </SettingsPage>
+  );
+}
+
+/** The frame of a page below Settings, with the way back. */
+export function SettingsPage({ children }: { children: ReactNode }) {
   const { t } = useI18n();
   return (
     <Page>
@@ -22,12 +36,7 @@ export function InfoPage({ title, children }: { title: string; children: ReactNo
           onPress={() => router.dismissTo("/settings")}
         />
       </View>
-      <PageScroll>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {children}
-      </PageScroll>
+      {children}
     </Page>
   );
 }

@@ -1,106 +1,120 @@
-import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Day } from "@/lib/dates";
-import type { DiaryError } from "@/lib/diary/actions";
-import { drafts, useEntry, writing } from "@/lib/live/diary";
-import { useCell } from "@/lib/live/hooks";
+import type { DiaryError, DiaryResult } from "@/lib/diary/actions";
+import { drafts, useDrafts, useEntry, writing } from "@/lib/live/diary";
 import { useI18n } from "@/lib/live/i18n";
-import { useToday } from "@/lib/live/now";
-import { draftLine } from "@/lib/records/draft";
-import { LINE_LIMIT } from "@/lib/text";
 
-import { openEntry } from "../diary/open-entry";
-import { useOfferRestore } from "../diary/use-offer-restore";
+import { continueEntry } from "../entry/continue-entry";
+import { OverflowButton } from "../entry/overflow-button";
+import { useReportSave } from "../entry/use-report-save";
+import { MoodRow } from "../mood/mood-row";
 import { StickerOffers } from "../stickers/sticker-offers";
 import { StickerPicker } from "../stickers/sticker-picker";
 import { StickerSlot } from "../stickers/sticker-slot";
 import { usePlaceSticker } from "../stickers/use-place-sticker";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
-import { Field } from "../ui/field";
 import { Notice } from "../ui/notice";
-import { toast } from "../ui/toast";
+import { Section } from "../ui/section";
 import { EntrySummary } from "./entry-summary";
+import { LineField } from "./line-field";
 import { LineStatus } from "./line-status";
 
-/** A day's line and sticker: all that most days need. */
+/** A day's line, sticker and mood: all that most days need. */
 export function LineCard({ date }: { date: Day }) {
-  const { t, format } = useI18n();
-  const today = useToday();
+  const { t } = useI18n();
   const entry = useEntry(date);
-  const typed = useCell(drafts, (all) => draftLine(all.drafts[date]));
-  const isFocused = useIsFocused();
-  const placeSticker = usePlaceSticker();
-  const offerRestore = useOfferRestore();
+  const typed = useDrafts(() => drafts.unsaved(date).summary);
+  const placeSticker = usePlaceSticker({ withLine: true });
+  const reportSave = useReportSave();
   const [error, setError] = useState<DiaryError>();
   const [isPicking, setPicking] = useState(false);
 
   const line = typed ?? entry?.summary ?? "";
+  const body = entry?.body ?? "";
   const sticker = entry?.stickerId ?? null;
+  const isDraft = typed !== undefined;
 
-  function type(text: string) {
-    setError(undefined);
-    writing.typeLine(date, text);
+  function finish(result: DiaryResult) {
+    setError(result.ok ? undefined : result.error);
+    if (result.ok) reportSave(result.value);
   }
 
-  async function save() {
-    const result = await writing.saveLine(date);
-    setError(result.ok ? undefined : result.error);
-    if (!result.ok) return;
-    offerRestore(result.value);
-    // The card now turns to the new day, and its empty field must not read as a loss.
-    if (date !== today && result.value.after)
-      toast(t("today.savedTo", { date: format.day(date, "long") }));
+  function save() {
+    void writing.saveLine(date).then(finish);
+  }
+
+  function pick() {
+    writing.day.hold(date);
+    setPicking(true);
+  }
+
+  function choose(id: string | null) {
+    setError(undefined);
+    void placeSticker(date, id);
   }
 
   return (
-    <Card>
-      <LineStatus entry={entry} typed={typed} />
-      <View style={styles.line}>
-        <StickerSlot id={sticker} date={date} onPress={() => setPicking(true)} />
-        <View style={styles.field}>
-          <Field
-            bare
-            wraps
-            label={t("entry.line")}
-            placeholder={t("today.prompt")}
-            limit={LINE_LIMIT}
-            autoFocus={isFocused && !entry}
-            value={line}
-            onChangeText={type}
-            onSubmitEditing={save}
+    <>
+      <Card>
+        <LineStatus date={date} isSaved={entry !== undefined} isDraft={isDraft} />
+        <View style={styles.line}>
+          <StickerSlot id={sticker} date={date} onPress={pick} />
+          <View style={styles.field}>
+            <LineField
+              date={date}
+              line={line}
+              isNew={!entry}
+              onType={() => setError(undefined)}
+              onSubmit={save}
+            />
+          </View>
+        </View>
+        <OverflowButton date={date} onMoved={() => continueEntry(date, "end")} />
+        <StickerOffers
+          date={date}
+          line={line}
+          body={body}
+          chosen={sticker}
+          onChoose={choose}
+          onShowAll={pick}
+        />
+        {error && <Notice kind="error" message={t(`errors.${error}`)} />}
+        <View style={styles.actions}>
+          <Button
+            kind="soft"
+            label={t("today.writeMore")}
+            onPress={() => continueEntry(date, "paragraph")}
+            style={styles.action}
+          />
+          <Button
+            kind={entry && !isDraft ? "neutral" : "solid"}
+            label={t("common.save")}
+            onPress={save}
+            style={styles.action}
           />
         </View>
-      </View>
-      <StickerOffers
-        date={date}
-        line={line}
-        body={entry?.body ?? ""}
-        chosen={sticker}
-        onChoose={(id) => placeSticker(date, id)}
-        onShowAll={() => setPicking(true)}
-      />
-      {error && <Notice kind="error" message={t(`errors.${error}`)} />}
-      <View style={styles.actions}>
-        <Button
-          kind="soft"
-          label={t("today.writeMore")}
-          onPress={() => openEntry(date)}
-          style={styles.action}
+        {entry && <EntrySummary entry={entry} />}
+        {isPicking && (
+          <StickerPicker
+            date={date}
+            line={line}
+            body={body}
+            chosen={sticker}
+            onChoose={choose}
+            onClose={() => setPicking(false)}
+          />
+        )}
+      </Card>
+      <Section title={t("scales.mood")}>
+        <MoodRow
+          value={entry?.mood ?? null}
+          onChange={(mood) => writing.chooseWithLine(date, { mood }).then(finish)}
         />
-        <Button label={t("common.save")} onPress={save} style={styles.action} />
-      </View>
-      {entry && <EntrySummary entry={entry} />}
-      {isPicking && (
-        <StickerPicker
-          chosen={sticker}
-          onChoose={(id) => placeSticker(date, id)}
-          onClose={() => setPicking(false)}
-        />
-      )}
-    </Card>
+      </Section>
+    </>
   );
 }
 

@@ -1,38 +1,63 @@
 import Check from "lucide-react-native/icons/check";
 import { StyleSheet, View } from "react-native";
 
+import type { Day } from "@/lib/dates";
+import { writing } from "@/lib/live/diary";
 import { useI18n } from "@/lib/live/i18n";
-import type { Entry } from "@/lib/records/entry";
+import { TOUCH } from "@/lib/theme";
 
 import { DraftMark } from "../diary/draft-mark";
+import { useOfferUndo } from "../entry/use-offer-undo";
 import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
+import { Touchable } from "../ui/touchable";
 import { useAnnouncement } from "../ui/use-announcement";
 
-type Props = { entry: Entry | undefined; typed: string | undefined };
+type Props = { date: Day; isSaved: boolean; isDraft: boolean };
 
 /** Always one line high, so that nothing below it moves. "Saved" means that storage has it. */
-export function LineStatus({ entry, typed }: Props) {
+export function LineStatus({ date, isSaved, isDraft }: Props) {
   const { t } = useI18n();
-  const isDraft = typed !== undefined && typed.trim() !== (entry?.summary ?? "");
-  useAnnouncement(entry && !isDraft ? t("common.saved") : undefined);
+  const offerUndo = useOfferUndo();
+  useAnnouncement(isSaved && !isDraft ? t("common.saved") : undefined);
   return (
-    <View aria-live="polite" style={styles.status}>
-      {isDraft ? (
-        <DraftMark />
-      ) : (
-        <>
-          {entry && <Icon icon={Check} tone="muted" size={16} />}
-          <Text variant="label" tone="muted" style={styles.words}>
-            {t(entry ? "common.saved" : "today.nothingYet")}
+    <View style={styles.row}>
+      <View aria-live="polite" style={styles.status}>
+        {isDraft ? (
+          <DraftMark />
+        ) : (
+          <>
+            {isSaved && <Icon icon={Check} tone="muted" size={16} />}
+            <Text variant="label" tone="muted" style={styles.words}>
+              {t(isSaved ? "common.saved" : "today.nothingYet")}
+            </Text>
+          </>
+        )}
+      </View>
+      {isDraft && (
+        <Touchable
+          onPress={async () => offerUndo("discarded", await writing.discardLine(date))}
+          style={styles.discard}
+        >
+          <Text variant="label" tone="accentInk">
+            {t("common.discard")}
           </Text>
-        </>
+        </Touchable>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: "row", alignItems: "center", gap: 4 },
+  row: { flexDirection: "row", alignItems: "center" },
+  status: { flex: 1, flexDirection: "row", alignItems: "center", gap: 4 },
   words: { flexShrink: 1 },
+  // A full target that reaches into the card's padding, and adds no height.
+  discard: {
+    minHeight: TOUCH,
+    justifyContent: "center",
+    marginVertical: -16,
+    marginEnd: -16,
+    paddingHorizontal: 16,
+  },
 });

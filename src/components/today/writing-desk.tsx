@@ -1,13 +1,11 @@
 import Moon from "lucide-react-native/icons/moon";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 
-import { addDays, type Day } from "@/lib/dates";
-import { drafts, useEntry } from "@/lib/live/diary";
-import { useCell, useData } from "@/lib/live/hooks";
+import { addDays, NIGHT_ENDS, type Day } from "@/lib/dates";
+import { drafts, useDrafts, useEntry, useWritingDay, writing } from "@/lib/live/diary";
+import { useCell } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
 import { now, useToday } from "@/lib/live/now";
-import { unsavedFields } from "@/lib/records/draft";
-import { entryOn } from "@/lib/records/months";
 
 import { openEntry } from "../diary/open-entry";
 import { Button } from "../ui/button";
@@ -16,20 +14,17 @@ import { Icon } from "../ui/icon";
 import { Notice } from "../ui/notice";
 import { Row } from "../ui/row";
 import { LineCard } from "./line-card";
-import { useWritingDay } from "./use-writing-day";
-
-const NIGHT_ENDS = "04:00";
 
 /** The line card, and the ways back to writing that is not finished. */
 export function WritingDesk() {
   const { t, format } = useI18n();
   const today = useToday();
-  const { date, turnOver } = useWritingDay();
+  const date = useWritingDay();
   return (
     <>
       {date !== today && (
         <Notice message={t("today.writingFor", { date: format.day(date, "long") })}>
-          <Button kind="quiet" label={t("today.switchToToday")} onPress={turnOver} />
+          <Button kind="quiet" label={t("today.switchToToday")} onPress={writing.day.turnOver} />
         </Notice>
       )}
       <LineCard key={date} date={date} />
@@ -71,17 +66,13 @@ function LooseEnds({ today, shown }: { today: Day; shown: Day }) {
   );
 }
 
-/** Days with unsaved writing that the line card does not show. */
+/** Days with unsaved writing that the line card does not show, newest first. */
 function useDraftDates(shown: Day): Day[] {
-  const months = useData((data) => data.entries);
   // One string, so that a keystroke that adds no date renders nothing.
-  const dates = useCell(drafts, (all) =>
-    Object.keys(all.drafts)
-      .filter((date) =>
-        Object.keys(unsavedFields(entryOn(months, date), all.drafts[date])).some(
-          (field) => date !== shown || field !== "summary",
-        ),
-      )
+  const dates = useDrafts(() =>
+    drafts
+      .dates()
+      .filter((date) => date !== shown || Object.keys(drafts.unsaved(date)).join() !== "summary")
       .join(),
   );
   return dates === "" ? [] : dates.split(",").sort().reverse();
