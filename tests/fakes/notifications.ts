@@ -15,13 +15,17 @@ function fresh() {
     /** What the user answers to the system's prompt. */
     answer: "granted" as "granted" | "denied",
     prompts: 0,
+    /** Runs while the prompt is up. */
+    duringPrompt: async () => {},
     /** Android: the permission is held, but the app's notifications are switched off. */
     isSwitchedOff: false,
     failsToSchedule: false,
-    channels: new Map<string, { name: string; importance: number }>(),
+    channels: new Map<string, { name: string; importance: number; enableVibrate?: boolean }>(),
     alarms: new Map<string, Alarm>(),
     /** What the user was shown, in order. */
     fired: [] as { id: string; title: string; body?: string; at: string }[],
+    /** Android vibrates only on a channel that was created to. */
+    vibrations: 0,
     handler: null as null | { handleNotification: () => Promise<Record<string, boolean>> },
     listeners: new Set<(response: Response) => void>(),
     lastResponse: null as Response | null,
@@ -91,6 +95,8 @@ export function createExpoNotifications(platform: string) {
     const at = Date.now();
     cancel(request.identifier);
     if (permissions().status !== "granted") return;
+    const channel = notifications.channels.get(request.trigger?.channelId ?? "");
+    if (channel?.importance === IMPORTANCE.NONE) return;
     const isAppOpen = notifications.listeners.size > 0;
     if (isAppOpen) {
       const behaviour = await notifications.handler?.handleNotification();
@@ -98,6 +104,7 @@ export function createExpoNotifications(platform: string) {
     }
     notifications.shown.set(request.identifier, request);
     notifications.fired.push(describe(request, at));
+    if (channel?.enableVibrate) notifications.vibrations++;
   }
 
   return {
@@ -109,17 +116,25 @@ export function createExpoNotifications(platform: string) {
       const { granted, canAskAgain } = permissions();
       if (!granted && canAskAgain && (!isAndroid || notifications.channels.size > 0)) {
         notifications.prompts++;
+        await notifications.duringPrompt();
         notifications.permission = notifications.answer;
       }
       return permissions();
     }),
 
-    setNotificationChannelAsync: jest.fn(async (id: string, { name, importance }) => {
+    setNotificationChannelAsync: jest.fn(async (id: string, settings) => {
       if (!isAndroid) return null;
-      // Once a channel exists, its importance is the user's.
-      const channel = { importance, ...notifications.channels.get(id), name };
+      // Once a channel exists, the app can change only its name.
+      const channel = { ...(notifications.channels.get(id) ?? settings), name: settings.name };
       notifications.channels.set(id, channel);
       return channel;
+    }),
+
+    getNotificationChannelAsync: jest.fn(
+      async (id: string) => notifications.channels.get(id) ?? null,
+    ),
+    deleteNotificationChannelAsync: jest.fn(async (id: string) => {
+      notifications.channels.delete(id);
     }),
 
     scheduleNotificationAsync: jest.fn(async (request: Request) => {

@@ -1,9 +1,7 @@
 import { createFormat } from "@/lib/i18n/format";
 import { translatorFor } from "@/lib/i18n/translate";
 import type { Clock } from "@/lib/ports";
-import type { Notifier, Permission } from "@/lib/tasks/notifier";
-
-type Scheduled = Parameters<Notifier["schedule"]>[0];
+import type { Notifier, Permission, Reminder } from "@/lib/reminders/notifier";
 
 export const ENGLISH = {
   t: translatorFor("en"),
@@ -17,7 +15,7 @@ export function createFakeNotifier(clock: Clock) {
     answer: "granted" as Permission,
     fails: (_call: string): boolean => false,
     calls: [] as string[],
-    scheduled: new Map<string, Scheduled>(),
+    scheduled: new Map<string, Reminder>(),
   };
 
   function note(call: string) {
@@ -28,7 +26,7 @@ export function createFakeNotifier(clock: Clock) {
   const notifier: Notifier = {
     async prepare() {
       note("prepare");
-      return state.permission;
+      return { task: state.permission, writing: state.permission };
     },
     async ask() {
       note("ask");
@@ -36,16 +34,16 @@ export function createFakeNotifier(clock: Clock) {
     },
     async pending() {
       note("pending");
-      return [...state.scheduled.values()].map(({ taskId, at, page }) => ({ taskId, at, page }));
+      return [...state.scheduled.values()].map(({ id, at, subject }) => ({ id, at, subject }));
     },
     async schedule(notification) {
-      note(`schedule ${notification.taskId}`);
+      note(`schedule ${notification.id}`);
       if (notification.at <= clock.now()) throw new Error("That time has passed");
-      state.scheduled.set(notification.taskId, notification);
+      state.scheduled.set(notification.id, notification);
     },
-    async cancel(taskId) {
-      note(`cancel ${taskId}`);
-      state.scheduled.delete(taskId);
+    async cancel(id) {
+      note(`cancel ${id}`);
+      state.scheduled.delete(id);
     },
     clearDelivered: async () => note("clearDelivered"),
     listen: () => () => {},

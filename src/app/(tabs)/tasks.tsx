@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,12 +9,17 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Page } from "@/components/ui/page";
 import { PageHeader } from "@/components/ui/page-header";
 import { useI18n } from "@/lib/live/i18n";
-import type { TaskList } from "@/lib/records/task";
+import { TASK_LISTS, type TaskList } from "@/lib/records/task";
 import { GUTTER } from "@/lib/theme";
 
 export default function TasksRoute() {
   const { t } = useI18n();
-  const [list, setList] = useState<TaskList>("today");
+  const params = useLocalSearchParams<{ list?: string }>();
+  // A link can name a list. The tab bar names none, and comes back to the last one.
+  const named = TASK_LISTS.find((known) => known === params.list);
+  const [list, setList] = useState<TaskList>(named ?? "today");
+  if (named && named !== list) setList(named);
+
   return (
     <Page>
       <PageHeader title={t("shell.tasks")}>
@@ -26,7 +31,7 @@ export default function TasksRoute() {
         />
       </PageHeader>
       <View style={styles.lists}>
-        <ListSwitch value={list} onChange={setList} />
+        <ListSwitch value={list} onChange={(chosen) => router.setParams({ list: chosen })} />
       </View>
       <TaskRows key={list} list={list} />
     </Page>

@@ -1,44 +1,64 @@
+import { useState } from "react";
 import { useController, useFormContext, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { wallClock } from "@/lib/dates";
+import { wallClock, type Day } from "@/lib/dates";
 import { useCell, useData } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
 import { now } from "@/lib/live/now";
-import { upkeep } from "@/lib/live/tasks";
-import type { TaskFields } from "@/lib/tasks/fields";
+import { reminders } from "@/lib/live/reminders";
+import { datesAfterSave, type TaskFields } from "@/lib/tasks/fields";
 import { reminderInstant } from "@/lib/tasks/reminder";
+import { datesOf } from "@/lib/tasks/repeats";
 
+import { ReminderBanner } from "../reminders/reminder-banner";
 import { RowCard } from "../ui/card";
 import { CheckRow } from "../ui/check-row";
-import { ReminderBanner } from "./reminder-banner";
 import { ReminderOffsetField } from "./reminder-offset-field";
 
-/** The reminder of the surrounding form, and when it would go off. */
+/** The reminder of the surrounding form, and when it would next go off. */
 export function ReminderFields() {
   const { t, format } = useI18n();
   const { date: today, zone, instant } = useCell(now, (present) => present);
   const defaultOffset = useData((data) => data.settings.defaultReminderMin);
   const { setValue } = useFormContext<TaskFields>();
-  const [dueDate, time] = useWatch<TaskFields, ["dueDate", "time"]>({ name: ["dueDate", "time"] });
+  const [dueDate, time, repeatDates] = useWatch<TaskFields, ["dueDate", "time", "repeatDates"]>({
+    name: ["dueDate", "time", "repeatDates"],
+  });
   const { field: offset } = useController<TaskFields, "reminderOffsetMin">({
     name: "reminderOffsetMin",
     rules: { deps: "dueDate" },
   });
-  const at = reminderInstant({ dueDate, time, reminderOffsetMin: offset.value }, zone);
+  /** The due date that turning the reminder on filled in, and that turning it off takes back. */
+  const [filledIn, setFilledIn] = useState<Day>();
+  const dates = datesOf(datesAfterSave({ dueDate, repeatDates }, today));
 
-  function turn(on: boolean) {
-    if (on && dueDate === null) setValue("dueDate", today, { shouldDirty: true });
-    offset.onChange(on ? defaultOffset : null);
-    if (on) void upkeep.askPermission();
+  function change(minutes: number | null) {
+    if (minutes !== null) return offset.onChange(minutes);
+    if (dueDate === filledIn) setValue("dueDate", null, { shouldDirty: true });
+    setFilledIn(undefined);
+    offset.onChange(null);
   }
 
-  function describe(moment: number): string {
-    const wall = wallClock(moment, zone);
-    return t(moment > instant ? "tasks.remindsAt" : "tasks.remindsNever", {
-      day: format.day(wall.date, "short"),
-      time: format.time(wall.time),
-    });
+  function turnOn() {
+    if (dates.length === 0) {
+      setValue("dueDate", today, { shouldDirty: true });
+      setFilledIn(today);
+    }
+    change(defaultOffset);
+    void reminders.askPermission();
+  }
+
+  function describe(): string | undefined {
+    const instantOf = (date: Day) =>
+      reminderInstant({ time, reminderOffsetMin: offset.value }, date, zone);
+    const next = dates.find((date) => instantOf(date) > instant);
+    const date = next ?? dates.at(-1);
+    if (date === undefined) return undefined;
+    const wall = wallClock(instantOf(date), zone);
+    const when = { day: format.day(wall.date, "short"), time: format.time(wall.time) };
+    if (next === undefined) return t("tasks.remindsNever", when);
+    return t(next === dates.at(-1) ? "tasks.remindsAt" : "tasks.remindsEachDate", when);
   }
 
   return (
@@ -46,9 +66,9 @@ export function ReminderFields() {
       <RowCard>
         <CheckRow
           title={t("tasks.remindMe")}
-          detail={at === null ? undefined : describe(at)}
+          detail={offset.value === null ? undefined : describe()}
           checked={offset.value !== null}
-          onChange={turn}
+          onChange={(on) => (on ? turnOn() : change(null))}
         />
       </RowCard>
       {offset.value !== null && (
@@ -57,9 +77,9 @@ export function ReminderFields() {
             allowOff
             label={t("tasks.reminder")}
             value={offset.value}
-            onChange={offset.onChange}
+            onChange={change}
           />
-          <ReminderBanner />
+          <ReminderBanner kind="task" />
         </>
       )}
     </View>

@@ -10,16 +10,19 @@ import { tasks } from "@/lib/live/tasks";
 import type { Task, TaskList } from "@/lib/records/task";
 import type { TaskError } from "@/lib/tasks/actions";
 import { BLANK_TASK, fieldsOf, fieldsSchema, type TaskFields } from "@/lib/tasks/fields";
+import { listOn } from "@/lib/tasks/lists";
 import { LINE_LIMIT, NOTE_LIMIT } from "@/lib/text";
 
 import { Button } from "../ui/button";
 import { EditorPage } from "../ui/editor-page";
 import { FormField } from "../ui/form-field";
 import { useLeaveGuard } from "../ui/leave-guard";
+import { Notice } from "../ui/notice";
 import { toast } from "../ui/toast";
+import { useSoleEditor } from "./open-task";
 import { ReminderFields } from "./reminder-fields";
 import { useTaskActions } from "./use-task-actions";
-import { RepeatField, WhenFields } from "./when-fields";
+import { WhenFields } from "./when-fields";
 
 /** Without a `task` it makes a new one, which starts in `list`. */
 export function TaskEditor({ task, list = "today" }: { task?: Task; list?: TaskList }) {
@@ -36,13 +39,14 @@ export function TaskEditor({ task, list = "today" }: { task?: Task; list?: TaskL
   });
   const { isDirty, errors } = useFormState({ control: form.control });
   const leave = useLeaveGuard(isDirty);
+  useSoleEditor(id);
   const { remove } = useTaskActions();
   const [failure, setFailure] = useState<TaskError>();
 
   async function save(fields: TaskFields) {
     const result = await tasks.save(id, fields);
     if (!result.ok) return setFailure(result.error);
-    const { list: landed } = result.value;
+    const landed = listOn(result.value, today);
     if (landed !== start.list) toast(t("tasks.savedIn", { list: t(`tasks.${landed}`) }));
     leave();
   }
@@ -68,8 +72,7 @@ export function TaskEditor({ task, list = "today" }: { task?: Task; list?: TaskL
           error={errors.title && t("tasks.titleRequired")}
         />
         <WhenFields task={task} />
-        <ReminderFields />
-        <RepeatField />
+        {task?.done ? <Notice message={t("tasks.offWhileDone")} /> : <ReminderFields />}
         <FormField
           multiline
           name="notes"

@@ -3,7 +3,6 @@ import { useRef } from "react";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
-import { openTask } from "@/lib/live/tasks";
 import type { Task } from "@/lib/records/task";
 import { RADIUS } from "@/lib/theme";
 
@@ -11,6 +10,7 @@ import { Checkable } from "../ui/checkable";
 import { Icon } from "../ui/icon";
 import { themedStyles } from "../ui/styles";
 import { Touchable } from "../ui/touchable";
+import { openTask } from "./open-task";
 import { TaskWords, useTaskFacts } from "./task-words";
 import { useTaskActions } from "./use-task-actions";
 

@@ -7,17 +7,17 @@ import { StyleSheet, View } from "react-native";
 import { useCell, useData } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
-import { upkeep } from "@/lib/live/tasks";
+import { reminders } from "@/lib/live/reminders";
 import type { Task, TaskList } from "@/lib/records/task";
 import { countDoneIn, doneTasksIn, openTasksOn } from "@/lib/tasks/lists";
 import { GUTTER } from "@/lib/theme";
 
+import { ReminderBanner } from "../reminders/reminder-banner";
 import { DamageNotice } from "../shell/damage-notice";
 import { EmptyState } from "../ui/empty-state";
 import { Icon } from "../ui/icon";
 import { LONG_LIST } from "../ui/long-list";
 import { Row } from "../ui/row";
-import { ReminderBanner } from "./reminder-banner";
 import { TaskRow } from "./task-row";
 
 /** One list: its open tasks, and then the done ones behind a heading that folds them away. */
@@ -25,7 +25,7 @@ export function TaskRows({ list }: { list: TaskList }) {
   const { t } = useI18n();
   const today = useToday();
   const pages = useData((data) => data.tasks);
-  const hasUpcoming = useCell(upkeep.hasUpcoming, (value) => value);
+  const hasUpcoming = useCell(reminders.hasUpcomingTask, (value) => value);
   const [showsDone, setShowsDone] = useState(false);
 
   const open = openTasksOn(pages, today, list);
@@ -46,7 +46,7 @@ export function TaskRows({ list }: { list: TaskList }) {
       ListHeaderComponent={
         <View>
           <DamageNotice />
-          {hasUpcoming && <ReminderBanner style={styles.banner} />}
+          {hasUpcoming && <ReminderBanner kind="task" style={styles.banner} />}
         </View>
       }
       renderItem={({ item: row }) => {

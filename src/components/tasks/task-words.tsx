@@ -1,4 +1,5 @@
 import Bell from "lucide-react-native/icons/bell";
+import Repeat from "lucide-react-native/icons/repeat";
 import TextAlignStart from "lucide-react-native/icons/text-align-start";
 import { StyleSheet, View } from "react-native";
 
@@ -9,6 +10,7 @@ import { now, useToday } from "@/lib/live/now";
 import type { Task } from "@/lib/records/task";
 import { isOverdue } from "@/lib/tasks/lists";
 import { reminderInstant } from "@/lib/tasks/reminder";
+import { datesOf } from "@/lib/tasks/repeats";
 
 import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
@@ -17,16 +19,17 @@ type Facts = ReturnType<typeof useTaskFacts>;
 
 /** What a row shows of a task. */
 export function TaskWords({ task, facts }: { task: Task; facts: Facts }) {
-  const { when, overdue, passed, hasReminder, hasNotes } = facts;
+  const { when, overdue, passed, hasReminder, repeats, hasNotes } = facts;
   return (
     <View style={styles.words}>
       <Text tone={task.done ? "muted" : "ink"} style={task.done && styles.done}>
         {task.title}
       </Text>
-      {(when !== "" || hasReminder || hasNotes) && (
+      {(when !== "" || hasReminder || repeats || hasNotes) && (
         <View style={styles.details}>
           {when !== "" && <Detail words={when} />}
           {hasReminder && <Icon icon={Bell} tone="muted" size={15} />}
+          {repeats && <Icon icon={Repeat} tone="muted" size={15} />}
           {hasNotes && <Icon icon={TextAlignStart} tone="muted" size={15} />}
           {overdue && <Detail words={overdue} tone="danger" />}
           {passed && <Detail words={passed} />}
@@ -41,29 +44,33 @@ export function useTaskFacts(task: Task) {
   const { t, format } = useI18n();
   const today = useToday();
   const zone = useCell(now, (present) => present.zone);
-  const at = task.done ? null : reminderInstant(task, zone);
-  const hasPassed = useCell(now, ({ instant }) => at !== null && at <= instant);
+  const dates = datesOf(task);
+  const [dueDate, lastDate] = [dates.at(0), dates.at(-1)];
+  const hasReminder = !task.done && task.reminderOffsetMin !== null && lastDate !== undefined;
+  const lastAt = hasReminder ? reminderInstant(task, lastDate, zone) : Infinity;
+  const hasPassed = useCell(now, ({ instant }) => lastAt <= instant);
 
-  const { dueDate, time } = task;
+  const { time } = task;
   const day =
-    dueDate !== null &&
+    dueDate !== undefined &&
     dueDate !== today &&
     format.day(dueDate, yearOf(dueDate) === yearOf(today) ? "short" : "medium");
   const when = [day, time && format.time(time)].filter(Boolean).join(t("common.comma"));
   const overdue = isOverdue(task, today) && t("tasks.overdue");
   const passed = hasPassed && t("tasks.reminderPassed");
-  const hasReminder = at !== null;
+  const repeats = !task.done && dates.length > 1;
   const hasNotes = task.notes !== "";
   const spoken = [
     task.title,
     when,
     overdue,
     passed || (hasReminder && t("tasks.hasReminder")),
+    repeats && t("tasks.repeats"),
     hasNotes && t("tasks.hasNotes"),
   ]
     .filter(Boolean)
     .join(t("common.comma"));
-  return { when, overdue, passed, hasReminder, hasNotes, spoken };
+  return { when, overdue, passed, hasReminder, repeats, hasNotes, spoken };
 }
 
 function Detail({ words, tone = "muted" }: { words: string; tone?: "muted" | "danger" }) {

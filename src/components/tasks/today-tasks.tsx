@@ -1,17 +1,23 @@
 import { router } from "expo-router";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import TextAlignStart from "lucide-react-native/icons/text-align-start";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useCell, useData } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
-import { upkeep } from "@/lib/live/tasks";
+import { reminders } from "@/lib/live/reminders";
 import type { Task } from "@/lib/records/task";
 import { openTasksOn } from "@/lib/tasks/lists";
 
+import { ReminderBanner } from "../reminders/reminder-banner";
 import { RowCard } from "../ui/card";
 import { Checkable } from "../ui/checkable";
+import { IconButton } from "../ui/icon-button";
 import { Row, rowStyles } from "../ui/row";
 import { Section } from "../ui/section";
-import { ReminderBanner } from "./reminder-banner";
+import { Text } from "../ui/text";
 import { TaskWords, useTaskFacts } from "./task-words";
 import { useTaskActions } from "./use-task-actions";
 
@@ -22,14 +28,14 @@ export function TodayTasks() {
   const { t } = useI18n();
   const today = useToday();
   const pages = useData((data) => data.tasks);
-  const hasUpcoming = useCell(upkeep.hasUpcoming, (value) => value);
+  const hasUpcoming = useCell(reminders.hasUpcomingTask, (value) => value);
   // After an import on a new phone, nothing else would lead to the question.
-  const canAsk = useCell(upkeep.obstacle, (obstacle) => obstacle === "askable");
+  const canAsk = useCell(reminders.status.task, (status) => status === "askable");
   const open = openTasksOn(pages, today);
 
   return (
     <>
-      {hasUpcoming && canAsk && <ReminderBanner />}
+      {hasUpcoming && canAsk && <ReminderBanner kind="task" />}
       {open.length > 0 && (
         <Section title={t("shell.tasks")}>
           <RowCard>
@@ -40,7 +46,7 @@ export function TodayTasks() {
               <Row
                 title={t("tasks.more", { count: open.length - SHOWN })}
                 tone="accentInk"
-                onPress={() => router.navigate("/tasks")}
+                onPress={() => router.navigate("/tasks?list=today")}
               />
             )}
           </RowCard>
@@ -50,17 +56,43 @@ export function TodayTasks() {
   );
 }
 
+/** A tap ticks the task. The button at its end unfolds its notes. */
 function TodayTask({ task }: { task: Task }) {
+  const { t } = useI18n();
   const facts = useTaskFacts(task);
   const { setDone } = useTaskActions();
+  const [showsNotes, setShowsNotes] = useState(false);
   return (
-    <Checkable
-      label={facts.spoken}
-      checked={task.done}
-      onChange={(done) => setDone(task.id, done)}
-      style={rowStyles.row}
-    >
-      <TaskWords task={task} facts={facts} />
-    </Checkable>
+    <>
+      <View style={styles.task}>
+        <Checkable
+          label={facts.spoken}
+          checked={task.done}
+          onChange={(done) => setDone(task.id, done)}
+          style={[rowStyles.row, styles.tick]}
+        >
+          <TaskWords task={task} facts={{ ...facts, hasNotes: false }} />
+        </Checkable>
+        {facts.hasNotes && (
+          <IconButton
+            label={t(showsNotes ? "tasks.hideNotes" : "tasks.showNotes", { title: task.title })}
+            icon={showsNotes ? ChevronUp : TextAlignStart}
+            tone="muted"
+            onPress={() => setShowsNotes(!showsNotes)}
+          />
+        )}
+      </View>
+      {showsNotes && facts.hasNotes && (
+        <Text selectable tone="muted" style={styles.notes}>
+          {task.notes}
+        </Text>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  task: { flexDirection: "row", alignItems: "center", paddingEnd: 4 },
+  tick: { flex: 1, paddingEnd: 4 },
+  notes: { paddingStart: 50, paddingEnd: 16, paddingBottom: 12 },
+});

@@ -1,10 +1,13 @@
 import { useI18n } from "@/lib/live/i18n";
 import { tasks } from "@/lib/live/tasks";
+import { excerpt } from "@/lib/text";
 
 import { toast } from "../ui/toast";
 import { useToastFailure } from "../ui/use-toast-failure";
 
-/** Ticking and deleting both take a row out of sight, so both offer Undo. */
+const TITLE_LENGTH = 24;
+
+/** Ticking and deleting both take a row off the screen, so both offer Undo. */
 export function useTaskActions() {
   const { t } = useI18n();
   const toastFailure = useToastFailure();
@@ -12,7 +15,7 @@ export function useTaskActions() {
   async function setDone(id: string, done: boolean): Promise<void> {
     const result = await tasks.setDone(id, done);
     if (!result.ok) return toastFailure(result);
-    if (done) toast(t("tasks.ticked"), () => void tasks.setDone(id, false).then(toastFailure));
+    if (done) toast(t("tasks.ticked"), () => tasks.setDone(id, false));
   }
 
   /** Says whether the task is gone. */
@@ -20,7 +23,10 @@ export function useTaskActions() {
     const result = await tasks.remove(id);
     toastFailure(result);
     const task = result.ok && result.value;
-    if (task) toast(t("tasks.deleted"), () => void tasks.restore(task).then(toastFailure));
+    if (task) {
+      const title = excerpt(task.title, TITLE_LENGTH);
+      toast(t("tasks.deleted", { title }), () => tasks.restore(task), { lasting: true });
+    }
     return result.ok;
   }
 

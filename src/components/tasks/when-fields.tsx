@@ -1,11 +1,13 @@
 import { useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 
 import type { Day } from "@/lib/dates";
 import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 import type { Task } from "@/lib/records/task";
-import { listAfterSave, type TaskFields } from "@/lib/tasks/fields";
-import { listFor } from "@/lib/tasks/lists";
+import { datesAfterSave, listAfterSave, type TaskFields } from "@/lib/tasks/fields";
+import { listFor, listOn } from "@/lib/tasks/lists";
+import { datesOf } from "@/lib/tasks/repeats";
 
 import { DateField } from "../dates/date-field";
 import { RepeatDatesField } from "../dates/repeat-dates-field";
@@ -14,17 +16,26 @@ import { Labelled } from "../ui/labelled";
 import { Text } from "../ui/text";
 import { ListSwitch } from "./list-switch";
 
-/** The list, due date and time of the surrounding form. */
+/** The list, dates and time of the surrounding form, and what a save would make of them. */
 export function WhenFields({ task }: { task: Task | undefined }) {
-  const { t } = useI18n();
+  const { t, format } = useI18n();
   const today = useToday();
   const { field: list } = useController<TaskFields, "list">({ name: "list" });
   const { field: time } = useController<TaskFields, "time">({ name: "time" });
-  const { field: dueDate, fieldState } = useController<TaskFields, "dueDate">({ name: "dueDate" });
-  const landing = listAfterSave(task, { list: list.value, dueDate: dueDate.value }, today);
+  const due = useController<TaskFields, "dueDate">({ name: "dueDate" });
+  const repeat = useController<TaskFields, "repeatDates">({
+    name: "repeatDates",
+    rules: { deps: "dueDate" },
+  });
+
+  const done = task?.done ?? false;
+  const typed = { list: list.value, dueDate: due.field.value, repeatDates: repeat.field.value };
+  const saved = datesAfterSave(typed, today);
+  const landing = listOn({ ...saved, done, list: listAfterSave(task, typed, today) }, today);
+  const skipped = datesOf(typed).length - datesOf(saved).length;
 
   function chooseDate(date: Day) {
-    dueDate.onChange(date);
+    due.field.onChange(date);
     list.onChange(listFor(date, today));
   }
 
@@ -33,37 +44,46 @@ export function WhenFields({ task }: { task: Task | undefined }) {
       <Labelled label={t("tasks.list")}>
         <ListSwitch value={list.value} onChange={list.onChange} />
         {landing !== list.value && (
-          <Text aria-live="polite" variant="caption" tone="muted">
-            {t("tasks.listHint", { list: t(`tasks.${landing}`) })}
-          </Text>
+          <Hint words={t("tasks.listHint", { list: t(`tasks.${landing}`) })} />
         )}
       </Labelled>
-      <DateField
-        label={t("tasks.dueDate")}
-        value={dueDate.value}
-        error={fieldState.error && t("tasks.dateRequired")}
-        onChange={chooseDate}
-        onClear={() => dueDate.onChange(null)}
-      />
+      <View style={styles.hinted}>
+        <DateField
+          label={t("tasks.dueDate")}
+          value={typed.dueDate}
+          error={due.fieldState.error && t("tasks.dateRequired")}
+          onChange={chooseDate}
+          onClear={() => due.field.onChange(null)}
+        />
+        {saved.dueDate !== null && saved.dueDate !== typed.dueDate && (
+          <Hint words={t("tasks.dueOnEarliest", { day: format.day(saved.dueDate, "short") })} />
+        )}
+        {skipped > 0 && <Hint words={t("tasks.repeatsSkipped", { count: skipped })} />}
+      </View>
       <TimeField
         label={t("tasks.time")}
         value={time.value}
         onChange={time.onChange}
         onClear={() => time.onChange(null)}
       />
+      {!done && (
+        <RepeatDatesField
+          label={t("tasks.repeatDates")}
+          value={typed.repeatDates}
+          error={repeat.fieldState.error && t("tasks.repeatsInPast")}
+          onChange={repeat.field.onChange}
+        />
+      )}
     </>
   );
 }
 
-export function RepeatField() {
-  const { t } = useI18n();
-  const { field, fieldState } = useController<TaskFields, "repeatDates">({ name: "repeatDates" });
+function Hint({ words }: { words: string }) {
   return (
-    <RepeatDatesField
-      label={t("tasks.repeatDates")}
-      value={field.value}
-      error={fieldState.error && t("tasks.repeatsInPast")}
-      onChange={field.onChange}
-    />
+    <Text aria-live="polite" variant="caption" tone="muted">
+      {words}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({ hinted: { gap: 6 } });

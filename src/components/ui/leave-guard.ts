@@ -2,6 +2,7 @@ import { router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useRef } from "react";
 
+import { interceptBackButton } from "@/lib/device/back-button";
 import { guardClosing } from "@/lib/device/window";
 import { useI18n } from "@/lib/live/i18n";
 
@@ -13,9 +14,9 @@ export function goBack(): void {
 }
 
 /**
- * Asks before unsaved changes are left, whether by the close button, Android's back gesture or
- * iOS's swipe. With `onDiscard` the changes are a stored draft, which can also be kept.
- * Returns the way out for after a save, which does not ask.
+ * Asks before unsaved changes are left, whether by the close button, Android's back gesture,
+ * iOS's swipe or a browser's Back. With `onDiscard` the changes are a stored draft, which can also
+ * be kept. Returns the way out for after a save, which does not ask.
  */
 export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => void): () => void {
   const { t } = useI18n();
@@ -30,7 +31,12 @@ export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => void): () =
   }, []);
 
   const hasDraft = onDiscard !== undefined;
-  useEffect(() => guardClosing(() => hasChanges && !hasDraft), [hasChanges, hasDraft]);
+  const isAtRisk = hasChanges && !hasDraft;
+  useEffect(() => guardClosing(() => isAtRisk), [isAtRisk]);
+  useEffect(
+    () => interceptBackButton(() => isAtRisk && navigation.isFocused(), goBack),
+    [isAtRisk, navigation],
+  );
 
   async function mayLeave(): Promise<boolean> {
     if (isDone.current) return true;

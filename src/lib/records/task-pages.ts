@@ -49,11 +49,11 @@ export function dropTask(next: TaskPages, task: Task): void {
   else delete next[pageOf(task)];
 }
 
-/** An `order` after every task, and after the pages whose tasks are out of sight. */
-export function nextOrder(pages: TaskPages, hidden: readonly string[]): number {
+/** An `order` after every task, and after the pages that could not be read. */
+export function nextOrder(pages: TaskPages, unreadable: readonly string[]): number {
   const last = Math.max(...Object.keys(pages).map(Number));
   const orders = (pages[last] ?? []).map((task) => task.order + 1);
-  const beyond = hidden.map((page) => (Number(page) + 1) * PAGE_SIZE);
+  const beyond = unreadable.map((page) => (Number(page) + 1) * PAGE_SIZE);
   const order = [...orders, ...beyond].reduce((one, other) => Math.max(one, other), 0);
   return Math.min(order, Number.MAX_SAFE_INTEGER);
 }

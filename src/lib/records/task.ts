@@ -29,6 +29,8 @@ export const TaskSchema = v.object({
     v.maxLength(REPEAT_LIMIT, "repeatDates"),
     v.check((dates) => new Set(dates).size === dates.length, "repeatDates"),
   ),
+  /** On a repeat's successor until it is edited. `updatedAt` cannot tell, as a tick moves it too. */
+  isUnedited: v.optional(v.boolean("boolean")),
   order: v.pipe(v.number("integer"), v.safeInteger("integer")),
   createdAt: TaskStampSchema,
   updatedAt: TaskStampSchema,

@@ -1,12 +1,14 @@
 import { describe, expect, test } from "bun:test";
 
+import * as fc from "fast-check";
 import * as v from "valibot";
 
 import { sampleTasks, taskOf } from "../../../scripts/samples/tasks";
 import { openTasks } from "../../../tests/fakes/tasks";
 import { addDays } from "../dates";
 import { TaskSchema } from "../records/task";
-import { successorId } from "./repeats";
+import { listOn } from "./lists";
+import { datesOf, successorId } from "./repeats";
 
 const TODAY = "2027-01-27";
 const daysAhead = (count: number) => Array.from({ length: count }, (_, n) => addDays(TODAY, n + 1));
@@ -61,7 +63,7 @@ describe("saving", () => {
 
   test("takes the list from a changed due date, unless a list was chosen with it", async () => {
     const app = await openTasks();
-    const listAfter = async (fields) => (await app.save("a", fields)).value.list;
+    const listAfter = async (fields) => listOn((await app.save("a", fields)).value, TODAY);
     expect(await listAfter({ list: "future", dueDate: TODAY })).toBe("today");
     expect(await listAfter({ dueDate: "2027-03-01" })).toBe("future");
     expect(await listAfter({ dueDate: "2027-01-30" })).toBe("month");
@@ -69,14 +71,49 @@ describe("saving", () => {
     expect(await listAfter({ dueDate: null })).toBe("today");
   });
 
+  test.each([
+    ["with no due date", null, ["2027-02-08", "2027-02-01"], ["2027-02-08"]],
+    ["due after them", "2027-02-20", ["2027-02-01", "2027-02-08"], ["2027-02-08", "2027-02-20"]],
+    ["due on one of them", "2027-02-01", ["2027-02-01", "2027-02-08"], ["2027-02-08"]],
+  ])("repeat dates %s makes the earliest the due date", async (_, dueDate, repeatDates, rest) => {
+    const app = await openTasks();
+    await app.save("a", { dueDate, repeatDates, reminderOffsetMin: 0, list: "future" });
+    expect(app.all()).toMatchObject([{ dueDate: "2027-02-01", repeatDates: rest }]);
+  });
+
+  test("a task that is put off keeps the repeat dates ahead, and not those missed", async () => {
+    const repeatDates = ["2027-01-08", "2027-01-30", "2027-02-10"];
+    const app = await openTasks([taskOf({ id: "a", dueDate: "2027-01-01", repeatDates })]);
+    await app.save("a", { title: "Other" });
+    expect(app.find("a")).toMatchObject({ dueDate: "2027-01-01", repeatDates });
+    await app.save("a", { dueDate: "2027-02-02" });
+    expect(datesOf(app.find("a"))).toEqual(["2027-01-30", "2027-02-02", "2027-02-10"]);
+  });
+
+  test("with the clock years ahead leaves a task in its own list", async () => {
+    const app = await openTasks([taskOf({ id: "a", list: "future", dueDate: "2027-06-01" })]);
+    app.clock.set("2031-01-01T12:00:00Z");
+    await app.restart();
+    await app.save("a", { title: "Other" });
+    expect(app.all()).toMatchObject([{ title: "Other", list: "future" }]);
+  });
+
+  test("a done task without its date drops the reminder, which its editor does not show", async () => {
+    const app = await openTasks([
+      taskOf({ id: "a", done: true, dueDate: TODAY, reminderOffsetMin: 5 }),
+    ]);
+    await app.save("a", { dueDate: null });
+    expect(app.all()).toMatchObject([{ dueDate: null, reminderOffsetMin: null }]);
+  });
+
   test("works while a page cannot be read, and leaves that page alone", async () => {
-    const app = await openTasks([taskOf({ id: "hidden", order: 0 })]);
+    const app = await openTasks([taskOf({ id: "unread", order: 0 })]);
     app.storage.failsToRead = (key) => key.includes("tasks/0");
     await app.restart();
     expect((await app.save("a", {})).ok).toBe(true);
     app.storage.heal();
     await app.restart();
-    expect(app.all().map(({ id }) => id)).toEqual(["hidden", "a"]);
+    expect(app.all().map(({ id }) => id)).toEqual(["unread", "a"]);
   });
 
   test.each([-120, Number.MAX_SAFE_INTEGER])("follows an imported order of %d", async (order) => {
@@ -88,16 +125,18 @@ describe("saving", () => {
 });
 
 describe("completing a repeating task", () => {
-  const repeatDates = ["2027-02-10", "2027-01-20", TODAY, "2027-01-30"];
+  const repeatDates = ["2027-02-10", "2027-01-30"];
 
   test.each([
-    ["2027-01-10", TODAY, "today", ["2027-01-30", "2027-02-10"]],
-    [TODAY, "2027-01-30", "month", ["2027-02-10"]],
-    [null, "2027-01-30", "month", ["2027-02-10"]],
-    ["2027-02-01", "2027-02-10", "future", []],
-  ])("due on %p makes one for %s", async (dueDate, next, list, rest) => {
+    ["2027-01-10", ["2027-01-20", TODAY], TODAY, "today", ["2027-01-30", "2027-02-10"]],
+    [TODAY, [], "2027-01-30", "month", ["2027-02-10"]],
+    [null, [], "2027-02-10", "future", []],
+    ["2027-02-01", [], "2027-02-01", "future", ["2027-02-10"]],
+  ])("due on %p and also on %p makes one for %s", async (dueDate, more, next, list, rest) => {
     const kept = { title: "Bins", time: "09:00", notes: "Green", reminderOffsetMin: 5 };
-    const app = await openTasks([taskOf({ id: "a", dueDate, repeatDates, ...kept })]);
+    const app = await openTasks([
+      taskOf({ id: "a", dueDate, repeatDates: [...repeatDates, ...more], ...kept }),
+    ]);
     await app.tasks.setDone("a", true);
     expect(app.all()).toMatchObject([
       { done: true, doneAt: "2027-01-27T12:00:00.000Z" },
@@ -106,7 +145,8 @@ describe("completing a repeating task", () => {
   });
 
   test("after its last date makes none", async () => {
-    const app = await openTasks([taskOf({ id: "a", dueDate: "2027-02-10", repeatDates })]);
+    const app = await openTasks([taskOf({ id: "a", dueDate: TODAY, repeatDates })]);
+    app.clock.set("2027-02-11T12:00:00Z");
     await app.tasks.setDone("a", true);
     expect(app.all()).toHaveLength(1);
   });
@@ -130,6 +170,44 @@ describe("completing a repeating task", () => {
     await app.tasks.setDone("a", false);
     await app.tasks.setDone("a", true);
     expect(app.all()).toMatchObject([{ id: "a" }, { title: "Edited" }]);
+  });
+
+  test("is taken back after its successor was ticked and un-ticked, across a restart", async () => {
+    const app = await openTasks([taskOf({ id: "a", dueDate: TODAY, repeatDates })]);
+    await app.tasks.setDone("a", true);
+    await app.tasks.setDone("a~1", true);
+    await app.tasks.setDone("a~1", false);
+    await app.restart();
+    await app.tasks.setDone("a", false);
+    expect(app.all()).toMatchObject([{ id: "a", done: false, repeatDates }]);
+  });
+
+  test("uses a date that was added after a successor took the others", async () => {
+    const app = await openTasks([taskOf({ id: "a", dueDate: TODAY, repeatDates })]);
+    await app.tasks.setDone("a", true);
+    await app.save("a~1", { title: "Edited" });
+    await app.tasks.setDone("a", false);
+    await app.save("a", { repeatDates: ["2027-02-10", "2027-03-01"] });
+    await app.tasks.setDone("a", true);
+    expect(app.all().slice(1).map(datesOf)).toEqual([["2027-01-30", "2027-02-10"], ["2027-03-01"]]);
+  });
+
+  test("in any order of ticks, un-ticks and renames has each date exactly once", async () => {
+    const steps = fc.array(fc.tuple(fc.constantFrom("toggle", "toggle", "rename"), fc.nat()), {
+      minLength: 8,
+      maxLength: 25,
+    });
+    const run = fc.asyncProperty(steps, async (chosen) => {
+      const app = await openTasks([taskOf({ id: "a", dueDate: TODAY, repeatDates: daysAhead(4) })]);
+      for (const [index, [kind, pick]] of chosen.entries()) {
+        const { id, done } = app.all()[pick % app.all().length];
+        if (kind === "toggle") await app.tasks.setDone(id, !done);
+        else await app.save(id, { title: `Name ${index}` });
+        const dates = app.all().flatMap((task) => (task.done ? [task.dueDate] : datesOf(task)));
+        expect(dates.sort()).toEqual([TODAY, ...daysAhead(4)]);
+      }
+    });
+    await fc.assert(run, { seed: 1, numRuns: 100 });
   });
 
   test("gives one id on two devices, even on different days", async () => {
@@ -173,7 +251,7 @@ test("with 5,000 tasks a tick writes one small value", async () => {
   const task = app.all().find((each) => !each.done && each.reminderOffsetMin === null);
   app.storage.heal();
   await app.tasks.setDone(task.id, true);
-  await app.upkeep.sync();
+  await app.reminders.sync();
   expect(app.storage.writes).toHaveLength(1);
   expect(app.storage.values.get(app.storage.writes[0]).length).toBeLessThan(30_000);
 });

@@ -6,15 +6,15 @@ import { dropTask, findTask, nextOrder, putTask, type TaskPages } from "../recor
 import { fail, ok, type Result } from "../result";
 import { damagedIn } from "../store/damage";
 import type { Services, WriteError } from "../store/store";
-import { fieldsSchema, listAfterSave, type TaskFields } from "./fields";
+import { datesAfterSave, fieldsSchema, listAfterSave, type TaskFields } from "./fields";
 import { listFor, listOn } from "./lists";
-import { datesAhead, successorId } from "./repeats";
+import { datesOf, firstDate, repeats, successorId } from "./repeats";
 
 export type TaskError = WriteError | "invalid";
 
 const UNSCHEDULED = { reminderAt: null, notificationId: null };
 
-/** These change the store and nothing else. Notifications follow the store: see `upkeep.ts`. */
+/** These change the store and nothing else. Notifications follow the store: see `reminders/sync.ts`. */
 export function createTasks({ store, clock }: Services) {
   /** Creates the task if the id is new, so saving twice makes one task. */
   function save(id: string, input: TaskFields): Promise<Result<Task, TaskError>> {
@@ -24,15 +24,19 @@ export function createTasks({ store, clock }: Services) {
       const parsed = v.safeParse(fieldsSchema(before, today), input);
       if (!parsed.success) return fail("invalid");
 
+      const dates = datesAfterSave(input, today);
       const fields = {
         ...parsed.output,
+        ...dates,
         title: input.title.trim(),
         notes: input.notes.trim(),
         list: listAfterSave(before, input, today),
+        reminderOffsetMin: dates.dueDate === null ? null : input.reminderOffsetMin,
       };
-      const task = before ? { ...before, ...fields } : newTask(id, fields, saved.tasks);
-      if (JSON.stringify(task) === JSON.stringify(before)) return ok(task);
-      if (before) task.updatedAt = nextStamp(clock.now(), before.updatedAt);
+      if (before && JSON.stringify({ ...before, ...fields }) === JSON.stringify(before)) {
+        return ok(before);
+      }
+      const task = before ? edited(before, fields) : newTask(id, fields, saved.tasks);
       putTask(next.tasks, task);
       return ok(task);
     });
@@ -40,29 +44,30 @@ export function createTasks({ store, clock }: Services) {
 
   function setDone(id: string, done: boolean): Promise<Result<undefined, WriteError>> {
     return store.update<undefined, "unreadable">((next, saved) => {
-      const task = findTask(saved.tasks, id);
-      if (!task || task.done === done) return ok(undefined);
+      const before = findTask(saved.tasks, id);
+      if (!before || before.done === done) return ok(undefined);
       const today = todayOn(clock);
-      putTask(next.tasks, {
-        ...task,
+      let task: Task = {
+        ...before,
         ...UNSCHEDULED,
         done,
         doneAt: done ? stampOf(clock.now()) : null,
-        list: listOn({ ...task, done: false }, today),
-        updatedAt: nextStamp(clock.now(), task.updatedAt),
-      });
-      if (task.repeatDates.length === 0) return ok(undefined);
+        list: listOn(before, today),
+        updatedAt: nextStamp(clock.now(), before.updatedAt),
+      };
 
-      const successor = findTask(saved.tasks, successorId(id));
-      if (done) {
-        const made = successor ? undefined : successorOf(task, today, saved.tasks);
-        if (made) putTask(next.tasks, made);
-      } else if (successor) {
-        if (successor.updatedAt === successor.createdAt) dropTask(next.tasks, successor);
-      } else if (hiddenPages().length > 0) {
-        // The successor may be out of sight, and the next tick would then use its id again.
-        return fail("unreadable");
+      if (repeats(task) && done) {
+        const successor = successorOf(task, today, saved.tasks);
+        if (successor) putTask(next.tasks, successor);
+      } else if (repeats(task)) {
+        const successor = findTask(saved.tasks, successorId(id));
+        // The successor may be on such a page, and the next tick would then use its id again.
+        if (!successor && unreadablePages().length > 0) return fail("unreadable");
+        if (successor && isUntouched(successor)) dropTask(next.tasks, successor);
+        // A successor that stays has taken the repeat over, with its reminders.
+        else if (successor) task = edited(task, { dueDate: firstDate(task), repeatDates: [] });
       }
+      putTask(next.tasks, task);
       return ok(undefined);
     });
   }
@@ -83,11 +88,23 @@ export function createTasks({ store, clock }: Services) {
     });
   }
 
+  /** The next task of a repeat, for the dates ahead that no later task of its chain has yet. */
   function successorOf(task: Task, today: Day, pages: TaskPages): Task | undefined {
-    const [dueDate, ...repeatDates] = datesAhead(task, today);
+    let [, ...dates] = datesOf(task);
+    let id = successorId(task.id);
+    for (let later = findTask(pages, id); later; later = findTask(pages, id)) {
+      const taken = datesOf(later);
+      dates = dates.filter((date) => !taken.includes(date));
+      id = successorId(id);
+    }
+    const [dueDate, ...repeatDates] = dates.filter((date) => date >= today);
     if (dueDate === undefined) return undefined;
     const fields = { ...task, dueDate, repeatDates, list: listFor(dueDate, today) };
-    return newTask(successorId(task.id), fields, pages);
+    return { ...newTask(id, fields, pages), isUnedited: true };
+  }
+
+  function edited({ isUnedited: _, ...task }: Task, fields: Partial<TaskFields>): Task {
+    return { ...task, ...fields, updatedAt: nextStamp(clock.now(), task.updatedAt) };
   }
 
   function newTask(id: string, fields: TaskFields, pages: TaskPages): Task {
@@ -98,15 +115,19 @@ export function createTasks({ store, clock }: Services) {
       id,
       done: false,
       doneAt: null,
-      order: nextOrder(pages, hiddenPages()),
+      order: nextOrder(pages, unreadablePages()),
       createdAt: stamp,
       updatedAt: stamp,
     };
   }
 
-  function hiddenPages(): string[] {
+  function unreadablePages(): string[] {
     return damagedIn(store.get().damage, "tasks", "unreadable");
   }
 
   return { save, setDone, remove, restore };
+}
+
+function isUntouched({ done, isUnedited, createdAt, updatedAt }: Task): boolean {
+  return !done && (isUnedited ?? updatedAt === createdAt);
 }

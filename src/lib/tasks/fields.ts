@@ -3,6 +3,7 @@ import * as v from "valibot";
 import type { Day } from "../dates";
 import { TaskSchema, type Task, type TaskList } from "../records/task";
 import { listFor, listOn } from "./lists";
+import { datesOf, firstDate, onDates, type TaskDates } from "./repeats";
 
 const FieldsSchema = v.pick(TaskSchema, [
   "title",
@@ -33,8 +34,11 @@ export function fieldsSchema(before: Task | undefined, today: Day) {
     FieldsSchema,
     v.forward(
       v.partialCheck(
-        [["dueDate"], ["reminderOffsetMin"]],
-        ({ dueDate, reminderOffsetMin }) => reminderOffsetMin === null || dueDate !== null,
+        [["dueDate"], ["repeatDates"], ["reminderOffsetMin"]],
+        (fields) =>
+          fields.reminderOffsetMin === null ||
+          before?.done === true ||
+          datesAfterSave(fields, today).dueDate !== null,
         "required",
       ),
       ["dueDate"],
@@ -52,17 +56,26 @@ export function fieldsSchema(before: Task | undefined, today: Day) {
 }
 
 export function fieldsOf(task: Task, today: Day): TaskFields {
-  return { ...v.parse(FieldsSchema, task), list: listOn(task, today) };
+  return { ...v.parse(FieldsSchema, task), ...onDates(datesOf(task)), list: listOn(task, today) };
 }
 
-/** Where a save puts a task. A changed due date decides, unless the list was changed with it. */
+/** The earliest date becomes the due date. A task that is put off leaves its missed repeats behind. */
+export function datesAfterSave({ dueDate, repeatDates }: TaskDates, today: Day): TaskDates {
+  const kept = repeatDates.filter((date) => date >= today || (dueDate !== null && date >= dueDate));
+  return onDates(datesOf({ dueDate, repeatDates: kept }));
+}
+
+/** The list that a save stores. A new due date decides, unless a list was chosen with it. */
 export function listAfterSave(
   before: Task | undefined,
-  { list, dueDate }: Pick<TaskFields, "list" | "dueDate">,
+  fields: Pick<TaskFields, "list"> & TaskDates,
   today: Day,
 ): TaskList {
-  if (before && dueDate !== null && dueDate !== before.dueDate && list === listOn(before, today)) {
-    return listFor(dueDate, today);
+  const { dueDate } = datesAfterSave(fields, today);
+  if (before && fields.list === listOn(before, today)) {
+    if (dueDate === firstDate(before)) return before.list;
+    return dueDate === null ? fields.list : listFor(dueDate, today);
   }
-  return listOn({ list, dueDate, done: before?.done ?? false }, today);
+  // A repeat date that becomes the due date was not there when the list was chosen.
+  return dueDate !== null && dueDate !== fields.dueDate ? listFor(dueDate, today) : fields.list;
 }

@@ -20,6 +20,16 @@ test.each([
   expect(listOn(taskOf({ list, dueDate }), TODAY)).toBe(expected);
 });
 
+test("a stored task is due on the earliest of its dates, whichever field holds it", () => {
+  const repeatDates = ["2027-02-08", "2027-02-01"];
+  for (const dueDate of [null, "2027-02-20"]) {
+    const task = taskOf({ list: "future", dueDate, repeatDates });
+    expect(listOn(task, TODAY)).toBe("future");
+    expect(openTasksOn(groupByPage([task]), "2027-02-01")).toEqual([task]);
+    expect(isOverdue(task, "2027-02-02")).toBe(true);
+  }
+});
+
 test("a done task neither rolls over nor becomes overdue", () => {
   const task = taskOf({ list: "future", dueDate: "2027-01-01", done: true });
   expect(listOn(task, TODAY)).toBe("future");

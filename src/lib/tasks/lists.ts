@@ -1,29 +1,33 @@
 import { monthOf, type Day } from "../dates";
 import { TASK_LISTS, type Task, type TaskList } from "../records/task";
 import { perPage, type TaskPages } from "../records/task-pages";
+import { firstDate, type TaskDates } from "./repeats";
 
 /** Sorts after every date and time. */
 const LAST = "~";
 
-const openOf = perPage((page) => page.filter((task) => !task.done));
+const openOf = perPage((page) =>
+  page.filter((task) => !task.done).map((task) => ({ task, due: firstDate(task) })),
+);
 const doneOf = perPage((page) => ({
   today: page.filter((task) => task.done && task.list === "today"),
   month: page.filter((task) => task.done && task.list === "month"),
   future: page.filter((task) => task.done && task.list === "future"),
 }));
 
-/** The open tasks that are, or by rollover would be, in a list on that day, in display order. */
+/** The open tasks that are in a list on that day, in display order. */
 export function openTasksOn(pages: TaskPages, day: Day, list: TaskList = "today"): Task[] {
   const undated = list === "today" ? day : LAST;
   return Object.values(pages)
     .flatMap(openOf)
-    .filter((task) => listOn(task, day) === list)
+    .filter(({ task, due }) => rolledOver(task.list, due, day) === list)
     .sort(
       (one, other) =>
-        compare(one.dueDate ?? undated, other.dueDate ?? undated) ||
-        compare(one.time ?? LAST, other.time ?? LAST) ||
-        one.order - other.order,
-    );
+        compare(one.due ?? undated, other.due ?? undated) ||
+        compare(one.task.time ?? LAST, other.task.time ?? LAST) ||
+        one.task.order - other.task.order,
+    )
+    .map(({ task }) => task);
 }
 
 /** The last one ticked comes first. */
@@ -38,7 +42,7 @@ export function countDoneIn(pages: TaskPages, list: TaskList): number {
 }
 
 export function isOverdue(task: Task, today: Day): boolean {
-  return !task.done && task.dueDate !== null && task.dueDate < today;
+  return !task.done && (firstDate(task) ?? today) < today;
 }
 
 /** The list that a due date belongs in. */
@@ -47,11 +51,18 @@ export function listFor(dueDate: Day, today: Day): TaskList {
   return monthOf(dueDate) === monthOf(today) ? "month" : "future";
 }
 
-/** Rollover: an open task moves nearer as its date comes, and never back. */
-export function listOn(task: Pick<Task, "list" | "dueDate" | "done">, today: Day): TaskList {
-  if (task.done || task.dueDate === null) return task.list;
-  const due = listFor(task.dueDate, today);
-  return TASK_LISTS.indexOf(due) < TASK_LISTS.indexOf(task.list) ? due : task.list;
+/**
+ * Rollover: an open task shows in a nearer list than its own as its date comes. That is never
+ * stored, so a clock that was wrong leaves no trace.
+ */
+export function listOn(task: Pick<Task, "list" | "done"> & TaskDates, today: Day): TaskList {
+  return task.done ? task.list : rolledOver(task.list, firstDate(task), today);
+}
+
+function rolledOver(list: TaskList, dueDate: Day | null, today: Day): TaskList {
+  if (dueDate === null) return list;
+  const due = listFor(dueDate, today);
+  return TASK_LISTS.indexOf(due) < TASK_LISTS.indexOf(list) ? due : list;
 }
 
 function compare(one: string, other: string): number {

@@ -1,16 +1,16 @@
-import { MINUTE_MS, instantAt } from "../dates";
+import { MINUTE_MS, instantAt, type Day } from "../dates";
 import type { Task } from "../records/task";
 
 const DEFAULT_TIME = "09:00";
 
-/** An open task's reminder, past or to come. */
-export type Reminder = { task: Task; at: number };
+type Timing = Pick<Task, "time" | "reminderOffsetMin">;
 
-/** The instant of a reminder. It follows the wall clock, so it differs from zone to zone. */
-export function reminderInstant(
-  { dueDate, time, reminderOffsetMin }: Pick<Task, "dueDate" | "time" | "reminderOffsetMin">,
-  zone: string,
-): number | null {
-  if (dueDate === null || reminderOffsetMin === null) return null;
-  return instantAt(dueDate, time ?? DEFAULT_TIME, zone) - reminderOffsetMin * MINUTE_MS;
+/** When a task reminds of one of its dates. It follows the wall clock, so it differs by zone. */
+export function reminderInstant({ time, reminderOffsetMin }: Timing, date: Day, zone: string) {
+  return instantAt(date, time ?? DEFAULT_TIME, zone) - (reminderOffsetMin ?? 0) * MINUTE_MS;
+}
+
+/** The same moment as if the wall clock showed UTC, which is far quicker to work out. */
+export function reminderWallTime({ time, reminderOffsetMin }: Timing, date: Day): number {
+  return Date.parse(`${date}T${time ?? DEFAULT_TIME}:00Z`) - (reminderOffsetMin ?? 0) * MINUTE_MS;
 }

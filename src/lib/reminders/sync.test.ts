@@ -74,7 +74,7 @@ test("a new title reaches the notification, and new notes need no call", async (
   app.notifier.calls.length = 0;
   for (const fields of [{ notes: "Green" }, { title: "Bins" }]) {
     await app.save("a", fields);
-    await app.upkeep.sync();
+    await app.reminders.sync();
   }
   expect(app.notifier.calls).toEqual(["schedule a"]);
   expect(app.notifier.scheduled.get("a").title).toBe("Bins");
@@ -88,20 +88,49 @@ test("only the nearest 60 are scheduled, and the next follows when there is room
     const scheduled = await app.scheduled();
     return app.all().filter(({ id, done }) => !done && !(id in scheduled));
   };
-  expect(await waiting()).toMatchObject([
-    { id: "t0", notificationId: null },
-    { id: "t1", notificationId: null },
-  ]);
-  await app.tasks.setDone("t30", true);
+  expect(await waiting()).toMatchObject([{ id: "t0" }, { id: "t1" }]);
+  app.storage.heal();
+  await app.tasks.setDone("t61", true);
   expect(await waiting()).toMatchObject([{ id: "t0" }]);
+  expect(app.storage.writes).toHaveLength(1);
 });
 
-test("rollover is stored in one pass after months away, and is not an edit", async () => {
-  const task = taskOf({ id: "a", list: "future", dueDate: "2027-03-10" });
-  const app = await openTasks([task]);
-  app.clock.set("2027-08-01T08:00:00Z");
-  await app.restart();
-  expect(app.all()).toEqual([{ ...task, list: "today" }]);
+test("of tasks that repeat, the nearest 60 dates are scheduled, whoever's they are", async () => {
+  const every = (step) => Array.from({ length: 50 }, (_, n) => addDays(TODAY, step * (n + 1)));
+  const app = await openTasks([
+    reminded("daily", { repeatDates: every(1) }),
+    reminded("weekly", { repeatDates: every(7), time: "18:00" }),
+  ]);
+  const ids = Object.keys(await app.scheduled());
+  expect(ids.filter((id) => id.endsWith("daily"))).toHaveLength(51);
+  expect(ids.filter((id) => id.endsWith("weekly")).sort()).toEqual([
+    ...every(7)
+      .slice(0, 8)
+      .map((date) => `${date}/weekly`),
+    "weekly",
+  ]);
+});
+
+describe("no date reminds twice", () => {
+  const first = reminded("a", { repeatDates: ["2027-01-28", "2027-01-29"] });
+  const days = async (app) =>
+    Object.values(await app.scheduled())
+      .map((at) => at.slice(8, 10))
+      .sort();
+
+  test("after an un-tick that leaves an edited successor", async () => {
+    const app = await openTasks([first]);
+    await app.tasks.setDone("a", true);
+    await app.save("a~1", { title: "Edited" });
+    await app.tasks.setDone("a", false);
+    expect(await days(app)).toEqual(["27", "28", "29"]);
+  });
+
+  test("when a merge leaves a task open beside its successor", async () => {
+    const successor = reminded("a~1", { dueDate: "2027-01-28", repeatDates: ["2027-01-29"] });
+    const app = await openTasks([first, successor]);
+    expect(await days(app)).toEqual(["27", "28", "29"]);
+  });
 });
 
 test("tasks that replace the store's are scheduled afresh, and then it rests", async () => {
@@ -117,8 +146,8 @@ test("tasks that replace the store's are scheduled afresh, and then it rests", a
 
   app.storage.heal();
   app.notifier.calls.length = 0;
-  await app.upkeep.sync();
-  await app.upkeep.sync();
+  await app.reminders.sync();
+  await app.reminders.sync();
   expect([app.storage.writes, app.notifier.calls]).toEqual([[], []]);
 });
 
@@ -126,7 +155,7 @@ test("erasing everything cancels every reminder, but merely loading again does n
   const app = await openTasks([reminded("a")]);
   app.storage.delayMs = 1;
   await app.store.open();
-  await app.upkeep.sync();
+  await app.reminders.sync();
   expect(app.notifier.calls).not.toContain("cancel a");
   await app.store.erase();
   expect(await app.scheduled()).toEqual({});
@@ -152,13 +181,14 @@ describe("a page that failed to load", () => {
     expect(await app.scheduled()).toEqual({ lost: AT_FOUR });
   });
 
-  test("is not written to by rollover", async () => {
-    const app = await openTasks([taskOf({ order: 0, list: "month", dueDate: "2027-01-28" })]);
+  test("is not written to when a reminder moves", async () => {
+    const app = await openTasks([reminded("a", { order: 0 })]);
     const [[key, text]] = app.storage.values;
     app.storage.values.set(key, text.replace("[", "[7,"));
+    app.storage.heal();
     await app.restart();
-    app.clock.set("2027-01-28T12:00:00Z");
-    await app.upkeep.sync();
+    app.clock.set("2027-01-27T12:00:00Z", "Europe/Berlin");
+    expect(await app.scheduled()).toEqual({ a: "2027-01-27T15:00:00.000Z" });
     expect(app.store.get().damage).toEqual({ "tasks/0": "corrupt" });
     expect(app.storage.writes).toEqual([]);
   });
@@ -170,10 +200,13 @@ describe("when the device fails", () => {
     app.notifier.fails = (call) => call === "schedule a";
     await app.save("a", { time: "18:00" });
     expect(await app.scheduled()).toEqual({});
-    expect([app.upkeep.obstacle.get(), app.find("a").notificationId]).toEqual(["failing", null]);
+    expect([app.reminders.status.task.get(), app.find("a").notificationId]).toEqual([
+      "failing",
+      null,
+    ]);
     app.notifier.fails = () => false;
     expect(await app.scheduled()).toEqual({ a: "2027-01-27T18:00:00.000Z" });
-    expect(app.upkeep.obstacle.get()).toBeUndefined();
+    expect(app.reminders.status.task.get()).toBe("granted");
   });
 
   test("to cancel, it is tried again", async () => {
@@ -185,12 +218,14 @@ describe("when the device fails", () => {
     expect(await app.scheduled()).toEqual({});
   });
 
-  test("at every call, tasks still roll over", async () => {
-    const app = await openTasks([reminded("a", { list: "month", dueDate: "2027-01-28" })]);
+  test("at every call, it is said, and the next pass starts over", async () => {
+    const app = await openTasks([reminded("a")]);
+    app.notifier.scheduled.clear();
     app.notifier.fails = () => true;
-    app.clock.set("2027-01-28T12:00:00Z");
     await app.restart();
-    expect([app.upkeep.obstacle.get(), app.find("a").list]).toEqual(["failing", "today"]);
+    expect(app.reminders.status.task.get()).toBe("failing");
+    app.notifier.fails = () => false;
+    expect(await app.scheduled()).toEqual({ a: AT_FOUR });
   });
 
   test("to write, reminders are scheduled all the same", async () => {

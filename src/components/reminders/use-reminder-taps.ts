@@ -1,0 +1,21 @@
+import { router } from "expo-router";
+import { useEffect } from "react";
+
+import { lineFocusRequests } from "@/lib/live/line-focus";
+import { watchReminderTaps } from "@/lib/live/reminders";
+import type { Subject } from "@/lib/reminders/notifier";
+
+import { openTask } from "../tasks/open-task";
+
+/** Takes a tapped notification to its task, or to Today's line. */
+export function useReminderTaps(): void {
+  useEffect(() => watchReminderTaps(open), []);
+}
+
+function open(subject: Subject): void {
+  if (subject.kind === "task") return openTask(subject.taskId);
+  // Dismissing lets an open editor ask about its unsaved text.
+  if (router.canDismiss()) router.dismissTo("/");
+  else router.navigate("/");
+  lineFocusRequests.set(lineFocusRequests.get() + 1);
+}

@@ -1,0 +1,10 @@
+// The router answers the browser's Back by resetting its state, which no screen can prevent.
+export function interceptBackButton(shouldStop: () => boolean, onStop: () => void): () => void {
+  function intercept(event: NavigateEvent) {
+    if (event.navigationType !== "traverse" || !event.cancelable || !shouldStop()) return;
+    event.preventDefault();
+    onStop();
+  }
+  window.navigation?.addEventListener("navigate", intercept);
+  return () => window.navigation?.removeEventListener("navigate", intercept);
+}
