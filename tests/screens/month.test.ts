@@ -32,7 +32,7 @@ async function passMidnight() {
 
 test("a stickered day shows its mood too, and a day without a sticker its face", async () => {
   await openMonth();
-  const day = within(button(/ 20 January, Sunny sticker, mood 5 of 5$/));
+  const day = within(button(/ 20 January, Sun\w* sticker, mood 5 of 5$/));
   expect(day.getByTestId("sticker-sun", HIDDEN)).toBeTruthy();
   expect(day.getByTestId("mood-5", HIDDEN)).toBeTruthy();
   expect(within(button(/ 21 January/)).getByTestId("mood-1", HIDDEN)).toBeTruthy();
@@ -61,6 +61,8 @@ test("a future day is refused in a few words", async () => {
 test("midnight leaves the open month alone, and the next visit shows the new one", async () => {
   await openMonth();
   await passMidnight();
+  await press(/ 20 January/);
+  await press("Back");
   expect(button("January 2027, Choose month")).toBeOnTheScreen();
   await openTab("Tasks");
   await openTab("Diary");

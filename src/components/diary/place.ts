@@ -1,4 +1,4 @@
-import { useIsFocused } from "expo-router";
+import { useNavigationState, useRoute } from "expo-router/react-navigation";
 import { useState } from "react";
 
 import { createCell } from "@/lib/cell";
@@ -17,11 +17,13 @@ export function jumpToMonth(month: Month | null): void {
   jumps.set(jumps.get() + 1);
 }
 
-/** The month view's month. Midnight does not turn it while someone is looking at it. */
+/** The month view's month. Midnight does not turn it while its tab is open. */
 export function useMonthInView(): Month {
   const present = monthOf(useToday());
-  const isFocused = useIsFocused();
+  const { key } = useRoute();
+  // Not the focus, which a day's page takes too: coming back from that finds the same month.
+  const isTabOpen = useNavigationState(({ routes, index }) => routes[index]?.key === key);
   const [opened, setOpened] = useState(present);
-  if (!isFocused && opened !== present) setOpened(present);
+  if (!isTabOpen && opened !== present) setOpened(present);
   return useCell(place, (month) => month) ?? opened;
 }

@@ -1,7 +1,7 @@
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import { View } from "react-native";
 
-import { monthOf, type Day } from "@/lib/dates";
+import type { Day } from "@/lib/dates";
 import { spokenDay } from "@/lib/diary/spoken";
 import { useI18n } from "@/lib/live/i18n";
 
@@ -11,7 +11,6 @@ import { Sticker } from "../stickers/sticker";
 import { Icon } from "../ui/icon";
 import { themedStyles } from "../ui/styles";
 import { openDay } from "./open-entry";
-import { place } from "./place";
 import { useDayMarks } from "./use-day-marks";
 
 type Props = {
@@ -31,12 +30,6 @@ export function PlannerDay({ date, today, size, onPickSticker }: Props) {
   // After a flight west, a written day can lie in the future.
   const isAhead = date > today && !isWritten;
 
-  function open() {
-    // Coming back finds this month, even if another has begun since.
-    place.set(monthOf(date));
-    openDay(date);
-  }
-
   return (
     <DayCell
       date={date}
@@ -44,7 +37,7 @@ export function PlannerDay({ date, today, size, onPickSticker }: Props) {
       accessibilityHint={date === today ? t("shell.today") : undefined}
       today={date === today}
       quiet={isAhead}
-      onPress={open}
+      onPress={() => openDay(date)}
       {...(!isAhead && {
         onLongPress: () => onPickSticker(date),
         accessibilityActions: [{ name: "sticker", label: t("stickers.choose") }],
