@@ -1,8 +1,16 @@
 const NON_ASCII = /[\u0080-\uffff]/;
-const LATIN_ACCENTS = /([a-z])[\u0300-\u036f]+/g;
 
-// Letters and marks that Unicode does not decompose.
-const SPELLINGS: Record<string, string> = {
+/** For a character class: accents, Hebrew and Arabic vowel marks, and variation selectors. */
+export const ACCENTS = String.raw`\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\u0610-\u061a\u0640\u064b-\u065f\u0670\ufe00-\ufe0f`;
+
+// In Cyrillic a mark makes another letter (й, ї), but for the stress marks and the dots of ё.
+const ACCENT = new RegExp(
+  String.raw`(?![\u0306\u0308])[${ACCENTS}]|\u0306(?<![\u0400-\u04ff].)|\u0308(?<!(?!е)[\u0400-\u04ff].)`,
+  "g",
+);
+
+/** Letters and marks that Unicode does not decompose. */
+export const SPELLINGS: Record<string, string> = {
   ß: "ss",
   æ: "ae",
   œ: "oe",
@@ -17,18 +25,27 @@ const SPELLINGS: Record<string, string> = {
 };
 const RESPELT = new RegExp(`[${Object.keys(SPELLINGS).join("")}]`, "g");
 
+// Normalising takes quadratic time over a pile of accents, so a long text goes in pieces.
+const LONG_TEXT = 10_000;
+const PIECE = /[^]{1,1000}[\udc00-\udfff]?/g;
+
 /**
- * The form in which text is compared: without case, width, Latin accents or curly apostrophes.
+ * The form in which words are compared: without case, width, accents or curly apostrophes.
  * Japanese voicing marks are kept. The result may differ in length from the text.
  */
 export function fold(text: string): string {
   if (!NON_ASCII.test(text)) return text.toLowerCase();
-  return text
-    .normalize("NFKD")
+  return decompose(text)
     .toLowerCase()
     .replace(RESPELT, respell)
-    .replace(LATIN_ACCENTS, "$1")
+    .replace(ACCENT, "")
     .normalize("NFC");
+}
+
+/** Letters in their plain width, each followed by its marks. */
+export function decompose(text: string): string {
+  if (text.length < LONG_TEXT) return text.normalize("NFKD");
+  return text.replace(PIECE, (piece) => piece.normalize("NFKD"));
 }
 
 function respell(letter: string): string {

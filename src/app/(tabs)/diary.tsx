@@ -1,17 +1,22 @@
-import { useState } from "react";
+import { useScrollToTop } from "expo-router";
+import { useEffect, useRef, useState } from "react";
 
 import { MonthPage } from "@/components/diary/month-page";
+import { jumpToMonth, place } from "@/components/diary/place";
 import { Timeline, type Filter } from "@/components/diary/timeline";
-import { useEntriesInView } from "@/components/diary/use-entries-in-view";
-import { ViewSwitch, type DiaryView } from "@/components/diary/view-switch";
+import { useDataInView } from "@/components/diary/use-data-in-view";
+import { ViewSwitch } from "@/components/diary/view-switch";
 import { YearButton } from "@/components/diary/year-button";
 import { Page } from "@/components/ui/page";
 import { PageHeader } from "@/components/ui/page-header";
-import { monthOf, type Month } from "@/lib/dates";
+import type { Month } from "@/lib/dates";
 import { erasures } from "@/lib/live/backup";
+import { useDiaryView } from "@/lib/live/diary-view";
 import { useCell } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
-import { useToday } from "@/lib/live/now";
+import { useSearchIndex } from "@/lib/live/search";
+
+const NO_FILTER: Filter = { query: "", stickerId: null };
 
 export default function DiaryRoute() {
   return <Diary key={useCell(erasures, (count) => count)} />;
@@ -19,33 +24,42 @@ export default function DiaryRoute() {
 
 function Diary() {
   const { t } = useI18n();
-  const today = useToday();
-  const months = useEntriesInView();
-  const [view, setView] = useState<DiaryView>("timeline");
-  const [filter, setFilter] = useState<Filter>({ query: "", stickerId: null });
-  const [turnedTo, setMonth] = useState<Month | null>(null);
-  const month = turnedTo ?? monthOf(today);
+  const months = useDataInView((data) => data.entries);
+  const index = useSearchIndex();
+  const [view, setView] = useDiaryView();
+  const [filter, setFilter] = useState(NO_FILTER);
+
+  useScrollToTop(useRef({ scrollToTop: () => jumpToMonth(null) }));
+  useEffect(() => () => place.set(null), []);
 
   function showDaysWith(stickerId: string) {
     setFilter({ query: "", stickerId });
     setView("timeline");
   }
 
+  function showMonth(month: Month) {
+    setFilter(NO_FILTER);
+    jumpToMonth(month);
+    // The timeline has no heading for a month with nothing written.
+    if (!months[month]) setView("calendar");
+  }
+
   return (
     <Page>
       <PageHeader title={t("shell.diary")}>
-        {view === "calendar" && <YearButton months={months} month={month} onChoose={setMonth} />}
+        {view === "calendar" && <YearButton months={months} />}
       </PageHeader>
       <ViewSwitch view={view} onChange={setView} />
       {view === "timeline" ? (
-        <Timeline months={months} filter={filter} onFilter={setFilter} />
-      ) : (
-        <MonthPage
+        <Timeline
           months={months}
-          month={month}
-          onMonthChange={setMonth}
-          onChooseSticker={showDaysWith}
+          index={index}
+          filter={filter}
+          onFilter={setFilter}
+          onShowMonth={showMonth}
         />
+      ) : (
+        <MonthPage months={months} onChooseSticker={showDaysWith} />
       )}
     </Page>
   );

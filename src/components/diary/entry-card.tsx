@@ -1,60 +1,112 @@
-import { yearOf } from "@/lib/dates";
+import { View } from "react-native";
+
+import { dayOfMonth, yearOf, type Day } from "@/lib/dates";
+import type { WrittenDay } from "@/lib/diary/timeline";
 import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
-import type { Entry } from "@/lib/records/entry";
-import { passagesOf } from "@/lib/search/passages";
-import { stickerName } from "@/lib/stickers/label";
+import type { Passage } from "@/lib/search/passages";
+import { spokenSticker, stickerName } from "@/lib/stickers/label";
+import { GUTTER, RADIUS } from "@/lib/theme";
 
-import { RowCard } from "../ui/card";
-import { themedStyles } from "../ui/styles";
+import { Sticker } from "../stickers/sticker";
+import { usePageWidth, useTextZoom } from "../ui/measures";
+import { pick, themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
-import { EntryRow } from "./entry-row";
+import { Touchable } from "../ui/touchable";
+import { CardWords } from "./card-words";
 import { ScaleDots } from "./scale-dots";
 
+const DATE_WIDTH = 40;
+// Below this width, in points of ordinary text, a date beside the card would squeeze its words.
+const NARROW = 300;
+
 type Props = {
-  entry: Entry;
-  /** What a search matched, if there is one. */
-  terms: readonly string[];
+  day: WrittenDay;
+  /** What a search shows of a day, if there is one. */
+  passages?: (day: WrittenDay, stickerName: string) => Passage[];
+  onOpen: (date: Day) => void;
 };
 
-export function EntryCard({ entry, terms }: Props) {
-  const { format } = useI18n();
+/** A day on the timeline. Words start at one edge on every card, with the sticker at the other. */
+export function EntryCard({ day, passages, onOpen }: Props) {
+  const { t, format } = useI18n();
   const styles = useStyles();
-  const isThisYear = yearOf(useToday()) === yearOf(entry.date);
+  const today = useToday();
+  const zoom = useTextZoom();
+  const isNarrow = usePageWidth() / zoom < NARROW;
+  const { date, stickerId } = day;
+  const when = format.title(date, yearOf(today) === yearOf(date) ? "long" : "full");
+  const name = stickerId === null ? "" : stickerName(t, stickerId);
+  const isDraft = day.saved !== undefined;
+
+  const sticker = stickerId !== null && (
+    <View accessible role="img" aria-label={spokenSticker(t, stickerId)} style={styles.sticker}>
+      <Sticker id={stickerId} size={isNarrow ? 48 : 56} date={date} />
+    </View>
+  );
+
   return (
-    <RowCard testID="entry-card" style={styles.card}>
-      <EntryRow
-        entry={entry}
-        when={format.title(entry.date, isThisYear ? "long" : "full")}
-        words={terms.length > 0 ? <Matches entry={entry} terms={terms} /> : undefined}
-      >
-        <ScaleDots entry={entry} />
-      </EntryRow>
-    </RowCard>
+    <Touchable testID="entry-card" onPress={() => onOpen(date)} style={styles.row}>
+      {!isNarrow && (
+        <View
+          accessible
+          role="img"
+          aria-label={when}
+          style={[styles.date, { width: DATE_WIDTH * zoom }]}
+        >
+          <Text variant="caption" tone={date === today ? "accentInk" : "muted"}>
+            {format.title(date, "weekdayShort")}
+          </Text>
+          <Text variant="heading" tone={date === today ? "accentInk" : "ink"}>
+            {dayOfMonth(date)}
+          </Text>
+          <View style={styles.thread} />
+        </View>
+      )}
+      <View style={pick(styles, "card", { draft: isDraft })}>
+        <View style={styles.words}>
+          {isNarrow && (
+            <View style={styles.top}>
+              <Text variant="caption" tone="muted" style={styles.when}>
+                {when}
+              </Text>
+              {sticker}
+            </View>
+          )}
+          {isDraft && (
+            <Text variant="label" tone="accentInk">
+              {t("entry.draft")}
+            </Text>
+          )}
+          <CardWords day={day} stickerName={name} passages={passages?.(day, name)} />
+          <ScaleDots entry={day} />
+        </View>
+        {!isNarrow && sticker}
+      </View>
+    </Touchable>
   );
 }
 
-function Matches({ entry, terms }: Props) {
-  const { t } = useI18n();
-  const styles = useStyles();
-  const name = entry.stickerId === null ? "" : stickerName(t, entry.stickerId);
-  return passagesOf(entry, terms, name).map((passage, line) => (
-    <Text key={line} tone={line === 0 ? "ink" : "muted"}>
-      {passage.map(({ text, isMatch }, index) =>
-        isMatch ? (
-          <Text key={index} testID="match" variant="strong" tone="accentInk" style={styles.match}>
-            {text}
-          </Text>
-        ) : (
-          text
-        ),
-      )}
-    </Text>
-  ));
-}
-
 const useStyles = themedStyles((palette) => ({
-  card: { marginBottom: 8 },
-  // A line height of its own would shift the line that it is in.
-  match: { backgroundColor: palette.wash, lineHeight: undefined },
+  row: { flexDirection: "row", gap: 8, paddingHorizontal: GUTTER },
+  date: { alignItems: "center", paddingTop: 6 },
+  thread: { flex: 1, width: 1, marginTop: 2, backgroundColor: palette.hairline },
+  card: {
+    flex: 1,
+    minHeight: 64,
+    flexDirection: "row",
+    gap: 8,
+    marginBottom: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  draft: { borderStyle: "dashed", borderColor: palette.muted },
+  words: { flex: 1, justifyContent: "center", gap: 4 },
+  top: { flexDirection: "row", alignItems: "center", gap: 8 },
+  when: { flex: 1 },
+  sticker: { alignSelf: "flex-start", marginVertical: -6, marginEnd: -8 },
 }));

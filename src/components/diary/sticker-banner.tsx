@@ -2,9 +2,8 @@ import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 
 import { spokenCount } from "@/lib/diary/spoken";
-import { countStickers } from "@/lib/diary/sticker-counts";
+import type { WrittenDay } from "@/lib/diary/timeline";
 import { useI18n } from "@/lib/live/i18n";
-import type { Entry } from "@/lib/records/entry";
 import { stickerName } from "@/lib/stickers/label";
 import { RADIUS } from "@/lib/theme";
 
@@ -15,23 +14,25 @@ import { Text } from "../ui/text";
 
 type Props = {
   id: string;
-  /** All the days with this sticker. */
-  entries: readonly Entry[];
+  /** All the days with this sticker, latest first. */
+  days: readonly WrittenDay[];
   onClear: () => void;
 };
 
 /** Heads a timeline that shows only one sticker's days. */
-export function StickerBanner({ id, entries, onClear }: Props) {
+export function StickerBanner({ id, days, onClear }: Props) {
   const { t, format } = useI18n();
   const styles = useStyles();
-  const [count] = countStickers(entries);
+  const [latest] = days;
   return (
     <View style={styles.banner}>
       <Sticker id={id} size={56} />
       <View aria-live="polite" style={styles.words}>
         <Text variant="strong">{stickerName(t, id)}</Text>
         <Text variant="caption" tone="accentInk">
-          {count ? spokenCount(t, format, count) : t("diary.days", { count: 0 })}
+          {latest
+            ? spokenCount(t, format, { id, count: days.length, latest: latest.date })
+            : t("diary.days", { count: 0 })}
         </Text>
       </View>
       <IconButton label={t("diary.showAll")} icon={X} tone="accentInk" onPress={onClear} />

@@ -2,30 +2,49 @@ import { useIsFocused } from "expo-router";
 import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { latestFirst } from "@/lib/diary/timeline";
+import type { Month } from "@/lib/dates";
+import { writtenDays, type WrittenDay } from "@/lib/diary/timeline";
+import { useCell } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
-import { usePrepareSearch, useSearch } from "@/lib/live/search";
+import { useToday } from "@/lib/live/now";
+import { useSearch } from "@/lib/live/search";
 import type { Months } from "@/lib/records/months";
-import type { Found } from "@/lib/search/find";
+import { datesNamedBy } from "@/lib/search/dates";
+import { QUERY_LIMIT, termsOf } from "@/lib/search/query";
+import { resultsOf, type MatchKind } from "@/lib/search/results";
+import type { SearchIndex } from "@/lib/search/search-index";
+import { excess } from "@/lib/text";
 
 import { DamageNotice } from "../shell/damage-notice";
-import { EmptyState } from "../ui/empty-state";
+import { Notice } from "../ui/notice";
 import { PageScroll } from "../ui/page";
-import { Text } from "../ui/text";
-import { useAnnouncement } from "../ui/use-announcement";
+import { DateOffers } from "./date-offers";
 import { EmptyDiary } from "./empty-diary";
 import { EntryList } from "./entry-list";
+import { jumps } from "./place";
 import { SearchBar } from "./search-bar";
+import { SearchStatus } from "./search-status";
 import { StickerBanner } from "./sticker-banner";
 import { StickerIndex } from "./sticker-index";
+import { useDataInView } from "./use-data-in-view";
 
-/** Which days the timeline shows. */
-export type Filter = { query: string; stickerId: string | null };
+/** Which days the timeline shows. Without a `kind`, it shows the best matches that there are. */
+export type Filter = { query: string; stickerId: string | null; kind?: MatchKind };
 
-type Props = { months: Months; filter: Filter; onFilter: (filter: Filter) => void };
+type Props = {
+  months: Months;
+  index: SearchIndex;
+  filter: Filter;
+  onFilter: (filter: Filter) => void;
+  onShowMonth: (month: Month) => void;
+};
 
 export function Timeline(props: Props) {
-  if (Object.keys(props.months).length > 0) return <WrittenDays {...props} />;
+  const days = writtenDays(
+    props.months,
+    useDataInView((data) => data.drafts),
+  );
+  if (days.length > 0) return <WrittenDays {...props} days={days} />;
   return (
     <PageScroll>
       <DamageNotice />
@@ -34,71 +53,103 @@ export function Timeline(props: Props) {
   );
 }
 
-function WrittenDays({ months, filter, onFilter }: Props) {
-  const { stickerId } = filter;
-  const query = useDeferredValue(filter.query);
-  const [isIndexOpen, setIndexOpen] = useState(false);
+function WrittenDays({ days, ...props }: Props & { days: readonly WrittenDay[] }) {
+  const { months, filter, onFilter } = props;
+  const [isChoosingSticker, setChoosingSticker] = useState(false);
   const [hasBegunSearch, setBegunSearch] = useState(false);
-
-  usePrepareSearch(months, useIsFocused() && (hasBegunSearch || query !== ""));
-  const entries = latestFirst(months, stickerId);
-  const found = useSearch(entries, query);
-  const chooseSticker = (id: string | null) => onFilter({ ...filter, stickerId: id });
+  // Typing is shown first, and its results when there is time.
+  const shownFilter = useDeferredValue(filter);
 
   return (
     <>
       <SearchBar
         query={filter.query}
-        isFiltered={stickerId !== null}
-        onChange={(typed) => onFilter({ ...filter, query: typed })}
+        isFiltered={filter.stickerId !== null}
+        onChange={(query) => onFilter({ query, stickerId: filter.stickerId })}
         onFocus={() => setBegunSearch(true)}
-        onFilter={() => setIndexOpen(true)}
+        onFilter={() => setChoosingSticker(true)}
       />
-      <EntryList
-        entries={found?.entries ?? []}
-        terms={found?.terms ?? []}
-        subject={`${stickerId} ${query}`}
-        header={
-          <View style={styles.header}>
-            <DamageNotice />
-            {stickerId !== null && (
-              <StickerBanner id={stickerId} entries={entries} onClear={() => chooseSticker(null)} />
-            )}
-            <SearchStatus found={found} />
-          </View>
-        }
+      <FilteredDays
+        days={days}
+        index={props.index}
+        filter={shownFilter}
+        hasBegunSearch={hasBegunSearch}
+        onFilter={onFilter}
+        onShowMonth={props.onShowMonth}
       />
-      {isIndexOpen && (
+      {isChoosingSticker && (
         <StickerIndex
           months={months}
-          chosen={stickerId}
-          onChoose={chooseSticker}
-          onClose={() => setIndexOpen(false)}
+          chosen={filter.stickerId}
+          onChoose={(stickerId) => onFilter({ query: filter.query, stickerId })}
+          onClose={() => setChoosingSticker(false)}
         />
       )}
     </>
   );
 }
 
-function SearchStatus({ found }: { found: Found | undefined }) {
-  const { t } = useI18n();
-  const isAsked = found?.terms.length !== 0;
-  const count = found?.entries.length;
-  const words =
-    count === undefined
-      ? t("diary.searching")
-      : t(found?.isClose ? "diary.foundClose" : "diary.found", { count });
-  useAnnouncement(isAsked ? words : undefined);
-  if (!isAsked) return null;
+type FilteredProps = Omit<Props, "months"> & {
+  days: readonly WrittenDay[];
+  hasBegunSearch: boolean;
+};
+
+function FilteredDays({
+  days,
+  index,
+  filter,
+  hasBegunSearch,
+  onFilter,
+  onShowMonth,
+}: FilteredProps) {
+  const { t, format } = useI18n();
+  const today = useToday();
+  const jump = useCell(jumps, (count) => count);
+  const { stickerId } = filter;
+  const isTooLong = excess(filter.query, QUERY_LIMIT) > 0;
+  const query = isTooLong ? "" : filter.query;
+
+  const found = useSearch(
+    index,
+    days,
+    termsOf(query),
+    useIsFocused() && (hasBegunSearch || query !== ""),
+  );
+  const results = found && resultsOf(found, filter);
+  const stickered = stickerId === null ? days : days.filter((day) => day.stickerId === stickerId);
+  const dates = datesNamedBy(query, { format, today, written: days });
+  const isFiltered = isTooLong || found !== undefined || stickerId !== null;
+  const clearSticker = () => onFilter({ query: filter.query, stickerId: null });
+
   return (
-    <View role="status" aria-live="polite">
-      {count === 0 ? (
-        <EmptyState title={t("diary.noMatch")} message={t("diary.noMatchHint")} />
-      ) : (
-        <Text variant="label">{words}</Text>
-      )}
-    </View>
+    <EntryList
+      key={`${jump} ${isFiltered}`}
+      days={isTooLong ? [] : (results?.days ?? stickered)}
+      terms={results?.terms}
+      filter={isFiltered ? `${stickerId} ${results?.kind} ${query}` : undefined}
+      header={
+        <View style={styles.header}>
+          <DamageNotice />
+          {stickerId !== null && (
+            <StickerBanner id={stickerId} days={stickered} onClear={clearSticker} />
+          )}
+          {isTooLong && (
+            <Notice kind="error" message={t("diary.queryTooLong", { limit: QUERY_LIMIT })} />
+          )}
+          <DateOffers dates={dates} written={days} onShowMonth={onShowMonth} />
+          {results && (
+            <SearchStatus
+              results={results}
+              stickerId={stickerId}
+              isDate={dates.days.length > 0 || dates.month !== undefined}
+              onChoose={(kind) => onFilter({ ...filter, kind })}
+              onClearSticker={clearSticker}
+            />
+          )}
+        </View>
+      }
+    />
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: 12 } });
+const styles = StyleSheet.create({ header: { gap: 12, paddingTop: 4 } });

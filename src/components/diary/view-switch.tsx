@@ -1,13 +1,12 @@
 import { StyleSheet, View } from "react-native";
 
+import type { DiaryView } from "@/lib/live/diary-view";
 import { useI18n } from "@/lib/live/i18n";
 import { GUTTER } from "@/lib/theme";
 
 import { Segmented } from "../ui/segmented";
 
 const VIEWS = ["timeline", "calendar"] as const;
-
-export type DiaryView = (typeof VIEWS)[number];
 
 type Props = { view: DiaryView; onChange: (view: DiaryView) => void };
 

@@ -43,6 +43,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const largest = room / ems.reduce((sum, em) => sum + em);
   const fontSize = Math.min(LABEL_SIZE * zoom, largest);
 
+  function open(name: string) {
+    // A screen hears this when its own tab is tapped again, and goes to its top.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: "tabPress", target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View
       role="navigation"
@@ -57,7 +64,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               key={route}
               role={TAB_ROLE}
               aria-selected={isCurrent}
-              onPress={() => navigation.navigate(route)}
+              onPress={() => open(route)}
               style={[styles.tab, { minWidth: (ems[index] ?? 0) * fontSize + LABEL_GAP }]}
             >
               <Icon icon={icon} tone={tone} size={24} />

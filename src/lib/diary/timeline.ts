@@ -1,25 +1,77 @@
-import { monthOf, type Month } from "../dates";
-import type { Entry } from "../records/entry";
-import { allEntries, type Months } from "../records/months";
+import { monthOf, type Day, type Month } from "../dates";
+import { unsavedFields, withDraft, type Draft } from "../records/draft";
+import { BLANK, isBlank, textsOf, type Fields } from "../records/entry";
+import { allEntries, entryOn, type Months } from "../records/months";
+import { excerpt, LINE_LIMIT } from "../text";
 
-export type TimelineRow = Month | Entry;
+/** An entry, or a day as its draft has it. */
+export type WrittenDay = Fields & {
+  date: Day;
+  /** Only on a day with a draft: what is saved beneath it. */
+  saved?: Fields;
+};
 
-/** The days that the timeline shows, latest first: all of them, or those with one sticker. */
-export function latestFirst(months: Months, stickerId: string | null = null): Entry[] {
+export type TimelineRow = Month | WrittenDay;
+
+const EXCERPT_LENGTH = 120;
+
+/** The days that the timeline shows, with their drafts, latest first. */
+export function writtenDays(months: Months, drafts: Record<Day, Draft>): WrittenDay[] {
+  const drafted = new Map<Day, WrittenDay>();
+  for (const [date, draft] of Object.entries(drafts)) {
+    const entry = entryOn(months, date);
+    if (Object.keys(unsavedFields(entry, draft)).length === 0) continue;
+    const typed = withDraft(entry, draft);
+    // A draft that has cleared the day would leave nothing to show.
+    drafted.set(date, {
+      ...(entry && isBlank(typed) ? entry : typed),
+      date,
+      saved: entry ?? BLANK,
+    });
+  }
   const entries = allEntries(months).reverse();
-  return stickerId === null ? entries : entries.filter((entry) => entry.stickerId === stickerId);
+  if (drafted.size === 0) return entries;
+  return [...drafted.values(), ...entries.filter(({ date }) => !drafted.has(date))].sort(
+    (one, other) => (one.date < other.date ? 1 : -1),
+  );
 }
 
-/** The entries in the same order, with each month named before its first. */
-export function underMonths(entries: readonly Entry[]): TimelineRow[] {
+/** What a card shows: the line or else the first writing, and the start of whatever comes next. */
+export function previewOf(day: WrittenDay): { line: string; more: string } {
+  const [first = "", next = ""] = textsOf(day)
+    .map((text) => text.trim())
+    .filter(Boolean);
+  // A draft's line has no limit.
+  const length = day.summary.trim() === "" ? EXCERPT_LENGTH : LINE_LIMIT;
+  return { line: excerpt(first, length), more: excerpt(next, EXCERPT_LENGTH) };
+}
+
+/** What search reads of a day: its words, and those that its draft has replaced but not yet saved. */
+export function searchedTextsOf(day: WrittenDay): string[] {
+  const texts = textsOf(day).filter(Boolean);
+  return day.saved ? [...new Set([...texts, ...textsOf(day.saved).filter(Boolean)])] : texts;
+}
+
+/** The days in the same order, with each month named before its first. */
+export function underMonths(days: readonly WrittenDay[]): TimelineRow[] {
   const rows: TimelineRow[] = [];
   let month: Month | undefined;
-  for (const entry of entries) {
-    if (month === undefined || !entry.date.startsWith(month)) {
-      month = monthOf(entry.date);
+  for (const day of days) {
+    if (month === undefined || !day.date.startsWith(month)) {
+      month = monthOf(day.date);
       rows.push(month);
     }
-    rows.push(entry);
+    rows.push(day);
   }
   return rows;
+}
+
+/** Which row heads a month: its own heading, else that of the next month back, else the oldest. */
+export function headingIndex(rows: readonly TimelineRow[], month: Month): number {
+  const index = rows.findIndex((row) => typeof row === "string" && row <= month);
+  return index >= 0 ? index : rows.findLastIndex((row) => typeof row === "string");
+}
+
+export function monthOfRow(row: TimelineRow): Month {
+  return typeof row === "string" ? row : monthOf(row.date);
 }

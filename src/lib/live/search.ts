@@ -1,41 +1,49 @@
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 
 import { createCell } from "../cell";
-import type { Entry } from "../records/entry";
-import { allEntries, type Months } from "../records/months";
+import type { WrittenDay } from "../diary/timeline";
 import { findDays, type Found } from "../search/find";
+import { createSearchIndex, type SearchIndex } from "../search/search-index";
 import { runInSlices } from "../search/slices";
-import { createWordIndex } from "../search/word-index";
-import { termsOf } from "../search/words";
 import { stickerName } from "../stickers/label";
 import { useCell } from "./hooks";
 import { useI18n } from "./i18n";
 
-// So few are read on the spot, and the results stay on screen across a save.
-const READ_AT_ONCE = 3;
+// So few are indexed on the spot, and close matches stay on screen across a save.
+const INDEXED_AT_ONCE = 10;
+// The first answers come from a scan. Indexing holds back so that it does not delay them.
+const HEAD_START_MS = 600;
 
-const index = createWordIndex();
 const preparations = createCell(0);
 
-/** Reads the diary for search, in slices, for as long as `isWanted`. */
-export function usePrepareSearch(months: Months, isWanted: boolean): void {
-  useEffect(() => {
-    if (!isWanted) return;
-    return runInSlices(index.follow(allEntries(months)), () =>
-      preparations.set(preparations.get() + 1),
-    );
-  }, [months, isWanted]);
+/** An index that lasts as long as its screen, or until the stickers' names change language. */
+export function useSearchIndex(): SearchIndex {
+  const { t } = useI18n();
+  return useMemo(() => createSearchIndex((id) => stickerName(t, id)), [t]);
 }
 
-/** Those of the entries that match. It is `undefined` until they have been prepared. */
-export function useSearch(entries: readonly Entry[], query: string): Found | undefined {
-  const { t } = useI18n();
-  const isBlank = termsOf(query).length === 0;
+/** The days that match, if there are terms. While `isInUse`, the days are indexed in slices. */
+export function useSearch(
+  index: SearchIndex,
+  days: readonly WrittenDay[],
+  terms: readonly string[],
+  isInUse: boolean,
+): Found | undefined {
+  const isAsked = terms.length > 0;
   const isReady = useCell(
     preparations,
-    () => isBlank || index.unread(entries).length <= READ_AT_ONCE,
+    () => isAsked && index.unindexedCount(days) <= INDEXED_AT_ONCE,
   );
-  if (!isReady) return undefined;
-  if (isBlank) return { entries, terms: [], isClose: false };
-  return findDays(index, entries, query, (id) => stickerName(t, id));
+  const found = isAsked ? findDays(index, days, terms, isReady) : undefined;
+  const isAwaited = found?.exact.days.length === 0 && found.close === undefined;
+
+  useEffect(() => {
+    if (!isInUse) return;
+    return runInSlices(
+      index.prepare(days),
+      (isDone) => isDone && preparations.set(preparations.get() + 1),
+      isAwaited ? 0 : HEAD_START_MS,
+    );
+  }, [index, days, isInUse, isAwaited]);
+  return found;
 }

@@ -4,11 +4,12 @@ import * as fc from "fast-check";
 
 import { entryOf } from "../../../scripts/samples/entries";
 import type { Fields } from "../records/entry";
-import { passagesOf } from "./passages";
-import { termsOf } from "./words";
+import { passagesFor } from "./passages";
+import { termsOf } from "./query";
 
-function shown(fields: Partial<Fields>, query: string, stickerName?: string): string[] {
-  return passagesOf(entryOf("2027-01-01", fields), termsOf(query), stickerName).map((passage) =>
+function shown(fields: Partial<Fields>, query: string, stickerName = ""): string[] {
+  const terms = termsOf(query).map((text) => ({ text, position: "start" }));
+  return passagesFor(terms)(entryOf("2027-01-01", fields), stickerName).map((passage) =>
     passage.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join(""),
   );
 }
@@ -19,7 +20,11 @@ test.each([
   ["cafe\u0301 noir", "café", "[cafe\u0301] noir"],
   ["ｶﾞｲﾄﾞとｶﾌｪへ", "カフェ", "ｶﾞｲﾄﾞと[ｶﾌｪ]へ"],
   ["👩‍👩‍👧 ﬁne… <b>day</b>", "<b>", "👩‍👩‍👧 ﬁne… [<b>]day</b>"],
-  ["raincoat", "rain inco", "[rainco]at"],
+  ["raincoat", "rain rainco", "[rainco]at"],
+  ["Rain on the train", "rain", "[Rain] on the train"],
+  ["Saw my GP about my knee", '"my gp"', "Saw [my GP] about my knee"],
+  ["👩‍👩‍👧 and ❤️", "👧 ❤", "[👩‍👩‍👧] and [❤️]"],
+  ["قَهْوَة مرة", "قهوة", "[قَهْوَة] مرة"],
 ])("in %s, %s is marked in the text as typed", (summary, query, marked) => {
   expect(shown({ summary }, query)).toEqual([marked]);
 });
@@ -40,6 +45,7 @@ test("words that lie apart get a passage each, and the whole phrase is preferred
 test("a day found by its sticker shows its own words and the sticker's name", () => {
   expect(shown({ body: "Stayed in" }, "rain", "Rain")).toEqual(["Stayed in", "[Rain]"]);
   expect(shown({ body: "Stayed in" }, "stay", "Rain")).toEqual(["[Stay]ed in"]);
+  expect(shown({ summary: "Rainy" }, "rain", "Rain")).toEqual(["[Rain]y"]);
 });
 
 test("whatever surrounds a match, the passage is short, marks it and splits no character", () => {
@@ -47,7 +53,7 @@ test("whatever surrounds a match, the passage is short, marks it and splits no c
   const filler = fc.string({ unit: fc.constantFrom(...units), maxLength: 600, size: "max" });
   fc.assert(
     fc.property(filler, filler, (before, after) => {
-      const [passage] = shown({ body: `${before}Héron${after}` }, "heron");
+      const [passage] = shown({ body: `${before} Héron${after}` }, "heron");
       const rest = [...units, "[Héron]", "x", " "].reduce(
         (text, unit) => text.replaceAll(unit, ""),
         passage,

@@ -1,8 +1,12 @@
 const SLICE_MS = 12;
 
 /** Runs steps a few milliseconds at a time, with touches and frames in between. Returns its stop. */
-export function runInSlices(steps: Iterator<void>, afterSlice: (isDone: boolean) => void) {
-  let timer = setTimeout(slice, 0);
+export function runInSlices(
+  steps: Iterator<void>,
+  afterSlice: (isDone: boolean) => void,
+  delay = 0,
+) {
+  let timer = setTimeout(slice, delay);
 
   function slice() {
     const end = performance.now() + SLICE_MS;

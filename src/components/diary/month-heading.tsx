@@ -1,0 +1,46 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { View } from "react-native";
+
+import type { Month } from "@/lib/dates";
+import { useI18n } from "@/lib/live/i18n";
+import { GUTTER, TOUCH } from "@/lib/theme";
+
+import { Icon } from "../ui/icon";
+import { themedStyles } from "../ui/styles";
+import { Text } from "../ui/text";
+import { Touchable } from "../ui/touchable";
+
+type Props = { month: Month; onPress: (month: Month) => void };
+
+/** Heads a month of the timeline, and stays above its cards. A tap asks for another month. */
+export function MonthHeading({ month, onPress }: Props) {
+  const { t, format } = useI18n();
+  const styles = useStyles();
+  return (
+    <View role="heading" aria-level={2} style={styles.heading}>
+      <Touchable
+        aria-label={[format.month(month), t("diary.goToMonth")].join(t("common.comma"))}
+        onPress={() => onPress(month)}
+        style={styles.opener}
+      >
+        <Text variant="heading" style={styles.title}>
+          {format.month(month)}
+        </Text>
+        <Icon icon={ChevronDown} tone="muted" size={18} />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  heading: { paddingHorizontal: GUTTER, backgroundColor: palette.page },
+  opener: {
+    minHeight: TOUCH,
+    maxWidth: "100%",
+    alignSelf: "flex-start",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+  },
+  title: { flexShrink: 1 },
+}));

@@ -1,0 +1,84 @@
+import { ACCENTS, decompose, SPELLINGS } from "../fold";
+
+/** For a character class: the digits, letters and marks of the scripts that space their words. */
+export const LETTERS = String.raw`0-9a-zA-Z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u02af\u0300-\u05bd\u05bf-\u05f2\u0610-\u061a\u0620-\u06d3\u06d5-\u0963\u0966-\u0dff\u10a0-\u177f\u1e00-\u1fff`;
+
+const LETTER = new RegExp(`[${LETTERS}]`);
+const CYRILLIC = /[\u0400-\u04ff]/;
+const KATAKANA = /[\u30a1-\u30f6\u30fd\u30fe]/g;
+const HIRAGANA = /[\u3041-\u3096\u309d\u309e]/;
+const KANA_DISTANCE = 0x60;
+const SYNTAX = /[\\^$.*+?()[\]{}|]/;
+// With one of these marks after it, the last letter is another letter: が is not か, nor й и.
+const LETTER_ENDS = String.raw`(?![\u0306\u0308\u3099\u309a])`;
+
+/** A folded word or phrase, and where in a word it is looked for. */
+export type Term = { text: string; position: Position };
+
+/** Where in a word a term may lie. Scripts without spaces have no such edges. */
+type Position = "anywhere" | "start" | "end" | "whole";
+
+/**
+ * Finds a folded term in `decompose`d text, in every spelling that folds to it. Unfolding the
+ * term spares the first search from folding the whole diary.
+ */
+export function patternOf({ text: term, position }: Term): RegExp {
+  const starts = (position === "start" || position === "whole") && LETTER.test(term.charAt(0));
+  const ends = (position === "end" || position === "whole") && LETTER.test(term.slice(-1));
+  const source = unfold(toHiragana(decompose(term)), !ends);
+  // Looking back only once the first letter is found lets the engine skip ahead to that letter.
+  const [first = "", ...rest] = source;
+  const start = starts ? `(?<![${LETTERS}]${first})` : "";
+  return new RegExp(
+    first + start + rest.join("") + (ends ? `(?![${LETTERS}])` : LETTER_ENDS),
+    "gi",
+  );
+}
+
+export function toHiragana(text: string): string {
+  return text.replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KANA_DISTANCE));
+}
+
+/** The pattern of each letter, and after it that of the accents which it may carry. */
+function unfold(term: string, mayEndMidway: boolean): string[] {
+  const parts: string[] = [];
+  for (let at = 0; at < term.length; at++) {
+    const letter = term.charAt(at);
+    const next = term.charAt(at + 1);
+    const [ligature] = next === "" ? [] : respelt((spelling) => spelling === letter + next);
+    if (ligature) {
+      parts.push(`(?:${anyCase(letter)}${accentsOn(letter)}${next}|${anyCase(ligature)})`);
+      at++;
+    } else {
+      // "fus" is on its way to "Fuß".
+      const isOpen = next === "" && mayEndMidway;
+      const others = respelt((spelling) => (isOpen ? spelling[0] : spelling) === letter);
+      parts.push(spellingsOf(letter, others));
+    }
+    parts.push(accentsOn(letter));
+  }
+  return parts;
+}
+
+function respelt(isWanted: (spelling: string) => boolean): string[] {
+  return Object.keys(SPELLINGS).filter((letter) => isWanted(SPELLINGS[letter] ?? ""));
+}
+
+function spellingsOf(letter: string, others: readonly string[]): string {
+  if (letter === " ") return String.raw`\s+`;
+  if (SYNTAX.test(letter)) return `\\${letter}`;
+  if (HIRAGANA.test(letter)) {
+    return `[${letter}${String.fromCharCode(letter.charCodeAt(0) + KANA_DISTANCE)}]`;
+  }
+  return others.length === 0 ? letter : anyCase(letter + others.join(""));
+}
+
+// A pattern that ignores case still tells ẞ from ß.
+function anyCase(letters: string): string {
+  return `[${letters.replace("ß", "ßẞ")}]`;
+}
+
+function accentsOn(letter: string): string {
+  if (!CYRILLIC.test(letter)) return `[${ACCENTS}]*`;
+  return letter === "е" ? String.raw`[\u0300\u0301\u0308]*` : String.raw`[\u0300\u0301]*`;
+}
