@@ -18,8 +18,6 @@ export type Palette = {
   accentInk: string;
   danger: string;
   scrim: string;
-  /** Marks for moods 1 to 5. They never carry text. */
-  moods: readonly [string, string, string, string, string];
 };
 
 /** Night to sunshine. Each is lighter than the one before, so the order holds without hue too. */
@@ -30,14 +28,6 @@ export const MOOD_COLOURS = {
   4: "#ffbf80",
   5: "#ffe066",
 } as const;
-
-const MOODS = [
-  MOOD_COLOURS[1],
-  MOOD_COLOURS[2],
-  MOOD_COLOURS[3],
-  MOOD_COLOURS[4],
-  MOOD_COLOURS[5],
-] as const;
 
 /** The stickers' ink. It goes around every mood mark, on every theme. */
 export const OUTLINE = "#3b302a";
@@ -57,7 +47,6 @@ export const PALETTES: Record<ThemeName, Palette> = {
     accentInk: "#a04204",
     danger: "#b3261e",
     scrim: "#302b2873",
-    moods: MOODS,
   },
   dark: {
     page: "#171412",
@@ -73,7 +62,6 @@ export const PALETTES: Record<ThemeName, Palette> = {
     accentInk: "#f09a5c",
     danger: "#ffb4ab",
     scrim: "#000000a6",
-    moods: MOODS,
   },
   sepia: {
     page: "#f3e9d6",
@@ -89,7 +77,6 @@ export const PALETTES: Record<ThemeName, Palette> = {
     accentInk: "#8a3b0e",
     danger: "#a3231b",
     scrim: "#3d2f2173",
-    moods: MOODS,
   },
 };
 

@@ -99,7 +99,7 @@ describe("the day's page", () => {
     expect(screen).toHavePathname("/day/2027-01-07");
   });
 
-  test("an edit shows on return, and one kept as a draft says so", async () => {
+  test("an edit shows on return above the earlier version, and one kept as a draft says so", async () => {
     await read("2027-01-07");
     await press("Edit");
     await type("One line", "Quite a lot");
@@ -107,6 +107,8 @@ describe("the day's page", () => {
     expect(screen).toHavePathname("/day/2027-01-07");
     expect(screen.getByRole("heading", { name: "Quite a lot" })).toBeOnTheScreen();
     expect(screen.queryByText("Draft, not saved yet")).toBeNull();
+    await press(/earlier version/i);
+    expect(screen.getByText("Nothing much")).toBeOnTheScreen();
 
     await press("Edit");
     await type("Body", "Half a thought");

@@ -32,7 +32,7 @@ async function passMidnight() {
 
 test("a stickered day shows its mood too, and a day without a sticker its face", async () => {
   await openMonth();
-  const day = within(button(/ 20 January, Sun\w* sticker, mood 5 of 5$/));
+  const day = within(button(/ 20 January, Sun sticker, mood 5 of 5$/));
   expect(day.getByTestId("sticker-sun", HIDDEN)).toBeTruthy();
   expect(day.getByTestId("mood-5", HIDDEN)).toBeTruthy();
   expect(within(button(/ 21 January/)).getByTestId("mood-1", HIDDEN)).toBeTruthy();

@@ -9,8 +9,10 @@ import { entryOn } from "@/lib/records/months";
 
 import { openedFrom } from "../diary/open-entry";
 import { useDataInView } from "../diary/use-data-in-view";
+import { DamageNotice } from "../shell/damage-notice";
 import { Page } from "../ui/page";
 import { useAnnouncement } from "../ui/use-announcement";
+import { DayVersions } from "../versions/day-versions";
 import { DayBar } from "./day-bar";
 import { DayLeaf } from "./day-leaf";
 import { EmptyDay } from "./empty-day";
@@ -44,6 +46,7 @@ export function DayPage({ date }: { date: Day }) {
     <Page footer={<TurnBar {...neighbours} onTurn={turnTo} />}>
       <DayBar date={date} results={results} />
       <PageTurner date={date} {...neighbours} onTurn={turnTo}>
+        <DamageNotice />
         <DayLeaf
           key={date}
           date={date}
@@ -58,6 +61,7 @@ export function DayPage({ date }: { date: Day }) {
           onToggle={() => setYearsOpen(!areYearsOpen)}
           onChoose={turnTo}
         />
+        <DayVersions date={date} />
       </PageTurner>
     </Page>
   );

@@ -5,6 +5,7 @@ import type { Day } from "@/lib/dates";
 import { now } from "@/lib/live/now";
 import { store } from "@/lib/live/services";
 import { presentTranslator } from "@/lib/live/settings";
+import { isFuture } from "@/lib/records/draft";
 import { entryOn } from "@/lib/records/months";
 
 import { toast } from "../ui/toast";
@@ -28,7 +29,7 @@ export function openDay(date: Day, results: Results = {}): void {
   if (entryOn(entries, date)) {
     openedFrom.set(results);
     router.navigate({ pathname: "/day/[date]", params: { date } });
-  } else if (date <= now.get().date || drafts[date]) {
+  } else if (!isFuture(date, now.get().date, drafts[date])) {
     openEntry(date);
   } else {
     toast(presentTranslator()("errors.future"));
