@@ -6,8 +6,8 @@ export const NOTE_LIMIT = 20_000;
 
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
-// The scripts that put no spaces between words: Thai, Lao, Burmese, Khmer, kana and Han.
-const UNSPACED = String.raw`\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u3007\u3040-\u30ff\u3400-\u9fff\uf900-\ufaff\uff66-\uff9f`;
+/** For a character class, the scripts that put no spaces between words: Thai, Lao, Burmese, Khmer, kana and Han. */
+export const UNSPACED = String.raw`\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u3007\u3040-\u30ff\u3400-\u9fff\uf900-\ufaff\uff66-\uff9f`;
 
 const BETWEEN_WORDS = new RegExp(`[ 、。${UNSPACED}]`);
 const WORD_END = /\s|[、，]/g;

@@ -42,9 +42,6 @@ export const diary = defineStrings({
     written: "written",
     spokenMood: "mood %{step} of 5",
     monthStickers: "Stickers of the month",
-    chart: "Mood and energy",
-    chartHint: "Record mood or energy in an entry to see them here.",
-    average: "%{scale}, average %{average}",
     chartSummary: {
       one: "%{scale}: %{average} of 5 on %{count} day.",
       other: "%{scale}: %{average} of 5 on average over %{count} days, from %{low} to %{high}.",
@@ -97,9 +94,6 @@ export const diary = defineStrings({
     written: "con entrada",
     spokenMood: "ánimo %{step} de 5",
     monthStickers: "Pegatinas del mes",
-    chart: "Ánimo y energía",
-    chartHint: "Anota el ánimo o la energía en una entrada para verlos aquí.",
-    average: "%{scale}, media %{average}",
     chartSummary: {
       one: "%{scale}: %{average} de 5 en %{count} día.",
       other: "%{scale}: %{average} de 5 de media en %{count} días, entre %{low} y %{high}.",
@@ -152,9 +146,6 @@ export const diary = defineStrings({
     written: "mit Eintrag",
     spokenMood: "Stimmung %{step} von 5",
     monthStickers: "Sticker des Monats",
-    chart: "Stimmung und Energie",
-    chartHint: "Halte Stimmung oder Energie in einem Eintrag fest, um sie hier zu sehen.",
-    average: "%{scale}, im Schnitt %{average}",
     chartSummary: {
       one: "%{scale}: %{average} von 5 an %{count} Tag.",
       other: "%{scale}: im Schnitt %{average} von 5 an %{count} Tagen, von %{low} bis %{high}.",
@@ -208,9 +199,6 @@ export const diary = defineStrings({
     written: "avec une entrée",
     spokenMood: "humeur %{step} sur 5",
     monthStickers: "Autocollants du mois",
-    chart: "Humeur et énergie",
-    chartHint: "Notez votre humeur ou votre énergie dans une entrée pour les voir ici.",
-    average: "%{scale}, moyenne %{average}",
     chartSummary: {
       one: "%{scale} : %{average} sur 5 pour %{count} jour.",
       other: "%{scale} : %{average} sur 5 en moyenne pour %{count} jours, de %{low} à %{high}.",
@@ -254,9 +242,6 @@ export const diary = defineStrings({
     written: "記入済み",
     spokenMood: "気分 5段階中%{step}",
     monthStickers: "この月のシール",
-    chart: "気分と元気",
-    chartHint: "日記に気分や元気を記録すると、ここに表示されます。",
-    average: "%{scale} 平均%{average}",
     chartSummary: {
       other: "%{scale}：%{count}日分の平均は5段階中%{average}、最低%{low}、最高%{high}。",
     },
