@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import { Gate } from "@/components/shell/gate";
 import { Providers } from "@/components/shell/providers";
+import { Concealed } from "@/components/ui/concealed";
 import { NoRoomQuestion } from "@/components/versions/no-room-question";
 
 export { CrashPage as ErrorBoundary } from "@/components/shell/crash-page";
@@ -21,7 +22,10 @@ export default function RootLayout() {
   return (
     <Providers>
       <Gate>
-        <Stack screenOptions={PAGE}>
+        <Stack
+          screenOptions={PAGE}
+          screenLayout={({ children }) => <Concealed>{children}</Concealed>}
+        >
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="day/[date]" options={DAY} />
           <Stack.Screen name="entry/[date]" options={EDITOR} />

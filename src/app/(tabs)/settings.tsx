@@ -1,7 +1,9 @@
+import { LockRow } from "@/components/lock/lock-row";
 import { BackupSection } from "@/components/settings/backup-section";
 import { DeleteAllButton } from "@/components/settings/delete-all-button";
 import { HelpLinks } from "@/components/settings/help-links";
 import { Preferences } from "@/components/settings/preferences";
+import { RowCard } from "@/components/ui/card";
 import { Page, PageScroll } from "@/components/ui/page";
 import { PageHeader } from "@/components/ui/page-header";
 import { VersionsRow } from "@/components/versions/versions-row";
@@ -16,6 +18,9 @@ export default function SettingsRoute() {
         <BackupSection />
         <VersionsRow />
         <Preferences />
+        <RowCard>
+          <LockRow />
+        </RowCard>
         <HelpLinks />
         <DeleteAllButton />
       </PageScroll>
