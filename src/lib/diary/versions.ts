@@ -1,6 +1,7 @@
 import { DAY_MS, todayOn, type Day } from "../dates";
 import {
   dropVersions,
+  holdsWriting,
   isImport,
   setsInOrder,
   type Version,
@@ -75,6 +76,6 @@ export function createVersions({ store, clock }: Services) {
   return { erase, markSeen, expire };
 }
 
-function awaitsReading({ cause, isSeen, versions }: VersionSet): boolean {
-  return isImport(cause) && !isSeen && versions.length > 0;
+function awaitsReading(set: VersionSet): boolean {
+  return isImport(set.cause) && !set.isSeen && holdsWriting(set);
 }

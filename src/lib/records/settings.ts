@@ -38,6 +38,9 @@ export const NewerSchema = v.object({
 
 export const CalendarPrefSchema = v.object({ calendarId: IdSchema, visible: v.boolean("boolean") });
 
+/** For each document, how many of its rescue copies have been shared or made good by an import. */
+export const SettledRescuesSchema = v.record(v.string(), v.number());
+
 /** What this device remembers about itself. It is not part of a backup. */
 export const DeviceNotesSchema = v.object({
   backupBannerDismissedAt: v.optional(StampSchema),
@@ -47,6 +50,7 @@ export const DeviceNotesSchema = v.object({
   /** When to remind the diarist to write. None: the reminder is off. */
   writingReminderTime: v.optional(TimeSchema),
   wasWritingReminderOffered: v.optional(v.boolean()),
+  settledRescues: v.optional(SettledRescuesSchema),
   /** Documents whose damaged text has been shared, so exports no longer warn of them. */
   sharedDamage: v.optional(v.array(v.string())),
   /** Stored before the first safety copy, so a copy without it has outlived its storage. */
