@@ -11,6 +11,7 @@ import {
   restart,
   seed,
   setAppState,
+  stored,
   storedEntries,
   type,
   wait,
@@ -147,6 +148,32 @@ test("a slow save changes only its own day, although another was opened meanwhil
   expect(await storedEntries()).toMatchObject([other, { summary: "After" }]);
 });
 
+test("what is typed while the editor's save runs is kept as a draft", async () => {
+  await launch("/entry/2027-01-20");
+  await type("Body", "Rainy");
+  phone.storage.delayMs = 200;
+  await press("Save");
+  await type("Body", "Rainy but calm");
+  await wait(10_000);
+  expect(await stored()).toMatchObject({
+    entries: { "2027-01": [{ body: "Rainy" }] },
+    drafts: { "2027-01-20": { fields: { body: "Rainy but calm" } } },
+  });
+});
+
+test("Write more on a written day starts a new paragraph, which alone is no draft", async () => {
+  await seed({ entries: [entryOf(TODAY, { body: "Morning." })] });
+  await launch();
+  await press("Write more");
+  expect(field("Body").props).toMatchObject({
+    value: "Morning.\n\n",
+    autoFocus: true,
+    selection: { start: 10, end: 10 },
+  });
+  await press("Close");
+  expect(screen).toHavePathname("/");
+});
+
 test("a keystroke renders no other field", async () => {
   await launch("/entry/2027-01-20");
   await type("Body", "A");
@@ -158,25 +185,32 @@ test("a keystroke renders no other field", async () => {
 });
 
 describe("changing the date", () => {
-  test("takes unsaved text to an empty day, but not to the future", async () => {
+  test("asks what to do with unsaved text, which stays on its day unless it is moved", async () => {
     await launch(`/entry/${TODAY}`);
-    await type("Body", "Meant for Monday");
-    await changeDateTo(28);
-    expect(screen.getByText("Can't write the future")).toBeOnTheScreen();
+    await type("Body", "Wednesday");
     await changeDateTo(25);
+    await press("Open that day");
+    expect(field("Body")).toHaveDisplayValue("");
+    await type("Body", "Meant for Sunday");
+    await changeDateTo(24);
+    await press("Move this writing there");
     await press("Save");
-    expect(await storedEntries()).toMatchObject([{ date: "2027-01-25", body: "Meant for Monday" }]);
-    expect(screen.queryByText("Unsaved draft")).toBeNull();
+    expect(screen.getByText(/Saved to Sunday,? 24 January/)).toBeOnTheScreen();
+    expect(await storedEntries()).toMatchObject([{ date: "2027-01-24", body: "Meant for Sunday" }]);
+    expect(Object.keys((await stored()).drafts)).toEqual([TODAY]);
   });
 
-  test("asks before it moves a saved entry", async () => {
+  test("asks before it moves a saved entry, and offers Undo", async () => {
     const entry = entryOf(TODAY, { summary: "Wrong day" });
     await seed({ entries: [entry] });
     await launch(`/entry/${TODAY}`);
     await changeDateTo(25);
-    await press("Move entry");
+    await press("Move this writing there");
     expect(field("One line")).toHaveDisplayValue("Wrong day");
     expect(await storedEntries()).toMatchObject([{ id: entry.id, date: "2027-01-25" }]);
+    await press("Undo");
+    expect(screen).toHavePathname(`/entry/${TODAY}`);
+    expect(await storedEntries()).toMatchObject([{ id: entry.id, date: TODAY }]);
   });
 
   test("offers to open an occupied day, and keeps what was typed", async () => {

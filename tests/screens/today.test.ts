@@ -79,6 +79,37 @@ describe("the line", () => {
     expect(await storedEntries()).toEqual([entry]);
   });
 
+  test("typed over a saved one can be discarded after a restart, with Undo", async () => {
+    await seed({ entries: [entryOf(TODAY, { summary: "Saved line" })] });
+    await launch();
+    await type("One line", "Oops");
+    await wait(1000);
+    await restart();
+    await press("Discard");
+    expect(field("One line")).toHaveDisplayValue("Saved line");
+    await press("Undo");
+    expect(field("One line")).toHaveDisplayValue("Oops");
+  });
+
+  test("that overflows goes on in the body with one tap", async () => {
+    const line = "A long walk. ".repeat(15).trim();
+    await launch();
+    await type("One line", `${line} Then home to`);
+    await press("Move the rest to the body");
+    expect(field("Body").props).toMatchObject({ value: "Then home to", selection: { start: 12 } });
+    await press("Save");
+    expect(await storedEntries()).toMatchObject([{ summary: line, body: "Then home to" }]);
+  });
+
+  test("is saved with a mood by one tap, and a second clears the mood", async () => {
+    await launch();
+    await type("One line", "Grey");
+    await press(/^Mood 2 of 5/);
+    expect(await storedEntries()).toMatchObject([{ summary: "Grey", mood: 2 }]);
+    await press(/^Mood 2 of 5/);
+    expect(await storedEntries()).toMatchObject([{ summary: "Grey", mood: null }]);
+  });
+
   test("is kept as a draft within a second, even while typing goes on", async () => {
     await launch();
     for (const text of ["O", "On", "One", "One m"]) {
@@ -108,6 +139,63 @@ describe("midnight", () => {
     expect(field("One line")).toHaveDisplayValue("");
   });
 
+  async function at2357(...entries) {
+    jest.setSystemTime(Date.parse(`${TODAY}T23:57:00Z`));
+    await seed({ entries });
+    await launch();
+  }
+
+  test.each([
+    ["cleared and retyped", "", "Snow"],
+    ["added to, backspaced and typed on", "Rain adn", "Rain"],
+  ])("a saved line that is %s across it stays one line", async (_, before, after) => {
+    await at2357(entryOf(TODAY, { summary: "Rain" }));
+    await type("One line", before);
+    await wait(300_000);
+    await type("One line", after);
+    await wait(60_000);
+    await type("One line", `${after} and tea`);
+    await press("Save");
+    expect(await storedEntries()).toMatchObject([{ date: TODAY, summary: `${after} and tea` }]);
+    expect((await stored()).drafts).toEqual({});
+  });
+
+  test("a line moved to the new day in the editor is then Today's", async () => {
+    await at2357();
+    await type("One line", "Late");
+    await wait(300_000);
+    await press("Write more");
+    await press(/^Date,/);
+    await press(/ 28 January 2027/, "radio");
+    await press("Move this writing there");
+    await press("Save");
+    expect(field("One line")).toHaveDisplayValue("Late");
+    expect(screen.getByText("Saved")).toBeOnTheScreen();
+    expect(screen.queryByText(/You began this line/)).toBeNull();
+  });
+
+  test("a space typed after a save does not hold the day", async () => {
+    await at2357(entryOf(TODAY, { summary: "Rain" }));
+    await type("One line", "Rain ");
+    expect(field("One line")).toHaveDisplayValue("Rain ");
+    expect(screen.getByText("Saved")).toBeOnTheScreen();
+    await wait(900_000);
+    await type("One line", "Sun");
+    await press("Save");
+    expect(await storedEntries()).toMatchObject([{ summary: "Rain" }, { summary: "Sun" }]);
+  });
+
+  test("a line begun in Tokyo is saved to its day in Honolulu", async () => {
+    jest.setSystemTime(Date.parse(`${TODAY}T16:00:00Z`));
+    phone.zone = "Asia/Tokyo";
+    await launch();
+    await type("One line", "Night flight");
+    phone.zone = "Pacific/Honolulu";
+    await setAppState("active");
+    await press("Save");
+    expect(await storedEntries()).toMatchObject([{ date: "2027-01-28", summary: "Night flight" }]);
+  });
+
   test("an empty yesterday is offered until four", async () => {
     jest.setSystemTime(Date.parse(`${TODAY}T03:58:00Z`));
     await launch();
@@ -130,6 +218,7 @@ describe("midnight", () => {
 
     await openTab("Diary");
     await press(/New year/);
+    await press("Edit");
     await type("Body", "Twice");
     await press("Save");
     expect(await storedEntries()).toMatchObject([
@@ -139,14 +228,14 @@ describe("midnight", () => {
 });
 
 describe("the sticker", () => {
-  test("is suggested by the words, saved by one tap, and changes nothing else", async () => {
+  test("is suggested by the words, and one tap saves it with the typed line", async () => {
     await launch();
     await type("One line", "Rainy but calm");
     const row = offered();
     expect(row.slice(0, 2)).toEqual(["Rain", "Calm"]);
     expect(await storedEntries()).toEqual([]);
     await press("Rain");
-    expect(await storedEntries()).toMatchObject([{ stickerId: "rain", summary: "" }]);
+    expect(await storedEntries()).toMatchObject([{ stickerId: "rain", summary: "Rainy but calm" }]);
     expect(field("One line")).toHaveDisplayValue("Rainy but calm");
     expect(offered()).toEqual(row);
     expect(impactAsync).toHaveBeenCalledTimes(1);
