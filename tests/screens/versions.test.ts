@@ -67,10 +67,7 @@ test("a day's page has the words that a save replaced", async () => {
 });
 
 test("on full storage a delete asks before it goes on without a version", async () => {
-  phone.storage.failsToWrite = (key) => {
-    if (key.includes("versions")) throw new Error("database or disk is full");
-    return false;
-  };
+  phone.storage.capacity = 0;
   await deleteEntry();
   expect(await storedEntries()).toEqual([ENTRY]);
   await press("Go on without it");

@@ -9,7 +9,10 @@ export const GRATITUDE_ITEMS = 3;
 
 const LINE_BREAK = /[\n\r\u2028\u2029]/;
 
-const StepSchema = v.nullable(v.picklist(STEPS, "scale"));
+const StepSchema = v.custom<Step | null, string>(
+  (input) => input === null || STEPS.some((step) => step === input),
+  "scale",
+);
 
 /** What the diarist writes. The form, the store and import all check it with this. */
 export const FieldsSchema = v.object({
@@ -23,7 +26,10 @@ export const FieldsSchema = v.object({
     v.maxLength(GRATITUDE_ITEMS, "gratitude"),
   ),
   reflection: textUpTo(NOTE_LIMIT),
-  stickerId: v.nullable(IdSchema),
+  stickerId: v.custom<string | null, string>(
+    (input) => input === null || IdSchema.check(input),
+    "id",
+  ),
 });
 
 export type Step = (typeof STEPS)[number];
@@ -120,8 +126,8 @@ export function isBlank(fields: Partial<Fields>): boolean {
 }
 
 export function kindOf(fields: Fields): "oneLine" | "full" {
-  for (const name of LONG_NAMES) if (isFilled(fields, name)) return "full";
-  return "oneLine";
+  const isFull = LONG_NAMES.some((name) => fields[name] !== BLANK[name] && isFilled(fields, name));
+  return isFull ? "full" : "oneLine";
 }
 
 /** What was written on a day, in the order of its page. */

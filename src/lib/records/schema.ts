@@ -15,7 +15,10 @@ const ID_LIMIT = 200;
 
 export const DaySchema = textWhere<Day>(isDay, "date");
 export const TimeSchema = textWhere<Time>(isTime, "time");
-export const IdSchema = textWhere((text) => text !== "" && text.length <= ID_LIMIT, "id");
+export const IdSchema = v.custom<string, string>(
+  (input) => typeof input === "string" && input !== "" && input.length <= ID_LIMIT,
+  "id",
+);
 
 /** Any ISO datetime with a zone. Records pass it through `canonicalStamp`. */
 export const StampSchema = textWhere<Stamp>(
@@ -24,7 +27,15 @@ export const StampSchema = textWhere<Stamp>(
 );
 
 export function textUpTo(limit: number) {
-  return textWhere((text) => excess(text, limit) === 0, "text");
+  return v.custom<string, string>(
+    (input) => typeof input === "string" && (input.length <= limit || excess(input, limit) === 0),
+    "text",
+  );
+}
+
+/** A stamp as the app writes it, which needs no converting. */
+export function isUsualStamp(input: unknown): boolean {
+  return typeof input === "string" && USUAL_STAMP.test(input);
 }
 
 export function canonicalStamp(stamp: Stamp): Stamp {

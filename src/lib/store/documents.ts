@@ -13,6 +13,7 @@ import {
 } from "../records/settings";
 import { TaskSchema } from "../records/task";
 import { pageOf } from "../records/task-pages";
+import { isUsualEntry } from "../records/usual-entry";
 import { VersionSetSchema } from "../records/version";
 import type { Changes } from "../storage/disk";
 import { fromParts } from "../storage/parts";
@@ -81,11 +82,20 @@ function loadValue(data: Data, name: string, value: unknown, context: MigrationC
   }
 
   /** One bad record does not take its neighbours with it. `keep` returns the records it took. */
-  function loadList<Item>(schema: v.GenericSchema<unknown, Item>, keep: (items: Item[]) => Item[]) {
+  function loadList<Item>(
+    schema: v.GenericSchema<unknown, Item>,
+    keep: (items: Item[]) => Item[],
+    isUsual?: (record: unknown) => record is Item,
+  ) {
     if (!Array.isArray(value)) return false;
     const items: Item[] = [];
-    for (const item of value) {
-      const parsed = v.safeParse(schema, migrate(section, item, context));
+    for (const stored of value) {
+      const record = migrate(section, stored, context);
+      if (isUsual?.(record)) {
+        items.push(record);
+        continue;
+      }
+      const parsed = v.safeParse(schema, record);
       if (parsed.success) items.push(parsed.output);
     }
     return keep(items).length === value.length;
@@ -93,11 +103,15 @@ function loadValue(data: Data, name: string, value: unknown, context: MigrationC
 
   switch (section) {
     case "entries":
-      return loadList(EntrySchema, (records) => {
-        const entries = entriesOfMonth(key, records);
-        if (entries.length > 0) data.entries[key] = entries;
-        return entries;
-      });
+      return loadList(
+        EntrySchema,
+        (records) => {
+          const entries = entriesOfMonth(key, records);
+          if (entries.length > 0) data.entries[key] = entries;
+          return entries;
+        },
+        isUsualEntry,
+      );
     case "tasks":
       return loadList(TaskSchema, (records) => {
         const tasks = records.filter((task) => pageOf(task) === key);

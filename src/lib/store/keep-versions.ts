@@ -23,11 +23,10 @@ export function blankIntent(): Intent {
 /** Drops from the drafts of the changed days whatever their entries now hold. */
 export function withoutSpentDrafts(saved: Data, next: Data): Data {
   let { drafts } = next;
-  const written = changedRecords(saved.entries, next.entries).into.map(({ date }) => date);
-  for (const date of [...written, ...changedKeys(saved.drafts, drafts)]) {
-    const draft = drafts[date];
-    if (!draft) continue;
-    const unsaved = unsavedFields(entryOn(next.entries, date), draft);
+  for (const [date, draft] of Object.entries(next.drafts)) {
+    const entry = entryOn(next.entries, date);
+    if (draft === saved.drafts[date] && entry === entryOn(saved.entries, date)) continue;
+    const unsaved = unsavedFields(entry, draft);
     const rest = draftWhere(draft, (name) => name in unsaved);
     if (rest === draft) continue;
     const { [date]: _spent, ...others } = drafts;
