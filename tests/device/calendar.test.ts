@@ -16,7 +16,7 @@ const onAndroid = IS_ANDROID ? describe : () => {};
 const onIos = IS_ANDROID ? () => {} : describe;
 
 const ZONES = ["America/Los_Angeles", "Europe/London", "Asia/Tokyo"];
-const DONE = { ok: true, value: { missed: [], doubled: false } };
+const DONE = { ok: true, value: { missed: [], leftovers: [] } };
 const EXTRAS = { location: "Room 4", alarms: [{ relativeOffset: -15 }], availability: "free" };
 const CHOIR = { title: "Choir", start: "2027-10-06T18:00", end: "2027-10-06T19:00" };
 const WEEKLY = { ...CHOIR, ...EXTRAS, rule: { frequency: "weekly", count: 3 } } as const;
@@ -71,6 +71,32 @@ describe("reading", () => {
       { title: "Night", firstDay: "2027-09-30", lastDay: "2027-10-01" },
       { title: "Late", firstDay: "2027-10-31", lastDay: "2027-11-01" },
     ]);
+  });
+
+  test("an event from September to July is there in January, and no cursor is left open", async () => {
+    systemCalendar.add({ title: "School year", start: "2027-09-01", end: "2028-07-20" });
+    expect(await agenda("2028-01-01", "2028-01-31")).toEqual(["09-01 00:00 School year"]);
+    expect(systemCalendar.openCursors).toBe(0);
+  });
+
+  test("calls that are made together give the right dates", async () => {
+    systemCalendar.add(WEEKLY);
+    const [first, second] = await Promise.all([agenda(), agenda(), create("2027-12-01", {})]);
+    expect([first, second]).toEqual([UNTOUCHED, UNTOUCHED]);
+  });
+
+  test.each([
+    ["daily", {}, "daily"],
+    ["weekly", { weekdays: [3] }, "weekly"],
+    ["monthly", {}, "monthly"],
+    ["yearly", {}, "yearly"],
+    ["daily", { weekdays: [1, 2, 3, 4, 5] }, "other"],
+    ["weekly", { weekdays: [1, 3, 5] }, "other"],
+    ["monthly", { byWeekday: true }, "other"],
+    ["yearly", { byWeekday: true }, "other"],
+  ])("a %s rule with %j opens as %s", async (frequency, rule, shown) => {
+    systemCalendar.add({ ...CHOIR, rule: { frequency, ...rule } });
+    expect((await open("2027-10-06")).form.repeat).toBe(shown);
   });
 
   test("occurrences have keys of their own, and missing text and colour have defaults", async () => {
@@ -238,6 +264,42 @@ describe.each([
     expect(await rowOn("2027-10-06")).toMatchObject(EXTRAS);
   });
 
+  describe.each(["2027-10-20", "2027-10-14"])("after one was changed, all from %s", (date) => {
+    beforeEach(async () => {
+      const moved = { startDay: "2027-10-14", endDay: "2027-10-14", calendarId: "2" };
+      await edit("2027-10-13", { ...moved, notes: "Gig" });
+      systemCalendar.add({ title: "Choir", start: "2027-10-27T18:00" });
+    });
+    const NAMESAKE = "10-27 18:00 Choir";
+
+    test("are renamed, and keep their own notes", async () => {
+      expect(await edit(date, { title: "Band" }, "all")).toMatchObject(DONE);
+      const renamed = ["10-06 18:00 Band", "10-14 18:00 Band", "10-20 18:00 Band"];
+      expect(await agenda()).toEqual([...renamed, NAMESAKE]);
+      expect((await read()).map(({ notes }) => notes)).toEqual(["", "Gig", "", ""]);
+    });
+
+    test("are deleted, also after new notes", async () => {
+      await edit(date, { notes: "Bass" }, "all");
+      expect(await remove(date, "all")).toMatchObject(DONE);
+      expect(await agenda()).toEqual([NAMESAKE]);
+    });
+
+    test("are replaced by a new repeat", async () => {
+      expect(await edit(date, { repeat: "yearly" }, "all")).toMatchObject(DONE);
+      expect(await agenda()).toEqual([`${date.slice(5)} 18:00 Choir`, NAMESAKE]);
+    });
+  });
+
+  test("all get new hours, and a deleted one stays deleted", async () => {
+    await remove("2027-10-13", "one");
+    const values = { title: "Band", startTime: "17:30", endTime: "18:30" };
+    expect(await edit("2027-10-20", values, "all")).toMatchObject(DONE);
+    expect(await agenda()).toEqual(["10-06 17:30 Band", "10-20 17:30 Band"]);
+    expect((await open("2027-10-06")).form).toMatchObject(values);
+    expect(await rowOn("2027-10-06")).toMatchObject(EXTRAS);
+  });
+
   test("ending the repeat leaves the open occurrence alone", async () => {
     expect(await edit("2027-10-13", { repeat: "none" }, "all")).toMatchObject(DONE);
     expect(systemCalendar.rows).toMatchObject([EXTRAS]);
@@ -277,18 +339,70 @@ describe("a system series", () => {
     ]);
   });
 
+  const LATER = { startTime: "20:00", endTime: "21:00" };
+
+  test("keeps its rule and zone with new hours, on both sides of daylight saving", async () => {
+    const rule = { frequency: "weekly", weekdays: [3, 5] } as const;
+    systemCalendar.add({ ...CHOIR, rule, guests: 2 });
+    expect(await edit("2027-11-03", LATER, "all")).toMatchObject(DONE);
+    const lines = ["10-27 20:00 Choir", "10-29 20:00 Choir", "11-03 20:00 Choir"];
+    expect(await agenda("2027-10-25", "2027-11-03")).toEqual(lines);
+    expect(systemCalendar.rows).toMatchObject([{ rule, guests: 2, timeZone: phone.zone }]);
+  });
+
+  test.each([
+    [
+      "its last date",
+      { ...CHOIR, rule: { frequency: "weekly", until: Date.parse("2027-10-20T17:00Z") } },
+    ],
+    [
+      "its weekday, which is counted in another zone",
+      {
+        title: "Choir",
+        timeZone: "Asia/Dubai",
+        start: "2027-10-06T23:00",
+        end: "2027-10-07T00:00",
+        rule: { frequency: "weekly", weekdays: [3] },
+      },
+    ],
+  ])("keeps its hours if new ones would cost it %s", async (_, seed) => {
+    systemCalendar.add(seed);
+    const before = await read();
+    const values = { title: "Band", startTime: "22:00", endTime: "23:00" };
+    expect(await edit("2027-10-13", values, "all")).toEqual({ ok: false, error: "fixedHours" });
+    expect(await read()).toEqual(before);
+  });
+
+  test("says so if a deleted occurrence came back with new hours", async () => {
+    systemCalendar.add(WEEKLY);
+    await remove("2027-10-13", "one");
+    systemCalendar.fails = (name) => name === "deleteEventAsync";
+    const result = await edit("2027-10-06", LATER, "all");
+    expect(result).toMatchObject({ ok: true, value: { leftovers: ["returned"] } });
+  });
+
+  test("can be given a new length only where the rule survives it", async () => {
+    systemCalendar.add(WEEKLY);
+    const { event, form } = await open("2027-10-13");
+    const reach = events.reachOf(event, { before: form, after: { ...form, endTime: "19:30" } });
+    expect(reach).toBe(IS_ANDROID ? "one" : "either");
+    await edit("2027-10-13", { endTime: "19:30" }, IS_ANDROID ? "one" : "all");
+    const minutes = (await read()).map(({ start, end }) => (end - start) / 60_000);
+    expect(minutes).toEqual(IS_ANDROID ? [60, 90, 60] : [90, 90, 90]);
+  });
+
   test("with guests is never replaced", async () => {
     systemCalendar.add({ ...WEEKLY, guests: 1 });
-    const outcome = await edit("2027-10-13", { repeat: "daily" }, "all");
-    expect(outcome).toEqual({ ok: false, error: "guests" });
+    const result = await edit("2027-10-13", { repeat: "daily" }, "all");
+    expect(result).toEqual({ ok: false, error: "guests" });
     expect(await agenda()).toEqual(UNTOUCHED);
   });
 
   test("that outlives its replacement is reported", async () => {
     systemCalendar.add(WEEKLY);
     systemCalendar.fails = (name) => name === "deleteEventAsync";
-    const outcome = await edit("2027-10-13", { repeat: "none" }, "all");
-    expect(outcome).toMatchObject({ ok: true, value: { doubled: true } });
+    const result = await edit("2027-10-13", { repeat: "none" }, "all");
+    expect(result).toMatchObject({ ok: true, value: { leftovers: ["doubled"] } });
     expect(await agenda()).toHaveLength(4);
   });
 });
@@ -385,13 +499,36 @@ onAndroid("on Android", () => {
     },
   );
 
-  test("a changed occurrence leads to its whole series", async () => {
-    addChanged(false);
-    await edit("2027-10-14", { title: "Band" }, "all");
-    expect(await agenda()).toEqual(["10-06 18:00 Band", "10-14 20:00 Band", "10-20 18:00 Band"]);
-    await remove("2027-10-14", "all");
-    expect(await agenda()).toEqual([]);
+  test("an occurrence edited here stays in all, also when it then moves years away", async () => {
+    systemCalendar.add(WEEKLY);
+    await edit("2027-10-13", { title: "Gig" });
+    expect((await open("2027-10-13")).form).toMatchObject({ notes: "", repeat: "other" });
+    await edit("2027-10-06", { startTime: "17:00", endTime: "18:00" }, "all");
+    expect(await agenda()).toEqual(["10-06 17:00 Choir", "10-13 17:00 Gig", "10-20 17:00 Choir"]);
+    await edit("2027-10-13", { startDay: "2035-05-01", endDay: "2035-05-01" });
+    await remove("2027-10-20", "all");
+    expect(systemCalendar.rows).toEqual([]);
   });
+
+  test("Persian digits are read, and an occurrence is still found to be changed", async () => {
+    systemCalendar.zero = "۰";
+    systemCalendar.add(WEEKLY);
+    expect(await agenda()).toEqual(UNTOUCHED);
+    expect(await remove("2027-10-13", "one")).toMatchObject(DONE);
+    await edit("2027-10-06", { startTime: "17:00", endTime: "18:00" }, "all");
+    expect(await agenda()).toEqual(["10-06 17:00 Choir", "10-20 17:00 Choir"]);
+  });
+
+  test.each(["2027-10-14", "2027-10-20"])(
+    "one that another app changed is in all from %s",
+    async (date) => {
+      addChanged(false);
+      await edit(date, { title: "Band" }, "all");
+      expect(await agenda()).toEqual(["10-06 18:00 Band", "10-14 20:00 Band", "10-20 18:00 Band"]);
+      await remove(date, "all");
+      expect(await agenda()).toEqual([]);
+    },
+  );
 
   test.each([{ lacksDuration: true }, { unsynced: true }])(
     "an occurrence that the system keeps is reported, and the series still shows: %j",
@@ -412,6 +549,7 @@ onAndroid("on Android", () => {
   test("an event with guests is not rewritten to move or change one occurrence", async () => {
     systemCalendar.add({ ...WEEKLY, guests: 3 });
     expect(await edit("2027-10-13", { title: "Gig" })).toEqual({ ok: false, error: "guests" });
+    expect(systemCalendar.calls).not.toContain("saveEventAsync");
     expect(await agenda()).toEqual(UNTOUCHED);
   });
 

@@ -35,13 +35,13 @@ export const androidCalendar = nativeModule({
     return occurrences(to)
       .filter(({ row, start, end }) => start >= from && end <= to && ids.includes(row.calendarId))
       .filter(({ row }) => !calendarOf(row).switchedOff)
-      .map(extractEvent);
+      .map(extractLegacyEvent);
   },
 
   getEventByIdAsync(id) {
     const row = rowWithId(id);
     if (!row) throw new Error(`Event with id ${id} could not be found`);
-    const event = extractEvent({ row, start: row.start, end: row.end });
+    const event = extractLegacyEvent({ row, start: row.start, end: row.end });
     return hasDuration(row) ? { ...event, endDate: "" } : event;
   },
 
@@ -84,6 +84,37 @@ export const androidCalendar = nativeModule({
   },
 });
 
+/** The object API, from InstanceRepository.kt. The library's JavaScript extends its classes. */
+export const androidCalendarNext = {
+  ExpoCalendar: class {},
+  ExpoCalendarEvent: class {},
+  ExpoCalendarAttendee: class {},
+  ExpoCalendarReminder: class {},
+  ...nativeModule({
+    listEvents(ids, startDate, endDate) {
+      const [from, to] = [millis(startDate), millis(endDate)];
+      // Two threads in one SimpleDateFormat mix up each other's fields.
+      const error = this.overlaps ? 3 * DAY_MS : 0;
+      return occurrences(to)
+        .filter(({ row, end }) => end >= from && ids.includes(row.calendarId))
+        .filter(({ row }) => !calendarOf(row).switchedOff)
+        .map(({ row, start, end }) => extractEvent({ row, start: start + error, end: end + error }))
+        // A shared object has its fields on its prototype.
+        .map((event) => Object.create(event));
+    },
+  }),
+};
+
+function extractLegacyEvent(occurrence: Occurrence) {
+  systemCalendar.openCursors++;
+  return extractEvent(occurrence);
+}
+
+function inLocalDigits(text: string): string {
+  const zero = systemCalendar.zero.codePointAt(0);
+  return text.replace(/\d/g, (digit) => String.fromCodePoint(zero + Number(digit)));
+}
+
 function contentValues(event): Partial<Row> {
   const { title, notes, location, allDay, availability, recurrenceRule: rule } = event;
   const values = {
@@ -124,8 +155,8 @@ function extractEvent({ row, start, end }: Occurrence) {
   const { id, calendarId, title, notes, location, alarms, availability, allDay, rule } = row;
   return {
     ...{ id, calendarId, title, notes, location, alarms, availability, allDay },
-    startDate: iso(start),
-    endDate: iso(end),
+    startDate: inLocalDigits(iso(start)),
+    endDate: inLocalDigits(iso(end)),
     timeZone: row.timeZone,
     endTimeZone: null,
     accessLevel: "default",

@@ -177,7 +177,10 @@ function serialize(occurrence: Occurrence) {
         frequency: row.rule.frequency,
         interval: row.rule.interval ?? 1,
         occurrence: row.rule.count,
-        daysOfTheWeek: row.rule.weekdays?.map((day) => ({ dayOfTheWeek: (day % 7) + 1 })),
+        daysOfTheWeek: (row.rule.byWeekday
+          ? [DateTime.fromMillis(row.start).weekday]
+          : row.rule.weekdays
+        )?.map((day) => ({ dayOfTheWeek: (day % 7) + 1 })),
       },
     }),
   };

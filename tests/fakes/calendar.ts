@@ -9,9 +9,13 @@ const UNITS = { daily: "days", weekly: "weeks", monthly: "months", yearly: "year
 type Rule = {
   frequency: keyof typeof UNITS;
   interval?: number;
-  /** Days of a weekly rule; 1 is Monday. */
+  /** Days of a weekly or daily rule; 1 is Monday. */
   weekdays?: number[];
+  /** A monthly or yearly rule keeps the start's weekday, as in "the second Tuesday". */
+  byWeekday?: boolean;
   count?: number;
+  /** The last instant at which an occurrence may start. */
+  until?: number;
 };
 
 /** An event or a whole series. All-day rows run from UTC midnight to UTC midnight. */
@@ -62,6 +66,12 @@ function factorySettings() {
     lastId: 0,
     /** The native functions called so far, by name. */
     calls: [] as string[],
+    /** Those that have not answered yet. */
+    running: new Set<{ overlaps: boolean }>(),
+    /** Android: the zero of the digits that the phone's language writes. */
+    zero: "0",
+    /** Android: the legacy functions leave one open for each row that they return. */
+    openCursors: 0,
     fails: (_name: string, ..._values: unknown[]) => false,
     delayMs: (_name: string, ..._values: unknown[]) => 0,
   };
@@ -133,7 +143,10 @@ export function occurrences(until: number): Occurrence[] {
     .sort((a, b) => a.start - b.start);
 }
 
-/** A native module: it logs, delays and fails as the test asks, and needs permission. */
+/**
+ * A native module: it logs, delays and fails as the test asks, and needs permission. In its
+ * functions, `this.overlaps` says whether another call ran at the same time.
+ */
 export function nativeModule(functions: Record<string, (...values: never[]) => unknown>) {
   const permission = () => ({
     status: systemCalendar.permission.replace("Once", ""),
@@ -153,11 +166,16 @@ export function nativeModule(functions: Record<string, (...values: never[]) => u
       name,
       async (...values: never[]) => {
         systemCalendar.calls.push(name);
+        const { running } = systemCalendar;
+        const call = { overlaps: false };
+        if (name in functions) running.add(call);
+        if (running.size > 1) for (const other of running) other.overlaps = true;
         const delay = systemCalendar.delayMs(name, ...values);
-        if (delay > 0) await new Promise((resolve) => setTimeout(resolve, delay));
+        await (delay > 0 ? new Promise((resolve) => setTimeout(resolve, delay)) : undefined);
+        running.delete(call);
         if (systemCalendar.fails(name, ...values)) throw new Error(`${name} failed`);
         if (name in functions && !permission().granted) throw new Error("Missing permission");
-        return run(...values);
+        return run.apply(call, values);
       },
     ]),
   );
@@ -180,10 +198,20 @@ function startsOf({ start, rule, timeZone, allDay, extraStarts = [] }: Row, unti
   for (let step = 0; ; step += rule.interval ?? 1) {
     const next = first.plus({ [UNITS[rule.frequency]]: step });
     if (next.toMillis() > until + 7 * DAY_MS) break;
+    if (rule.byWeekday) {
+      const week = next.set({ day: Math.floor((first.day - 1) / 7) * 7 + 1 });
+      starts.push(week.plus({ days: (first.weekday - week.weekday + 7) % 7 }).toMillis());
+      continue;
+    }
     // A month without the first occurrence's day is skipped.
     if (["monthly", "yearly"].includes(rule.frequency) && next.day !== first.day) continue;
-    const days = rule.weekdays?.map((day) => next.plus({ days: day - next.weekday })) ?? [next];
+    const days = (rule.frequency === "daily"
+      ? rule.weekdays?.filter((day) => day === next.weekday)
+      : rule.weekdays
+    )?.map((day) => next.plus({ days: day - next.weekday })) ?? [next];
     starts.push(...days.map((day) => day.toMillis()).filter((instant) => instant >= start));
   }
-  return starts.slice(0, rule.count).filter((instant) => instant <= until);
+  return starts
+    .slice(0, rule.count)
+    .filter((instant) => instant <= Math.min(until, rule.until ?? until));
 }

@@ -1,6 +1,6 @@
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import type { Calendar } from "@/lib/calendar/event";
 import { isShown } from "@/lib/calendar/prefs";
@@ -30,6 +30,11 @@ export function CalendarFilter({ calendars }: Props) {
       {isOpen && (
         <Sheet title={t("calendar.filter")} onClose={() => setOpen(false)}>
           <Choices calendars={calendars} />
+          {Platform.OS === "android" && (
+            <Text variant="caption" tone="muted">
+              {t("calendar.switchedOff")}
+            </Text>
+          )}
         </Sheet>
       )}
     </>

@@ -1,9 +1,9 @@
 import { useFocusEffect } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
-import { useCallback, useState } from "react";
+import { useCallback } from "react";
 
-import { monthOf, type Day } from "@/lib/dates";
-import { monthFeed, watchMonth } from "@/lib/live/calendar";
+import { monthOf } from "@/lib/dates";
+import { chooseDay, chosenDay, monthFeed, watchMonth } from "@/lib/live/calendar";
 import { useCell } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
@@ -20,8 +20,7 @@ import { ReadFailure } from "./read-failure";
 export function CalendarPage() {
   const { t } = useI18n();
   const today = useToday();
-  const [chosen, choose] = useState<Day>();
-  const selected = chosen ?? today;
+  const selected = useCell(chosenDay, (day) => day) ?? today;
   const month = monthOf(selected);
   const feed = useCell(monthFeed, (value) => value);
   const { permission, calendars } = feed;
@@ -46,11 +45,7 @@ export function CalendarPage() {
         {feed.failed && <ReadFailure />}
         <HiddenNotice calendars={calendars} />
         {permission === "granted" ? (
-          <EventMonth
-            feed={feed}
-            selected={selected}
-            onSelect={(date) => choose(date === today ? undefined : date)}
-          />
+          <EventMonth feed={feed} selected={selected} onSelect={chooseDay} />
         ) : (
           permission !== "unknown" && <AccessCard permission={permission} />
         )}

@@ -9,8 +9,10 @@ import { Labelled } from "../ui/labelled";
 import { Notice } from "../ui/notice";
 import { Text } from "../ui/text";
 
+type Props = { form: EventForm; location?: string; calendar: Calendar };
+
 /** An event that cannot be changed. */
-export function EventDetails({ form, calendar }: { form: EventForm; calendar: Calendar }) {
+export function EventDetails({ form, location, calendar }: Props) {
   const { t, format } = useI18n();
 
   function moment(date: Day, time: Time): string {
@@ -19,6 +21,7 @@ export function EventDetails({ form, calendar }: { form: EventForm; calendar: Ca
   }
 
   const facts = [
+    [t("calendar.location"), location],
     [t("calendar.calendar"), calendar.title],
     [t("calendar.start"), moment(form.startDay, form.startTime)],
     [t("calendar.end"), moment(form.endDay, form.endTime)],

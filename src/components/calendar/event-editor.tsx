@@ -1,13 +1,12 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
-import { useRef, useState } from "react";
 import { FormProvider, useController, useForm, useFormState } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
 import { changesNothing } from "@/lib/calendar/edit";
-import type { Calendar, CalendarEvent } from "@/lib/calendar/event";
+import { writableOf, type Calendar, type CalendarEvent } from "@/lib/calendar/event";
 import { eventSchema, type EventForm } from "@/lib/calendar/form";
-import type { Outcome, Problem } from "@/lib/calendar/steps";
-import { events, reloadCalendar } from "@/lib/live/calendar";
+import { REPEAT_LIMIT } from "@/lib/dates";
+import { events } from "@/lib/live/calendar";
 import { useCell } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
 import { now } from "@/lib/live/now";
@@ -16,12 +15,15 @@ import { NOTE_LIMIT } from "@/lib/text";
 import { Button } from "../ui/button";
 import { EditorPage } from "../ui/editor-page";
 import { FormField } from "../ui/form-field";
-import { useLeaveGuard } from "../ui/leave-guard";
+import { Labelled } from "../ui/labelled";
 import { SelectField } from "../ui/select-field";
+import { Text } from "../ui/text";
 import { ColorDot } from "./color-dot";
-import { askWhichToChange, askWhichToDelete, tellShortfall } from "./questions";
+import { askWhichToChange, askWhichToDelete } from "./questions";
 import { RepeatFields } from "./repeat-fields";
+import { showSaved } from "./show-saved";
 import { TimeFields } from "./time-fields";
+import { useEventWrite } from "./use-event-write";
 
 type Props = { calendars: readonly Calendar[]; event?: CalendarEvent; before: EventForm };
 
@@ -35,47 +37,48 @@ export function EventEditor({ calendars, event, before }: Props) {
     criteriaMode: "all",
     resolver: valibotResolver(eventSchema(before, zone)),
   });
-  const { isDirty, errors } = useFormState({ control: form.control });
-  const leave = useLeaveGuard(isDirty);
-  const [problem, setProblem] = useState<Problem>();
-  const isBusy = useRef(false);
-
-  /** One write at a time, and none after one has succeeded. `undefined`: the user backed out. */
-  async function attempt(write: () => Promise<Outcome | undefined>) {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    const outcome = await write();
-    isBusy.current = outcome?.ok === true;
-    if (!outcome) return;
-    reloadCalendar();
-    if (!outcome.ok) return setProblem(outcome.error);
-    await tellShortfall(outcome.value, i18n);
-    leave();
-  }
+  const { isDirty, errors, submitCount } = useFormState({ control: form.control });
+  const { busy, error, write, leave } = useEventWrite(isDirty);
 
   function save(after: EventForm) {
-    if (!event) return attempt(() => events.create(after));
+    const onDone = () => showSaved({ before, after }, calendars, i18n);
+    if (!event) return write({ action: "saving", run: () => events.create(after), onDone });
     const edit = { before, after };
     if (changesNothing(edit)) return leave();
-    return attempt(async () => {
-      const scope = await askWhichToChange(event, edit, i18n);
-      return scope && events.update(event, edit, scope);
+    return write({
+      action: "saving",
+      askScope: () => askWhichToChange(event, edit, i18n),
+      run: (scope) => events.update(event, edit, scope),
+      onDone,
     });
   }
 
   function remove(target: CalendarEvent) {
-    return attempt(async () => {
-      const scope = await askWhichToDelete(target, i18n);
-      return scope && events.remove(target, scope);
+    return write({
+      action: "deleting",
+      askScope: () => askWhichToDelete(target, i18n),
+      run: (scope) => events.remove(target, scope),
     });
   }
 
-  const isTooLong = [errors.title, errors.notes].some((error) => error?.message === "text");
+  /** Said at the top too, since the field may be scrolled out of view. */
+  function refusal(): string | undefined {
+    if (submitCount === 0) return undefined;
+    const isTooLong = [errors.title, errors.notes].some((issue) => issue?.message === "text");
+    if (isTooLong) return t("errors.tooLong");
+    const reason =
+      (errors.title && t("calendar.needsTitle")) ??
+      (errors.endDay && t("calendar.needsOrder")) ??
+      (errors.dates && t("calendar.needsDates", { limit: REPEAT_LIMIT }));
+    return reason && t("calendar.notSaved", { reason });
+  }
+
   return (
     <FormProvider {...form}>
       <EditorPage
         title={t(event ? "calendar.event" : "calendar.newEvent")}
-        error={isTooLong ? t("errors.tooLong") : problem && t(`calendar.${problem}`)}
+        error={refusal() ?? (error && t(`calendar.${error}`))}
+        busy={busy && t(`calendar.${busy}`)}
         onSave={() => form.handleSubmit(save)()}
       >
         <FormField
@@ -83,15 +86,22 @@ export function EventEditor({ calendars, event, before }: Props) {
           name="title"
           label={t("calendar.title")}
           autoFocus={!event}
+          editable={!busy}
           limit={NOTE_LIMIT}
           error={errors.title && t("calendar.needsTitle")}
         />
+        {event?.location ? (
+          <Labelled label={t("calendar.location")}>
+            <Text selectable>{event.location}</Text>
+          </Labelled>
+        ) : null}
         <TimeFields />
         <CalendarField calendars={calendars} />
         <RepeatFields calendars={calendars} event={event} before={before} />
         <FormField
           multiline
           name="notes"
+          editable={!busy}
           label={t("calendar.notes")}
           limit={NOTE_LIMIT}
           style={styles.notes}
@@ -105,14 +115,12 @@ export function EventEditor({ calendars, event, before }: Props) {
 function CalendarField({ calendars }: Pick<Props, "calendars">) {
   const { t } = useI18n();
   const { field } = useController<EventForm, "calendarId">({ name: "calendarId" });
-  const options = calendars
-    .filter(({ writable }) => writable)
-    .map(({ id, title, account, color }) => ({
-      value: id,
-      label: title || t("calendar.untitled"),
-      detail: account || undefined,
-      leading: <ColorDot color={color} size={14} />,
-    }));
+  const options = writableOf(calendars).map(({ id, title, account, color }) => ({
+    value: id,
+    label: title || t("calendar.untitled"),
+    detail: account || undefined,
+    leading: <ColorDot color={color} size={14} />,
+  }));
   return (
     <SelectField
       label={t("calendar.calendar")}

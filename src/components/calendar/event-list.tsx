@@ -11,6 +11,8 @@ import { Row } from "../ui/row";
 import { ColorDot } from "./color-dot";
 import { openEvent } from "./open-event";
 
+const LOCATION_LIMIT = 80;
+
 type Props = { date: Day; events: readonly CalendarEvent[]; calendars: readonly Calendar[] };
 
 export function EventList({ date, events, calendars }: Props) {
@@ -19,7 +21,9 @@ export function EventList({ date, events, calendars }: Props) {
 
   function detailOf(event: CalendarEvent): string {
     const calendar = calendars.find(({ id }) => id === event.calendarId);
-    return [hoursOn(date, event, zone, { t, format }), calendar?.title].filter(Boolean).join(" · ");
+    const when = [hoursOn(date, event, zone, { t, format }), calendar?.title];
+    const lines = [when.filter(Boolean).join(" · "), excerpt(event.location, LOCATION_LIMIT)];
+    return lines.filter(Boolean).join("\n");
   }
 
   return (

@@ -4,7 +4,7 @@ import type { Opened } from "@/lib/calendar/actions";
 import type { EventRef } from "@/lib/calendar/event";
 import { blankForm, type EventForm } from "@/lib/calendar/form";
 import { defaultCalendar } from "@/lib/calendar/prefs";
-import type { Problem } from "@/lib/calendar/steps";
+import type { CalendarError } from "@/lib/calendar/writes";
 import type { Day } from "@/lib/dates";
 import { events } from "@/lib/live/calendar";
 import { useI18n } from "@/lib/live/i18n";
@@ -22,7 +22,7 @@ import { EventEditor } from "./event-editor";
 /** An event to open, or the day for a new one. */
 type Props = { target?: EventRef; date?: Day };
 
-type Loaded = Result<Opened & { form: EventForm }, Problem | "noWritable">;
+type Loaded = Result<Opened & { form: EventForm }, CalendarError | "noWritable">;
 
 /** Reads the event once, then mounts its form. Give each event its own `key`. */
 export function EventPage(props: Props) {
@@ -55,7 +55,9 @@ export function EventPage(props: Props) {
 
   const { calendars, existing, form } = loaded.value;
   const calendar = calendars.find(({ id }) => id === form.calendarId);
-  if (calendar && !calendar.writable) return <EventDetails form={form} calendar={calendar} />;
+  if (calendar && !calendar.writable) {
+    return <EventDetails form={form} location={existing?.event.location} calendar={calendar} />;
+  }
   return <EventEditor calendars={calendars} event={existing?.event} before={form} />;
 }
 

@@ -1,7 +1,11 @@
-import { reachOf, type Edit, type Scope } from "@/lib/calendar/edit";
+import { Platform } from "react-native";
+
+import type { Edit, Scope } from "@/lib/calendar/edit";
 import type { CalendarEvent } from "@/lib/calendar/event";
-import type { Report } from "@/lib/calendar/steps";
+import { haveSameHours } from "@/lib/calendar/form";
+import type { WriteReport } from "@/lib/calendar/writes";
 import type { Day } from "@/lib/dates";
+import { events } from "@/lib/live/calendar";
 import type { I18n } from "@/lib/live/i18n";
 
 import { ask } from "../ui/dialog";
@@ -15,11 +19,17 @@ export async function askWhichToChange(
   const title = t("calendar.changeTitle");
   const one = { value: "one", label: t("calendar.one"), kind: "soft" } as const;
   const all = { value: "all", label: t("calendar.all"), kind: "soft" } as const;
-  switch (reachOf(event, edit)) {
+  switch (events.reachOf(event, edit)) {
     case "single":
       return "one";
-    case "either":
-      return ask<Scope>({ title, choices: [one, all] });
+    case "either": {
+      // iOS does not say which series a changed occurrence belongs to.
+      const limit = event.series && Platform.OS === "ios" ? "keepsOwn" : "leftOut";
+      const isRetimed = event.series && !haveSameHours(edit.before, edit.after);
+      const lines = ["changeAll", limit, ...(isRetimed ? (["mayReturn"] as const) : [])] as const;
+      const message = lines.map((key) => t(`calendar.${key}`)).join("\n\n");
+      return ask<Scope>({ title, message, choices: [one, all] });
+    }
     case "one":
       return ask({ title, message: t("calendar.changeOne"), choices: [one] });
     case "dates":
@@ -46,11 +56,15 @@ export function askWhichToDelete({ series, tag }: CalendarEvent, { t }: I18n) {
   if (series && series.id === undefined) {
     return ask<Scope>({ title, message: t("calendar.deleteDetached"), choices: [one] });
   }
-  return ask<Scope>({ title, message: t("calendar.deleteRepeat"), choices: [one, all] });
+  const message = `${t("calendar.deleteRepeat")}\n\n${t("calendar.leftOut")}`;
+  return ask<Scope>({ title, message, choices: [one, all] });
 }
 
 /** Says what was left undone, if anything was. */
-export async function tellShortfall({ written, missed, doubled }: Report, { t, format }: I18n) {
+export async function tellShortfall(
+  { written, missed, leftovers }: WriteReport,
+  { t, format }: I18n,
+) {
   const list = (dates: Day[]) =>
     [...new Set(dates)]
       .sort()
@@ -58,7 +72,7 @@ export async function tellShortfall({ written, missed, doubled }: Report, { t, f
       .join(" · ");
   const lines = [
     missed.length > 0 && t("calendar.partial", { written: list(written), missed: list(missed) }),
-    doubled && t("calendar.doubled"),
+    ...[...new Set(leftovers)].map((leftover) => t(`calendar.${leftover}`)),
   ].filter(Boolean);
   if (lines.length > 0) await tell(t, t("calendar.partialTitle"), lines.join("\n\n"));
 }

@@ -27,10 +27,9 @@ export function RepeatFields({ calendars, event, before }: Props) {
   const offered = event?.series && event.series.id === undefined ? [] : REPEATS;
   const choices = before.repeat === "other" ? [before.repeat, ...offered] : offered;
   const planned = { repeat: repeat.value, dates: [], startDay, allDay, calendarId };
+  const tag = event?.tag?.repeat === "series" ? undefined : event?.tag;
   const lastDay =
-    repeat.value === before.repeat
-      ? event?.tag?.lastDay
-      : events.separateDays(planned, calendars).at(-1);
+    repeat.value === before.repeat ? tag?.lastDay : events.separateDays(planned, calendars).at(-1);
 
   return (
     <>

@@ -1,7 +1,13 @@
 import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { startingAt, type EventForm, type FormTimes } from "@/lib/calendar/form";
+import {
+  endingAt,
+  startingAt,
+  withAllDay,
+  type EventForm,
+  type FormTimes,
+} from "@/lib/calendar/form";
 import { useI18n } from "@/lib/live/i18n";
 import { useTheme } from "@/lib/live/theme";
 
@@ -34,7 +40,7 @@ export function TimeFields() {
         <CheckRow
           title={t("calendar.allDay")}
           checked={allDay}
-          onChange={(checked) => change({ allDay: checked })}
+          onChange={(checked) => change(withAllDay(times, checked))}
         />
       </RowCard>
       <View style={styles.pair}>
@@ -69,7 +75,7 @@ export function TimeFields() {
             <TimeField
               label={t("calendar.endTime")}
               value={endTime}
-              onChange={(time) => change({ endTime: time })}
+              onChange={(time) => change(endingAt(times, time))}
             />
           </View>
         )}

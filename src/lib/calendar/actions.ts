@@ -1,11 +1,14 @@
 import { fail, ok, type Result } from "../result";
 import type { Services } from "../store/store";
-import type { Edit, Scope } from "./edit";
+import { reachOf, type Edit, type Scope } from "./edit";
 import type { Calendar, CalendarEvent, EventRef } from "./event";
 import { formOf, type EventForm } from "./form";
 import type { CalendarGateway } from "./gateway";
 import { createPlans } from "./plans";
-import { runSteps, type Outcome, type Problem, type Step } from "./steps";
+import { runWrites, type WriteResult, type CalendarError, type PlannedWrite } from "./writes";
+
+// Opening has to be quick, so it looks less far for an event's other dates than a write does.
+const OPENING_SEARCH_DAYS = 92;
 
 export type Opened = {
   calendars: Calendar[];
@@ -20,8 +23,8 @@ export function createEvents(
   const plans = createPlans(gateway, services);
 
   async function withAccess<Value>(
-    run: (calendars: Calendar[]) => Promise<Result<Value, Problem>>,
-  ): Promise<Result<Value, Problem>> {
+    run: (calendars: Calendar[]) => Promise<Result<Value, CalendarError>>,
+  ): Promise<Result<Value, CalendarError>> {
     try {
       if ((await gateway.permission()) !== "granted") return fail("noAccess");
       return await run(await gateway.calendars());
@@ -32,25 +35,30 @@ export function createEvents(
 
   function withEvent(
     ref: EventRef,
-    plan: (event: CalendarEvent, calendars: Calendar[]) => Promise<Step[]>,
-  ): Promise<Outcome> {
+    plan: (event: CalendarEvent, calendars: Calendar[]) => Promise<PlannedWrite[]>,
+  ): Promise<WriteResult> {
     return withAccess(async (calendars) => {
       const event = await gateway.find(calendars, ref);
       if (!event) return fail("gone");
       if (!isWritable(calendars, event.calendarId)) return fail("readOnly");
-      return runSteps(await plan(event, calendars));
+      return runWrites(await plan(event, calendars));
     });
   }
 
   return {
     separateDays: plans.separateDays,
 
-    open(ref?: EventRef): Promise<Result<Opened, Problem>> {
+    reachOf: (event: CalendarEvent, edit: Edit) => reachOf(event, edit, gateway.canResizeSeries),
+
+    open(ref?: EventRef): Promise<Result<Opened, CalendarError>> {
       return withAccess<Opened>(async (calendars) => {
         if (!ref) return ok({ calendars });
         const event = await gateway.find(calendars, ref);
         if (!event) return fail("gone");
-        const others = event.tag?.repeat === "custom" ? await plans.othersOf(event, calendars) : [];
+        const others =
+          event.tag?.repeat === "custom"
+            ? await plans.othersOf(event, calendars, OPENING_SEARCH_DAYS)
+            : [];
         const dates = [...new Set(others.map(({ firstDay }) => firstDay))];
         return ok({
           calendars,
@@ -59,19 +67,19 @@ export function createEvents(
       });
     },
 
-    create(form: EventForm): Promise<Outcome> {
+    create(form: EventForm): Promise<WriteResult> {
       return withAccess(async (calendars) => {
         if (!isWritable(calendars, form.calendarId)) return fail("readOnly");
-        return runSteps(plans.create(form, calendars));
+        return runWrites(plans.create(form, calendars));
       });
     },
 
     /** A changed repeat always replaces all the occurrences. */
-    update(ref: EventRef, edit: Edit, scope: Scope): Promise<Outcome> {
+    update(ref: EventRef, edit: Edit, scope: Scope): Promise<WriteResult> {
       return withEvent(ref, (event, calendars) => plans.update(event, edit, scope, calendars));
     },
 
-    remove(ref: EventRef, scope: Scope): Promise<Outcome> {
+    remove(ref: EventRef, scope: Scope): Promise<WriteResult> {
       return withEvent(ref, (event, calendars) => plans.remove(event, scope, calendars));
     },
   };

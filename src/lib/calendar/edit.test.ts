@@ -1,6 +1,6 @@
 import { expect, test } from "bun:test";
 
-import { changeFor, changesNothing, reachOf } from "./edit";
+import { patchFor, changesNothing, reachOf } from "./edit";
 import { blankForm, spanOf } from "./form";
 import { newTag } from "./tag";
 
@@ -10,6 +10,7 @@ const KINDS = {
   single: {},
   series: { series: { id: "7", frequency: "weekly" } },
   detached: { series: { id: undefined, frequency: "other" } },
+  linked: { tag: newTag("4136c566a962", "series", FORM.startDay) },
   tagged: { tag: newTag("4136c566a962", "custom", FORM.startDay) },
 };
 
@@ -17,6 +18,10 @@ test.each([
   ["single", { repeat: "daily" }, "single"],
   ["series", { title: "Band" }, "either"],
   ["series", { endTime: "11:00" }, "one"],
+  ["series", { startTime: "10:00", endTime: "11:00" }, "either"],
+  ["series", { allDay: true }, "one"],
+  ["linked", { title: "Band" }, "either"],
+  ["linked", { startTime: "10:00", endTime: "11:00" }, "one"],
   ["series", { calendarId: "2" }, "one"],
   ["series", { repeat: "daily" }, "replace"],
   ["detached", { title: "Band" }, "one"],
@@ -26,13 +31,13 @@ test.each([
 ])("an edit of a %s event with %j reaches: %s", (kind, values, reach) => {
   const before = { ...FORM, repeat: kind === "tagged" ? "custom" : "weekly" };
   const edit = { before, after: { ...before, ...values } };
-  expect(reachOf({ ...EVENT, ...KINDS[kind] }, edit)).toBe(reach);
+  expect(reachOf({ ...EVENT, ...KINDS[kind] }, edit, false)).toBe(reach);
   expect(changesNothing(edit)).toBe(false);
 });
 
 test("only the edited fields are written", () => {
   const edit = { before: FORM, after: { ...FORM, title: "Band" } };
-  expect(changeFor(EVENT, edit, undefined, "utc")).toEqual({ title: "Band" });
+  expect(patchFor(EVENT, edit, undefined, "utc")).toEqual({ title: "Band" });
 });
 
 test("the hidden times of an all-day event are no change", () => {

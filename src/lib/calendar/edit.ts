@@ -1,7 +1,7 @@
-import type { CalendarEvent } from "./event";
-import { haveSameHours, spanOf, startingAt, type EventForm } from "./form";
-import type { Change } from "./gateway";
-import { withTag, type Tag } from "./tag";
+import type { CalendarEvent, Tag } from "./event";
+import { haveSameHours, lengthOf, spanOf, startingAt, type EventForm } from "./form";
+import type { EventPatch } from "./gateway";
+import { linkOf, withTag } from "./tag";
 
 export type Scope = "one" | "all";
 
@@ -13,15 +13,22 @@ export type Edit = { before: EventForm; after: EventForm };
  */
 export type Reach = "single" | "either" | "one" | "dates" | "replace";
 
-export function reachOf(event: CalendarEvent, { before, after }: Edit): Reach {
+export function reachOf(
+  event: CalendarEvent,
+  { before, after }: Edit,
+  canResizeSeries: boolean,
+): Reach {
   if (!event.series && !event.tag) return "single";
   if (after.repeat !== before.repeat) return "replace";
   const keepsDay = after.startDay === before.startDay;
-  if (event.series) {
-    // A series' own times and calendar cannot be changed without losing parts of its rule.
-    const isTextOnly =
-      keepsDay && haveSameHours(before, after) && after.calendarId === before.calendarId;
-    return isTextOnly && event.series.id !== undefined ? "either" : "one";
+  if (event.series || linkOf(event)) {
+    const isDetached = event.series !== undefined && event.series.id === undefined;
+    if (isDetached || !keepsDay || after.calendarId !== before.calendarId) return "one";
+    if (haveSameHours(before, after)) return "either";
+    // The hours of an occurrence that was changed on its own say nothing about the series'.
+    const canRetime = event.series?.id === event.id && !before.allDay && !after.allDay;
+    const canResize = canResizeSeries || lengthOf(before) === lengthOf(after);
+    return canRetime && canResize ? "either" : "one";
   }
   if (changesDates({ before, after })) return "dates";
   return keepsDay ? "either" : "one";
@@ -37,24 +44,24 @@ export function changesNothing({ before, after }: Edit): boolean {
 }
 
 /** Only what the user changed, so that `target` keeps whatever else it has come to hold. */
-export function changeFor(
+export function patchFor(
   target: CalendarEvent,
   { before, after }: Edit,
   tag: Tag | undefined,
   zone: string,
-): Change {
+): EventPatch {
   const isEdited = (field: keyof EventForm) => after[field] !== before[field];
   const isRetagged = withTag("", tag) !== withTag("", target.tag);
-  const change: Change = {};
-  if (isEdited("title")) change.title = after.title;
+  const patch: EventPatch = {};
+  if (isEdited("title")) patch.title = after.title;
   if (isEdited("notes") || isRetagged) {
-    change.notes = withTag(isEdited("notes") ? after.notes : target.notes, tag);
+    patch.notes = withTag(isEdited("notes") ? after.notes : target.notes, tag);
   }
   if (isEdited("calendarId") && after.calendarId !== target.calendarId) {
-    change.calendarId = after.calendarId;
+    patch.calendarId = after.calendarId;
   }
-  if (isEdited("startDay") || !haveSameHours(before, after)) change.span = spanOf(after, zone);
-  return change;
+  if (isEdited("startDay") || !haveSameHours(before, after)) patch.span = spanOf(after, zone);
+  return patch;
 }
 
 /** The same edit for another event of the repeat, which stays on its own day. */

@@ -1,5 +1,4 @@
 import { addDays, instantAt, wallClock, type Day } from "../dates";
-import type { Tag } from "./tag";
 
 export const FREQUENCIES = ["daily", "weekly", "monthly", "yearly"] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
@@ -23,6 +22,12 @@ export type DayRange = { firstDay: Day; lastDay: Day };
 /** An all-day span runs from local midnight to the midnight after its last day. */
 export type Span = DayRange & { start: number; end: number; allDay: boolean };
 
+/**
+ * Ends the notes of events that belong together: the separate events that one repeat was written
+ * as, or a `series` and the occurrences taken out of it. Its days say where to look for them.
+ */
+export type Tag = DayRange & { id: string; repeat: Frequency | "custom" | "series" };
+
 /** One occurrence, as the system calendar has it. */
 export type CalendarEvent = Span & {
   key: string;
@@ -33,16 +38,21 @@ export type CalendarEvent = Span & {
   title: string;
   /** Without the tag. */
   notes: string;
+  /** Empty if the event has none. */
+  location: string;
   /** Always `#RRGGBB`. */
   color: string;
   /** The system series it belongs to. iOS names none for an occurrence changed on its own. */
   series?: { id: string | undefined; frequency: Frequency | "other" };
-  /** Shared by the separate events that one repeat was written as. */
   tag?: Tag;
 };
 
 /** Enough to find an occurrence again, and nothing that a link should not hold. */
 export type EventRef = Pick<CalendarEvent, "id" | "calendarId" | "start" | "end">;
+
+export function writableOf(calendars: readonly Calendar[]): Calendar[] {
+  return calendars.filter(({ writable }) => writable);
+}
 
 export function timedSpan(start: number, end: number, zone: string): Span {
   // An event that ends at midnight does not touch the day that begins then.

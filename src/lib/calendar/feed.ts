@@ -21,12 +21,18 @@ export function createFeed(gateway: Pick<CalendarGateway, "permission" | "calend
   const feed = createCell(UNREAD);
   let latest = 0;
 
-  async function read(range: DayRange, prefs: readonly CalendarPref[]): Promise<Feed> {
+  async function read(
+    range: DayRange,
+    prefs: readonly CalendarPref[],
+    request: number,
+  ): Promise<Feed> {
     let { permission, calendars } = feed.get();
     try {
       permission = await gateway.permission();
       if (permission !== "granted") return { ...UNREAD, permission };
       calendars = await gateway.calendars();
+      // Reads wait their turn, so one for a month that was left would hold up the next.
+      if (request !== latest) return UNREAD;
       const shown = calendars.filter(({ id }) => isShown(prefs, id));
       const events = await gateway.events(shown, range);
       return { permission, calendars, range, events, failed: false };
@@ -42,7 +48,7 @@ export function createFeed(gateway: Pick<CalendarGateway, "permission" | "calend
 
     async load(range: DayRange, prefs: readonly CalendarPref[]): Promise<void> {
       const request = ++latest;
-      const next = await read(range, prefs);
+      const next = await read(range, prefs, request);
       if (request === latest) feed.set(next);
     },
 

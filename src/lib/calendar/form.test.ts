@@ -2,7 +2,15 @@ import { expect, test } from "bun:test";
 
 import * as v from "valibot";
 
-import { blankForm, eventSchema, spanOf, startingAt, type EventForm } from "./form";
+import {
+  blankForm,
+  endingAt,
+  eventSchema,
+  spanOf,
+  startingAt,
+  withAllDay,
+  type EventForm,
+} from "./form";
 
 const ZONE = "America/New_York";
 const NOW = { date: "2027-01-27", time: "12:20" };
@@ -21,6 +29,29 @@ test("a new event takes the next full hour today, and 09:00 on other days", () =
     endDay: "2027-01-28",
     endTime: "00:00",
   });
+});
+
+test("a late event is one day long when all-day, and ends that day at an earlier time", () => {
+  const late = blankForm("1", NOW.date, { ...NOW, time: "22:15" });
+  expect(endingAt(late, "23:30")).toMatchObject({ endDay: NOW.date, endTime: "23:30" });
+  expect(endingAt(late, "01:00")).toMatchObject({ endDay: "2027-01-28", endTime: "01:00" });
+  expect(withAllDay(late, true)).toMatchObject({ startDay: NOW.date, endDay: NOW.date });
+});
+
+test.each([
+  ["09:00", "2027-03-13", "10:00", "2027-03-13"],
+  ["23:00", "2027-03-14", "00:00", "2027-03-13"],
+  ["23:30", "2027-03-14", "00:30", "2027-03-13"],
+  ["18:00", "2027-03-15", "09:00", "2027-03-15"],
+  ["18:00", "2027-03-16", "00:00", "2027-03-15"],
+])("from %s to %s %s, all-day ends on %s and can be undone", (startTime, endDay, endTime, last) => {
+  const timed = { ...FORM, startTime, endDay, endTime };
+  expect(withAllDay(timed, true).endDay).toBe(last);
+  expect(withAllDay(withAllDay(timed, true), false)).toEqual(timed);
+});
+
+test("an event of several days keeps its last one when its end time changes", () => {
+  expect(endingAt({ ...FORM, endDay: "2027-03-14" }, "17:00").endDay).toBe("2027-03-14");
 });
 
 test("the end may equal the start but not precede it", () => {

@@ -1,6 +1,15 @@
 import * as v from "valibot";
 
-import { instantAt, REPEAT_LIMIT, utcMidnight, wallClock, type Day, type Time } from "../dates";
+import {
+  addDays,
+  DAY_MS,
+  instantAt,
+  REPEAT_LIMIT,
+  utcMidnight,
+  wallClock,
+  type Day,
+  type Time,
+} from "../dates";
 import { DaySchema, textUpTo, TimeSchema } from "../records/schema";
 import { NOTE_LIMIT } from "../text";
 import { allDaySpan, FREQUENCIES, timedSpan, type CalendarEvent, type Span } from "./event";
@@ -67,16 +76,41 @@ export function formOf(event: CalendarEvent, dates: Day[], zone: string): EventF
       ? { startDay: event.firstDay, endDay: event.lastDay, ...USUAL_TIMES }
       : { startDay: start.date, startTime: start.time, endDay: end.date, endTime: end.time }),
     notes: event.notes.trim(),
-    repeat: event.series?.frequency ?? event.tag?.repeat ?? "none",
+    repeat: repeatOf(event),
     dates,
   };
 }
 
 /** Moves the start, and the end with it by as much on the wall clock. */
 export function startingAt(form: FormTimes, startDay: Day, startTime = form.startTime): FormTimes {
-  const shift = wall(startDay, startTime) - wall(form.startDay, form.startTime);
+  const shift = wall(startDay, startTime) - wallStartOf(form);
   const end = wallClock(wall(form.endDay, form.endTime) + shift, "utc");
   return { allDay: form.allDay, startDay, startTime, endDay: end.date, endTime: end.time };
+}
+
+/** An event that runs just past midnight comes back to its own day if the new end lies there. */
+export function endingAt(form: FormTimes, endTime: Time): FormTimes {
+  const staysOnDay = isShort(form) && endTime > form.startTime;
+  return { ...form, endTime, endDay: staysOnDay ? form.startDay : form.endDay };
+}
+
+/** An event of a few hours becomes one day, also if it ran past midnight, and then comes back. */
+export function withAllDay(form: FormTimes, allDay: boolean): FormTimes {
+  const { startDay, startTime, endDay, endTime } = form;
+  if (allDay && isShort(form)) return { ...form, allDay, endDay: startDay };
+  const isOneDay = endDay === startDay;
+  // The end's time is on the day after the last one that the event touches.
+  const endsNextDay = isOneDay ? !allDay && endTime < startTime : endTime === "00:00";
+  return { ...form, allDay, endDay: endsNextDay ? addDays(endDay, allDay ? -1 : 1) : endDay };
+}
+
+/** In milliseconds on a clock without daylight saving, as is `lengthOf`. */
+export function wallStartOf(form: FormTimes): number {
+  return wall(form.startDay, form.startTime);
+}
+
+export function lengthOf(form: FormTimes): number {
+  return wall(form.endDay, form.endTime) - wallStartOf(form);
 }
 
 export function spanOf(form: FormTimes, zone: string): Span {
@@ -88,9 +122,18 @@ export function spanOf(form: FormTimes, zone: string): Span {
 
 /** Whether two forms would give the same times on any one day. */
 export function haveSameHours(a: FormTimes, b: FormTimes): boolean {
-  const length = (form: FormTimes) => utcMidnight(form.endDay) - utcMidnight(form.startDay);
-  if (a.allDay !== b.allDay || length(a) !== length(b)) return false;
+  const days = (form: FormTimes) => utcMidnight(form.endDay) - utcMidnight(form.startDay);
+  if (a.allDay !== b.allDay || days(a) !== days(b)) return false;
   return a.allDay || (a.startTime === b.startTime && a.endTime === b.endTime);
+}
+
+function repeatOf({ series, tag }: CalendarEvent): EventForm["repeat"] {
+  if (series || !tag) return series?.frequency ?? "none";
+  return tag.repeat === "series" ? "other" : tag.repeat;
+}
+
+function isShort(form: FormTimes): boolean {
+  return lengthOf(form) >= 0 && lengthOf(form) < DAY_MS;
 }
 
 function isInOrder(form: FormTimes, zone: string): boolean {

@@ -1,31 +1,28 @@
-import { addDays, todayOn, type Day } from "../dates";
-import { ok } from "../result";
+import { todayOn, type Day } from "../dates";
 import type { Services } from "../store/store";
-import { changeFor, editOn, type Edit, type Scope } from "./edit";
-import { FREQUENCIES, type Calendar, type CalendarEvent } from "./event";
+import { editOn, patchFor, type Edit, type Scope } from "./edit";
+import { FREQUENCIES, writableOf, type Calendar, type CalendarEvent, type Tag } from "./event";
 import { spanOf, startingAt, type EventForm } from "./form";
 import type { CalendarGateway, Content } from "./gateway";
 import { repeatDays } from "./repeat";
-import { createWrites, type Step } from "./steps";
-import { covering, newTag, withTag, type Tag } from "./tag";
+import { createSeriesPlans } from "./series";
+import { covering, linkOf, newTag, searchRange, withTag } from "./tag";
+import { createWrites, removals, type PlannedWrite, type Writes } from "./writes";
 
-// How far outside its tag's days an event is still found, after another app has moved it.
-const STRAY_DAYS = 92;
-
-/** Turns what the user asked for into steps. A plan only reads; additions come before removals. */
+/** Turns what the user asked for into writes. A plan only reads; additions come before removals. */
 export function createPlans(
   gateway: CalendarGateway,
   { clock, newId }: Pick<Services, "clock" | "newId">,
 ) {
-  /** The other events that carry this one's tag. */
-  async function othersOf(event: CalendarEvent, calendars: readonly Calendar[]) {
+  const seriesPlans = createSeriesPlans(gateway, { clock, newId });
+
+  /** The other single events that carry this one's tag, up to `days` outside the tag's own. */
+  async function othersOf(event: CalendarEvent, calendars: readonly Calendar[], days?: number) {
     const { tag, series, key } = event;
     if (!tag || series) return [];
-    const nearby = await gateway.events(
-      calendars.filter(({ writable }) => writable),
-      { firstDay: addDays(tag.firstDay, -STRAY_DAYS), lastDay: addDays(tag.lastDay, STRAY_DAYS) },
-    );
-    return nearby.filter((other) => other.tag?.id === tag.id && other.key !== key && !other.series);
+    const range = searchRange(tag, days);
+    const tagged = await gateway.events(writableOf(calendars), range, { tagId: tag.id });
+    return tagged.filter((other) => other.key !== key && !other.series);
   }
 
   /** The further days on which the form's repeat becomes an event of its own. */
@@ -50,7 +47,7 @@ export function createPlans(
     };
   }
 
-  /** A form with a repeat that is new: its first event, and the steps for any others. */
+  /** A form with a repeat that is new: its first event, and the writes for any others. */
   function layOut(form: EventForm, calendars: Calendar[], writes: Writes) {
     const days = separateDays(form, calendars);
     const tag =
@@ -62,7 +59,12 @@ export function createPlans(
     return { tag, first, copies: copiesOn(days, form, tag, writes) };
   }
 
-  function copiesOn(days: Day[], form: EventForm, tag: Tag | undefined, writes: Writes): Step[] {
+  function copiesOn(
+    days: Day[],
+    form: EventForm,
+    tag: Tag | undefined,
+    writes: Writes,
+  ): PlannedWrite[] {
     return days.map((date) => ({ date, run: () => writes.create(contentOn(date, form, tag)) }));
   }
 
@@ -70,26 +72,29 @@ export function createPlans(
     const writes = createWrites(gateway, calendars);
     const { tag, first, copies } = layOut(edit.after, calendars, writes);
     const { span, frequency } = first;
-    const change = {
-      ...changeFor(event, edit, tag, clock.zone()),
+    const patch = {
+      ...patchFor(event, edit, tag, clock.zone()),
       ...(frequency && { span, frequency }),
     };
-    const run = () =>
-      event.series ? writes.replaceSeries(event, first) : writes.change(event, change);
-    const others = await othersOf(event, calendars);
-    return [{ date: edit.after.startDay, run }, ...copies, ...removals(others, writes)];
+    const own = { date: edit.after.startDay, run: () => writes.change(event, patch) };
+    const series = await seriesPlans.read(event, calendars);
+    if (!series) return [own, ...copies, ...removals(await othersOf(event, calendars), writes)];
+    const linked = series.linked.filter(({ key }) => key !== event.key);
+    if (!event.series) {
+      return [own, ...copies, ...seriesPlans.removeAll(event, { ...series, linked }, calendars)];
+    }
+    const removeOld = () => gateway.removeSeries(series.id, series.exceptions).then(() => true);
+    const run = () => writes.replace(event, first, removeOld);
+    return [{ ...own, run }, ...copies, ...removals(linked, writes)];
   }
 
-  async function sameRepeat(event: CalendarEvent, edit: Edit, scope: Scope, calendars: Calendar[]) {
+  async function editTagged(event: CalendarEvent, edit: Edit, scope: Scope, calendars: Calendar[]) {
     const { before, after } = edit;
     const writes = createWrites(gateway, calendars);
     const dates = scope === "all" && after.repeat === "custom" ? after.dates : before.dates;
     const tag = event.tag && covering(event.tag, [after.startDay, ...dates]);
-    const change = changeFor(event, edit, tag, clock.zone());
-    if (event.series && scope === "all") {
-      return [{ date: event.firstDay, run: () => gateway.updateSeries(event, change).then(ok) }];
-    }
-    const own = { date: after.startDay, run: () => writes.change(event, change) };
+    const patch = patchFor(event, edit, tag, clock.zone());
+    const own = { date: after.startDay, run: () => writes.change(event, patch) };
     if (scope === "one" && tag === event.tag) return [own];
 
     // When one event leaves the tag's days, the others need the wider tag to find it again.
@@ -103,7 +108,7 @@ export function createPlans(
       .filter((other) => !isDropped(other))
       .map((other) => ({
         date: other.firstDay,
-        run: () => writes.change(other, changeFor(other, editOn(other, shared), tag, clock.zone())),
+        run: () => writes.change(other, patchFor(other, editOn(other, shared), tag, clock.zone())),
       }));
     const copies = copiesOn(added, after, tag, writes);
     return [own, ...copies, ...changes, ...removals(others.filter(isDropped), writes)];
@@ -113,32 +118,40 @@ export function createPlans(
     othersOf,
     separateDays,
 
-    create(form: EventForm, calendars: Calendar[]): Step[] {
+    create(form: EventForm, calendars: Calendar[]): PlannedWrite[] {
       const writes = createWrites(gateway, calendars);
       const { first, copies } = layOut(form, calendars, writes);
       return [{ date: form.startDay, run: () => writes.create(first) }, ...copies];
     },
 
-    update(event: CalendarEvent, edit: Edit, scope: Scope, calendars: Calendar[]): Promise<Step[]> {
-      return edit.after.repeat === edit.before.repeat
-        ? sameRepeat(event, edit, scope, calendars)
-        : newRepeat(event, edit, calendars);
+    async update(
+      event: CalendarEvent,
+      edit: Edit,
+      scope: Scope,
+      calendars: Calendar[],
+    ): Promise<PlannedWrite[]> {
+      if (edit.after.repeat !== edit.before.repeat) return newRepeat(event, edit, calendars);
+      if (scope === "one" && (event.series || linkOf(event))) {
+        return seriesPlans.editOne(event, edit, calendars);
+      }
+      const series = await seriesPlans.read(event, calendars);
+      return series
+        ? seriesPlans.editAll(event, series, edit, calendars)
+        : editTagged(event, edit, scope, calendars);
     },
 
-    async remove(event: CalendarEvent, scope: Scope, calendars: Calendar[]): Promise<Step[]> {
-      if (event.series && scope === "all") {
-        return [{ date: event.firstDay, run: () => gateway.removeSeries(event).then(ok) }];
-      }
-      const others = scope === "all" ? await othersOf(event, calendars) : [];
-      return removals([event, ...others], createWrites(gateway, calendars));
+    async remove(
+      event: CalendarEvent,
+      scope: Scope,
+      calendars: Calendar[],
+    ): Promise<PlannedWrite[]> {
+      const writes = createWrites(gateway, calendars);
+      if (scope === "one") return removals([event], writes);
+      const series = await seriesPlans.read(event, calendars);
+      if (series) return seriesPlans.removeAll(event, series, calendars);
+      return removals([event, ...(await othersOf(event, calendars))], writes);
     },
   };
-}
-
-type Writes = ReturnType<typeof createWrites>;
-
-function removals(events: readonly CalendarEvent[], writes: Writes): Step[] {
-  return events.map((event) => ({ date: event.firstDay, run: () => writes.remove(event) }));
 }
 
 function frequencyOf({ repeat }: Pick<EventForm, "repeat">) {

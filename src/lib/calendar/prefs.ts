@@ -1,5 +1,5 @@
 import type { CalendarPref } from "../records/settings";
-import type { Calendar } from "./event";
+import { writableOf, type Calendar } from "./event";
 
 /** A calendar shows unless it was hidden. */
 export function isShown(prefs: readonly CalendarPref[], calendarId: string): boolean {
@@ -12,7 +12,7 @@ export function withChoice(prefs: readonly CalendarPref[], choice: CalendarPref)
 
 /** Where a new event goes: a calendar that shows, and of those the system's own choice. */
 export function defaultCalendar(calendars: readonly Calendar[], prefs: readonly CalendarPref[]) {
-  const writable = calendars.filter((calendar) => calendar.writable);
+  const writable = writableOf(calendars);
   const shown = writable.filter(({ id }) => isShown(prefs, id));
   return shown.find(({ primary }) => primary) ?? shown[0] ?? writable[0];
 }

@@ -13,6 +13,17 @@ export function repeatDays(first: Day, frequency: Frequency, today: Day): Day[] 
     .slice(0, REPEAT_LIMIT - 1);
 }
 
+/** Whether occurrences so many days from `day` are those of the plain rule that the editor writes. */
+export function isPlainRepeat(frequency: Frequency, day: Day, offsets: readonly number[]): boolean {
+  const weekdays = new Set(offsets.map((offset) => ((offset % 7) + 7) % 7)).add(0);
+  if (frequency === "weekly") return weekdays.size === 1;
+  if (frequency === "daily") {
+    return weekdays.size === 7 || Math.max(0, ...offsets) - Math.min(0, ...offsets) < 7;
+  }
+  const recurring = day.slice(frequency === "monthly" ? 7 : 4);
+  return offsets.every((offset) => addDays(day, offset).endsWith(recurring));
+}
+
 function step(first: Day, frequency: Frequency, count: number): string {
   if (frequency === "daily") return addDays(first, count);
   if (frequency === "weekly") return addDays(first, 7 * count);

@@ -1,15 +1,16 @@
-import { isDay, type Day } from "../dates";
-import { FREQUENCIES, type DayRange, type Frequency } from "./event";
+import { addDays, isDay, type Day } from "../dates";
+import { FREQUENCIES, type CalendarEvent, type DayRange, type Tag } from "./event";
 
-/** Marks separate events as one repeat. Its days say where to look for the others. */
-export type Tag = DayRange & { id: string; repeat: Frequency | "custom" };
+const KINDS = [...FREQUENCIES, "custom", "series"] as const;
+// The system cannot be asked for an event's relatives, so they are looked for this far around it.
+const SEARCH_DAYS = 2 * 366;
 
 // Another calendar app may add text after the tag, so it is looked for anywhere.
 const TAG = /\s*\[diary-repeat ([0-9a-f]{12}) ([a-z]+) (\S{10}) (\S{10})\]/;
 
 export function splitTag(text: string): { notes: string; tag?: Tag } {
   const [found, id = "", word, firstDay = "", lastDay = ""] = TAG.exec(text) ?? [];
-  const repeat = word === "custom" ? word : FREQUENCIES.find((known) => known === word);
+  const repeat = KINDS.find((known) => known === word);
   if (!found || !repeat || !isDay(firstDay) || !isDay(lastDay)) return { notes: text };
   return { notes: text.replace(found, "").trim(), tag: { id, repeat, firstDay, lastDay } };
 }
@@ -23,9 +24,20 @@ export function newTag(uuid: string, repeat: Tag["repeat"], day: Day): Tag {
   return { id: uuid.slice(-12), repeat, firstDay: day, lastDay: day };
 }
 
+/** The tag that joins a system series and the occurrences taken out of it. */
+export function linkOf({ tag }: Pick<CalendarEvent, "tag">): Tag | undefined {
+  return tag?.repeat === "series" ? tag : undefined;
+}
+
+export function searchRange({ firstDay, lastDay }: DayRange, days = SEARCH_DAYS): DayRange {
+  return { firstDay: addDays(firstDay, -days), lastDay: addDays(lastDay, days) };
+}
+
 /** The same object, if it already covers the days. */
-export function covering(tag: Tag, days: readonly Day[]): Tag {
-  const firstDay = days.reduce((a, b) => (a < b ? a : b), tag.firstDay);
-  const lastDay = days.reduce((a, b) => (a > b ? a : b), tag.lastDay);
-  return firstDay === tag.firstDay && lastDay === tag.lastDay ? tag : { ...tag, firstDay, lastDay };
+export function covering<Range extends DayRange>(range: Range, days: readonly Day[]): Range {
+  const firstDay = days.reduce((a, b) => (a < b ? a : b), range.firstDay);
+  const lastDay = days.reduce((a, b) => (a > b ? a : b), range.lastDay);
+  return firstDay === range.firstDay && lastDay === range.lastDay
+    ? range
+    : { ...range, firstDay, lastDay };
 }

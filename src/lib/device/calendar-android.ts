@@ -1,9 +1,10 @@
 import * as System from "expo-calendar/legacy";
 
 import type { Span } from "../calendar/event";
-import type { Change } from "../calendar/gateway";
+import type { EventPatch } from "../calendar/gateway";
 import { DAY_MS, stampOf, utcMidnight } from "../dates";
-import { instantOf, readRows } from "./calendar-read";
+import { readRows } from "./calendar-read";
+import { instantOf, type Row } from "./calendar-row";
 import { commonDetails, type Details, type Writer } from "./calendar-writer";
 
 const NEARBY = 35 * DAY_MS;
@@ -15,7 +16,9 @@ export const androidWriter: Writer = {
   // The system ties a cancelled occurrence to its series by the id that a server gave it.
   canRemoveOccurrence: (calendar) => !calendar.local,
   // An update ignores the calendar, and goes to the row that the id names: a whole series.
-  canUpdate: (event, change) => change.calendarId === undefined && event.series?.id !== event.id,
+  canUpdate: (event, patch) => patch.calendarId === undefined && event.series?.id !== event.id,
+  // A new end needs the rule again, and the library would write that without its weekdays.
+  canResizeSeries: false,
 
   creation: (content, like) => ({
     ...(like && {
@@ -30,9 +33,10 @@ export const androidWriter: Writer = {
 
   update,
   updateSeries: update,
+  retimeSeries: (first, start) => update(first, {}, { startDate: stampOf(start) }),
 
   async removeOccurrence(row) {
-    if (!row.originalId) return cancel(row.id, row.startDate, row);
+    if (!row.originalId) return cancel(row.id, instantOf(row.startDate), row);
     // It has a row of its own, and deleting that can bring back the occurrence that it replaced.
     const before = await startsNear(row.originalId, row);
     await System.deleteEventAsync(row.id);
@@ -42,31 +46,32 @@ export const androidWriter: Writer = {
 };
 
 /** An update keeps what it is not given, except for the alarms and the time zone. */
-function update(row: System.Event, change: Change): Promise<string> {
-  const takesDeviceZone = change.span && (row.allDay || change.frequency);
+function update(row: Row, patch: EventPatch, more?: Details): Promise<string> {
+  const takesDeviceZone = patch.span && (row.allDay || patch.frequency);
   return System.updateEventAsync(row.id, {
     alarms: row.alarms,
     ...(!takesDeviceZone && {
       timeZone: row.timeZone,
       endTimeZone: row.endTimeZone ?? row.timeZone,
     }),
-    ...commonDetails(change),
-    ...(change.span && dates(change.span)),
+    ...commonDetails(patch),
+    ...(patch.span && dates(patch.span)),
+    ...more,
   });
 }
 
 /** The library reports success whatever the system did, so the result is read back. */
-async function cancel(id: string, start: string | Date, near: System.Event): Promise<boolean> {
-  await System.deleteEventAsync(id, { instanceStartDate: start, futureEvents: false });
+async function cancel(id: string, start: number, near: Row): Promise<boolean> {
+  await System.deleteEventAsync(id, { instanceStartDate: stampOf(start), futureEvents: false });
   // A series that has not synced yet now loses all its occurrences, until it is written again.
   if ((await startsNear(id, near)).length === 0) await update(await System.getEventAsync(id), {});
   return !(await startsNear(id, near)).includes(start);
 }
 
-async function startsNear(id: string, { calendarId, startDate, endDate }: System.Event) {
+async function startsNear(id: string, { calendarId, startDate, endDate }: Row) {
   const from = instantOf(startDate) - NEARBY;
   const rows = await readRows([calendarId], from, instantOf(endDate) + NEARBY);
-  return rows.filter((row) => row.id === id).map((row) => row.startDate);
+  return rows.filter((row) => row.id === id).map((row) => instantOf(row.startDate));
 }
 
 /** An all-day event runs from UTC midnight to the UTC midnight after its last day. */

@@ -2,8 +2,9 @@ import * as System from "expo-calendar/legacy";
 import * as v from "valibot";
 
 import type { Span } from "../calendar/event";
-import type { Change } from "../calendar/gateway";
+import type { EventPatch } from "../calendar/gateway";
 import { stampOf } from "../dates";
+import type { Row } from "./calendar-row";
 import { commonDetails, type Details, type Writer } from "./calendar-writer";
 import { deviceClock } from "./locale";
 
@@ -13,7 +14,8 @@ export const iosWriter: Writer = {
   canRepeat: () => true,
   canRemoveOccurrence: () => true,
   // A series lives in one calendar, so an occurrence cannot move to another.
-  canUpdate: (event, change) => !event.series || change.calendarId === undefined,
+  canUpdate: (event, patch) => !event.series || patch.calendarId === undefined,
+  canResizeSeries: true,
 
   creation: (content, like) => ({
     ...(like && kept(like)),
@@ -22,10 +24,15 @@ export const iosWriter: Writer = {
     ...dates(content.span),
   }),
 
-  update: (row, change) => System.updateEventAsync(row.id, changed(row, change), only(row)),
+  update: (row, patch) => System.updateEventAsync(row.id, changed(row, patch), only(row)),
 
-  updateSeries: (first, change) =>
-    System.updateEventAsync(first.id, changed(first, change), { futureEvents: true }),
+  updateSeries: (first, patch) =>
+    System.updateEventAsync(first.id, changed(first, patch), { futureEvents: true }),
+
+  retimeSeries(first, start, end) {
+    const details = { ...kept(first), startDate: stampOf(start), endDate: stampOf(end) };
+    return System.updateEventAsync(first.id, details, { futureEvents: true });
+  },
 
   async removeOccurrence(row) {
     await System.deleteEventAsync(row.id, only(row));
@@ -33,18 +40,18 @@ export const iosWriter: Writer = {
   },
 };
 
-function only(row: System.Event): System.RecurringEventOptions {
+function only(row: Row): System.RecurringEventOptions {
   return { instanceStartDate: row.startDate, futureEvents: false };
 }
 
-function changed(row: System.Event, change: Change): Details {
-  const { span, calendarId } = change;
+function changed(row: Row, patch: EventPatch): Details {
+  const { span, calendarId } = patch;
   const zone = deviceClock.zone();
   // The zone that the library reads out is an abbreviation that it would not take back.
   const gainsZone = row.allDay && span?.allDay === false && zone !== "system";
   return {
     ...kept(row),
-    ...commonDetails(change),
+    ...commonDetails(patch),
     ...(span && dates(span)),
     ...(gainsZone && { timeZone: zone }),
     ...(calendarId !== undefined && { calendarId }),
@@ -52,7 +59,7 @@ function changed(row: System.Event, change: Change): Details {
 }
 
 /** A save resets each of these that it is not given. */
-function kept(row: System.Event): Details {
+function kept(row: Row): Details {
   return {
     title: row.title ?? "",
     notes: row.notes ?? "",

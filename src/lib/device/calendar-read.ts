@@ -11,19 +11,32 @@ import {
   type CalendarEvent,
   type DayRange,
   type EventRef,
+  type Frequency,
   type Span,
 } from "../calendar/event";
+import type { EventFilter } from "../calendar/gateway";
+import { isPlainRepeat } from "../calendar/repeat";
 import { splitTag } from "../calendar/tag";
 import { DAY_MS, utcMidnight } from "../dates";
+import { queryRows } from "./calendar-query";
+import { instantOf, type Row } from "./calendar-row";
 import { deviceClock } from "./locale";
 
 export const IS_ANDROID = Platform.OS === "android";
 
 const GREY = "#8E8E93";
-// Android returns only the events that lie wholly inside the range asked for.
-const ANDROID_MARGIN = 18 * 7 * DAY_MS;
 // iOS silently cuts a range after four years.
 const LONGEST_QUERY = 3 * 365 * DAY_MS;
+// The days before and after an occurrence on which its neighbours show the rule that they follow.
+const NEIGHBOURS: Record<Frequency, [from: number, to: number][]> = {
+  daily: [[-21, 21]],
+  weekly: [[-21, 21]],
+  monthly: [[-70, 70]],
+  yearly: [
+    [-375, -355],
+    [355, 375],
+  ],
+};
 
 export async function readCalendars(): Promise<Calendar[]> {
   // Without the entity type iOS also demands access to Reminders.
@@ -49,6 +62,7 @@ export async function readCalendars(): Promise<Calendar[]> {
 export async function readEvents(
   calendars: readonly Calendar[],
   range: DayRange,
+  filter?: EventFilter,
 ): Promise<CalendarEvent[]> {
   if (calendars.length === 0) return [];
   const zone = deviceClock.zone();
@@ -56,13 +70,13 @@ export async function readEvents(
   // A day more on each side covers every time zone.
   const from = utcMidnight(range.firstDay) - DAY_MS;
   const to = utcMidnight(range.lastDay) + 2 * DAY_MS;
-  const margin = IS_ANDROID ? ANDROID_MARGIN : 0;
   const events = new Map<string, CalendarEvent>();
   for (let start = from; start < to; start += LONGEST_QUERY) {
     const end = Math.min(to, start + LONGEST_QUERY);
-    for (const row of await readRows(ids, start - margin, end + margin)) {
+    for (const row of await readRows(ids, start, end)) {
+      if (filter && !matches(row, filter)) continue;
       const calendar = calendars.find(({ id }) => id === row.calendarId);
-      if (!calendar || instantOf(row.startDate) > to || instantOf(row.endDate) < from) continue;
+      if (!calendar) continue;
       const event = toEvent(row, calendar, zone);
       if (touches(event, range)) events.set(event.key, event);
     }
@@ -78,32 +92,55 @@ export async function findEvent(
   const row = calendar && (await findRow(ref));
   if (!row) return undefined;
   const event = toEvent(row, calendar, deviceClock.zone());
-  if (!IS_ANDROID || event.series) return event;
+  if (!IS_ANDROID) return event;
+  if (event.series) {
+    const { frequency } = event.series;
+    const isAsShown = frequency === "other" || (await followsPlainRule(row, event, frequency));
+    return isAsShown ? event : { ...event, series: { ...event.series, frequency: "other" } };
+  }
   // A series given as a list of dates shows no rule. Like any series, it is stored without an end.
   const { endDate } = await System.getEventAsync(row.id);
   return endDate ? event : { ...event, series: { id: row.id, frequency: "other" } };
 }
 
 /** The library's own record of one occurrence. */
-export async function findRow(ref: EventRef): Promise<System.Event | undefined> {
+export async function findRow(ref: EventRef): Promise<Row | undefined> {
   const rows = await readRows([ref.calendarId], ref.start - DAY_MS, ref.end + DAY_MS);
   return rows.find(
     (row) => row.id === ref.id && spanOf(row, deviceClock.zone()).start === ref.start,
   );
 }
 
-export async function readRows(ids: string[], from: number, to: number): Promise<System.Event[]> {
-  const rows = await System.getEventsAsync(ids, new Date(from), new Date(to));
+export async function readRows(ids: string[], from: number, to: number): Promise<Row[]> {
+  const rows = await queryRows(ids, new Date(from), new Date(to));
   return rows.filter((row) => row.status !== System.EventStatus.CANCELED);
 }
 
-function toEvent(row: System.Event, calendar: Calendar, zone: string): CalendarEvent {
+function matches(row: Row, { seriesId, tagId }: EventFilter): boolean {
+  if (seriesId !== undefined && (row.id === seriesId || row.originalId === seriesId)) return true;
+  return tagId !== undefined && splitTag(row.notes ?? "").tag?.id === tagId;
+}
+
+/** Android's library drops a rule's weekdays and days of the month, so its occurrences are read. */
+async function followsPlainRule(row: Row, event: CalendarEvent, frequency: Frequency) {
+  const start = instantOf(row.startDate);
+  const offsets: number[] = [];
+  for (const [from, to] of NEIGHBOURS[frequency]) {
+    const rows = await readRows([row.calendarId], start + from * DAY_MS, start + to * DAY_MS);
+    const starts = rows.filter(({ id }) => id === row.id).map((one) => instantOf(one.startDate));
+    offsets.push(...starts.map((instant) => Math.round((instant - start) / DAY_MS)));
+  }
+  return isPlainRepeat(frequency, event.firstDay, offsets);
+}
+
+function toEvent(row: Row, calendar: Calendar, zone: string): CalendarEvent {
   const span = spanOf(row, zone);
   return {
     key: `${row.id}@${span.start}`,
     id: row.id,
     calendarId: calendar.id,
     title: row.title ?? "",
+    location: row.location?.trim() ?? "",
     color: calendar.color,
     series: seriesOf(row),
     ...splitTag(row.notes ?? ""),
@@ -111,25 +148,34 @@ function toEvent(row: System.Event, calendar: Calendar, zone: string): CalendarE
   };
 }
 
-function spanOf({ startDate, endDate, allDay }: System.Event, zone: string): Span {
+function spanOf({ startDate, endDate, allDay }: Row, zone: string): Span {
   // Android keeps all-day events at UTC midnights; iOS moves them to the present zone.
   const dayZone = allDay && IS_ANDROID ? "utc" : zone;
   const span = timedSpan(instantOf(startDate), instantOf(endDate), dayZone);
   return allDay ? allDaySpan(span, zone) : span;
 }
 
-export function instantOf(date: string | Date): number {
-  return new Date(date).getTime();
-}
-
-function seriesOf(row: System.Event): CalendarEvent["series"] {
+function seriesOf(row: Row): CalendarEvent["series"] {
   if (row.isDetached) return { id: undefined, frequency: "other" };
   if (row.originalId) return { id: row.originalId, frequency: "other" };
   const rule = row.recurrenceRule;
   if (!rule) return undefined;
-  const isPlain = (rule.interval ?? 1) === 1 && (rule.daysOfTheWeek?.length ?? 0) <= 1;
-  const frequency = FREQUENCIES.find((known) => isPlain && known === rule.frequency);
+  const frequency = FREQUENCIES.find((known) => isPlainRule(rule) && known === rule.frequency);
   return { id: row.id, frequency: frequency ?? "other" };
+}
+
+/** A list of one day or month only names the one on which the series starts. */
+function isPlainRule(rule: System.RecurrenceRule): boolean {
+  const { daysOfTheWeek = [], daysOfTheMonth = [], monthsOfTheYear = [] } = rule;
+  return (
+    (rule.interval ?? 1) === 1 &&
+    daysOfTheWeek.length <= (rule.frequency === System.Frequency.WEEKLY ? 1 : 0) &&
+    monthsOfTheYear.length <= (rule.frequency === System.Frequency.YEARLY ? 1 : 0) &&
+    daysOfTheMonth.length <= 1 &&
+    daysOfTheMonth.every((day) => day > 0) &&
+    !rule.daysOfTheYear?.length &&
+    !rule.setPositions?.length
+  );
 }
 
 function isLocal(calendar: System.Calendar): boolean {

@@ -1,12 +1,17 @@
 import * as System from "expo-calendar/legacy";
 
-import type { CalendarEvent, EventRef } from "../calendar/event";
-import type { CalendarGateway, Change } from "../calendar/gateway";
+import type { EventRef } from "../calendar/event";
+import type { CalendarGateway } from "../calendar/gateway";
+import { stampOf } from "../dates";
+import { createQueue } from "../queue";
 import { androidWriter } from "./calendar-android";
 import { iosWriter } from "./calendar-ios";
 import { findEvent, findRow, IS_ANDROID, readCalendars, readEvents } from "./calendar-read";
+import { instantOf, type Row } from "./calendar-row";
+import { withSystemPrompt } from "./system-prompt";
 
 const writer = IS_ANDROID ? androidWriter : iosWriter;
+const queue = createQueue();
 
 export const deviceCalendar: CalendarGateway = {
   async permission() {
@@ -15,65 +20,69 @@ export const deviceCalendar: CalendarGateway = {
     if (!canAskAgain) return "blocked";
     return status === "denied" ? "refused" : "unasked";
   },
-  requestPermission: System.requestCalendarPermissionsAsync,
-  calendars: readCalendars,
-  events: readEvents,
-  find: findEvent,
+  requestPermission: () => withSystemPrompt(System.requestCalendarPermissionsAsync),
+  calendars: queued(readCalendars),
+  events: queued(readEvents),
+  find: queued(findEvent),
 
-  async hasGuests(event) {
+  hasGuests: queued(async (event) => {
     const { id, startDate } = await rowOf(event);
-    return System.getAttendeesForEventAsync(id, { instanceStartDate: startDate }).then(
+    const instanceStartDate = stampOf(instantOf(startDate));
+    return System.getAttendeesForEventAsync(id, { instanceStartDate }).then(
       (people) => people.some(({ role, isCurrentUser }) => role !== "organizer" && !isCurrentUser),
       // Android throws at an attendee who has no name.
       () => true,
     );
-  },
+  }),
 
   canRepeat: writer.canRepeat,
   canRemoveOccurrence: writer.canRemoveOccurrence,
   canUpdate: writer.canUpdate,
+  canResizeSeries: writer.canResizeSeries,
 
-  async create(content, like) {
+  create: queued(async (content, like) => {
     const details = writer.creation(content, like && (await rowOf(like)));
     return System.createEventAsync(content.calendarId, details);
-  },
+  }),
 
-  async update(event, change) {
+  update: queued(async (event, patch) => {
     // On Android the same call would rewrite the whole series.
-    if (!writer.canUpdate(event, change)) throw new Error("This change needs a new event");
-    return writer.update(await rowOf(event), change);
-  },
+    if (!writer.canUpdate(event, patch)) throw new Error("This change needs a new event");
+    return writer.update(await rowOf(event), patch);
+  }),
 
-  async updateSeries(event, { title, notes }) {
-    const change: Change = { title, notes };
-    const id = seriesIdOf(event);
-    await writer.updateSeries(await System.getEventAsync(id), change);
-    if (id !== event.id) await writer.update(await rowOf(event), change);
-  },
+  updateSeries: queued(async (id, { title, notes }) => {
+    await writer.updateSeries(await System.getEventAsync(id), { title, notes });
+  }),
 
-  async remove(event) {
+  retimeSeries: queued(async (id, { shift, length }) => {
+    const first = await System.getEventAsync(id);
+    const start = instantOf(first.startDate) + shift;
+    await writer.retimeSeries(first, start, start + length);
+  }),
+
+  remove: queued(async (event) => {
     const row = await rowOf(event);
     if (event.series) return writer.removeOccurrence(row);
     await System.deleteEventAsync(row.id);
     return true;
-  },
+  }),
 
-  async removeSeries(event) {
-    const id = seriesIdOf(event);
-    // On Android an occurrence that was changed on its own outlives its series until a sync.
-    if (id !== event.id) await System.deleteEventAsync(event.id);
+  removeSeries: queued(async (id, exceptions) => {
+    // On Android they would outlive their series until a sync.
+    for (const exception of exceptions) await System.deleteEventAsync(exception.id);
     // With an instance date, iOS would spare earlier occurrences and Android would remove one.
     await System.deleteEventAsync(id, { futureEvents: true });
-  },
+  }),
 };
 
-async function rowOf(ref: EventRef): Promise<System.Event> {
+/** On Android the library's calls share one date formatter, and garble dates if they overlap. */
+function queued<Values extends unknown[], Answer>(call: (...values: Values) => Promise<Answer>) {
+  return (...values: Values) => queue(() => call(...values));
+}
+
+async function rowOf(ref: EventRef): Promise<Row> {
   const row = await findRow(ref);
   if (!row) throw new Error("The event is no longer there");
   return row;
-}
-
-function seriesIdOf({ series }: CalendarEvent): string {
-  if (series?.id === undefined) throw new Error("The event's series is not known");
-  return series.id;
 }

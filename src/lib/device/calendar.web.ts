@@ -11,9 +11,11 @@ export const deviceCalendar: CalendarGateway = {
   canRepeat: () => false,
   canRemoveOccurrence: () => false,
   canUpdate: () => false,
+  canResizeSeries: false,
   create: refuse,
   update: refuse,
   updateSeries: refuse,
+  retimeSeries: refuse,
   remove: refuse,
   removeSeries: refuse,
 };

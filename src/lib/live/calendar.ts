@@ -1,9 +1,9 @@
 import { createEvents } from "../calendar/actions";
-import { daysFrom, type CalendarEvent, type DayRange } from "../calendar/event";
+import { daysFrom, touches, type CalendarEvent, type DayRange } from "../calendar/event";
 import { createFeed, type Feed } from "../calendar/feed";
 import { withChoice } from "../calendar/prefs";
-import { createCell, type Readable } from "../cell";
-import { daysOf, type Month } from "../dates";
+import { createCell, watchInputs, type Readable } from "../cell";
+import { daysOf, type Day, type Month } from "../dates";
 import { deviceCalendar } from "../device/calendar";
 import type { CalendarPref } from "../records/settings";
 import { ok } from "../result";
@@ -27,38 +27,42 @@ upcomingFeed.subscribe(() => upcomingCell.set(summarise(upcomingFeed.get())));
 /** The shown calendars' events from today to 30 days on, in order. */
 export const upcoming: Readable<Upcoming> = upcomingCell;
 
+/** The day that is selected in the Calendar tab. Without one, the tab follows today. */
+export const chosenDay = createCell<Day | undefined>(undefined);
+
 let watched: DayRange | undefined;
 
 /** The system announces no changes, so events are read again whenever they may be stale. */
 export function startCalendar(): () => void {
-  let seen: unknown[] = [];
-  function check() {
-    const { date, zone } = now.get();
-    const inputs = [date, zone, foregrounds.get(), store.get().data.calendarPrefs];
-    if (inputs.every((input, index) => input === seen[index])) return;
-    seen = inputs;
-    reloadCalendar();
-  }
-  const stops = [now, foregrounds, store].map((cell) => cell.subscribe(check));
-  check();
+  const stopWatching = watchInputs(
+    [now, foregrounds, store],
+    () => [now.get().date, now.get().zone, foregrounds.get(), store.get().data.calendarPrefs],
+    reloadCalendar,
+  );
   return () => {
-    for (const stop of [...stops, upcomingFeed.forget, monthFeed.forget]) stop();
+    for (const stop of [stopWatching, upcomingFeed.forget, monthFeed.forget]) stop();
+    chosenDay.set(undefined);
   };
 }
 
 export function reloadCalendar(): void {
-  const prefs = store.get().data.calendarPrefs;
-  void upcomingFeed.load(daysFrom(now.get().date, DAYS_AHEAD), prefs);
-  if (watched) void monthFeed.load(watched, prefs);
+  if (watched) load(monthFeed, watched);
+  load(upcomingFeed, upcomingDays());
 }
 
 /** Keeps `monthFeed` on a month until the returned function is called. */
 export function watchMonth(month: Month): () => void {
   watched = daysFrom(`${month}-01`, daysOf(month).length - 1);
-  void monthFeed.load(watched, store.get().data.calendarPrefs);
+  load(monthFeed, watched);
+  // Today and the widgets must not show less than the tab has just read.
+  if (touches(watched, upcomingDays())) load(upcomingFeed, upcomingDays());
   return () => {
     watched = undefined;
   };
+}
+
+export function chooseDay(date: Day): void {
+  chosenDay.set(date === now.get().date ? undefined : date);
 }
 
 export function askForCalendar(): Promise<void> {
@@ -70,6 +74,14 @@ export function chooseCalendars(choices: readonly CalendarPref[]) {
     next.calendarPrefs = choices.reduce(withChoice, saved.calendarPrefs);
     return ok(undefined);
   });
+}
+
+function upcomingDays(): DayRange {
+  return daysFrom(now.get().date, DAYS_AHEAD);
+}
+
+function load(feed: ReturnType<typeof createFeed>, range: DayRange): void {
+  void feed.load(range, store.get().data.calendarPrefs);
 }
 
 function summarise({ permission, range, events }: Feed): Upcoming {

@@ -16,6 +16,7 @@ export const calendar = defineStrings({
     hidden: { one: "%{count} calendar is hidden.", other: "%{count} calendars are hidden." },
     allHidden: "All calendars are hidden.",
     showAll: "Show all",
+    switchedOff: "Calendars that are switched off in the device's calendar app are not listed.",
     noCalendars: "This device has no calendars. Add one in its calendar app.",
     accessTitle: "See your events here",
     access:
@@ -42,6 +43,12 @@ export const calendar = defineStrings({
     other: "As set in the calendar app",
     dates: "Also on",
     separate: "Saved as separate events, the last on %{date}.",
+    location: "Location",
+    saving: "Saving…",
+    deleting: "Deleting…",
+    savedOn: "Saved for %{date}",
+    savedHidden: "Saved to “%{calendar}”, which is hidden here",
+    notSaved: "Not saved. %{reason}",
     needsTitle: "Give the event a title.",
     needsOrder: "The end can't be before the start.",
     needsDates: "Choose 1 to %{limit} dates besides the start.",
@@ -50,6 +57,10 @@ export const calendar = defineStrings({
     one: "This occurrence",
     all: "All occurrences",
     changeTitle: "Change a repeating event",
+    changeAll: "All occurrences means past ones too.",
+    keepsOwn: "One that was changed on its own may stay as it is.",
+    leftOut: "One that another app changed, over two years from these dates, may be left out.",
+    mayReturn: "Deleted occurrences more than two years away may come back.",
     changeOne: "This change can be made to this occurrence only. The others stay as they are.",
     changeDates: "Dates that you took out are deleted. Your other changes go to all occurrences.",
     changeRepeat:
@@ -64,12 +75,16 @@ export const calendar = defineStrings({
     partial: "Done for: %{written}\n\nFailed for: %{missed}",
     doubled:
       "Your change was saved as a new event, but the calendar kept the old one too. Please delete that in the calendar app.",
+    returned:
+      "The series has its new hours, but occurrences that were deleted may be back. Please check it.",
     failed: "The system calendar reported an error. Please try again.",
     noAccess: "The app has no access to the system calendar. The Calendar tab says more.",
     gone: "This event has been moved or deleted.",
     readOnly: "Nothing was changed: that calendar can't be written to.",
     guests:
       "Nothing was changed: this change would drop the event's guests. Please make it in the calendar app.",
+    fixedHours:
+      "Nothing was changed: new hours would cost this series some of its dates. Please use the calendar app.",
     stays:
       "This calendar can't take one occurrence out of this series from here. Please use the calendar app.",
   },
@@ -92,6 +107,8 @@ export const calendar = defineStrings({
     },
     allHidden: "Todos los calendarios están ocultos.",
     showAll: "Mostrar todos",
+    switchedOff:
+      "No aparecen los calendarios desactivados en la app de calendario del dispositivo.",
     noCalendars: "Este dispositivo no tiene calendarios. Añade uno en su app de calendario.",
     accessTitle: "Consulta aquí tus eventos",
     access:
@@ -119,6 +136,12 @@ export const calendar = defineStrings({
     other: "Según la app de calendario",
     dates: "También el",
     separate: "Se guarda como eventos separados; el último, el %{date}.",
+    location: "Lugar",
+    saving: "Guardando…",
+    deleting: "Eliminando…",
+    savedOn: "Guardado para el %{date}",
+    savedHidden: "Guardado en «%{calendar}», que aquí está oculto",
+    notSaved: "No se ha guardado. %{reason}",
     needsTitle: "Ponle un título al evento.",
     needsOrder: "El fin no puede ser anterior al inicio.",
     needsDates: "Elige de 1 a %{limit} fechas además del inicio.",
@@ -128,6 +151,10 @@ export const calendar = defineStrings({
     one: "Solo esta vez",
     all: "Todas las veces",
     changeTitle: "Cambiar un evento que se repite",
+    changeAll: "«Todas las veces» incluye las pasadas.",
+    keepsOwn: "Una que se cambió por separado puede quedar como está.",
+    leftOut: "Puede quedar fuera alguna que otra app cambió, a más de dos años de estas fechas.",
+    mayReturn: "Pueden volver repeticiones eliminadas a más de dos años de distancia.",
     changeOne: "Este cambio solo puede aplicarse a esta vez. Las demás se quedan como están.",
     changeDates:
       "Las fechas que has quitado se eliminan. Los demás cambios se aplican a todas las veces.",
@@ -143,6 +170,8 @@ export const calendar = defineStrings({
     partial: "Hecho: %{written}\n\nHa fallado: %{missed}",
     doubled:
       "Tu cambio se ha guardado como un evento nuevo, pero el calendario ha conservado también el antiguo. Elimínalo en la app de calendario.",
+    returned:
+      "La serie tiene el nuevo horario, pero pueden haber vuelto repeticiones eliminadas. Compruébalo.",
     failed: "El calendario del sistema ha dado un error. Inténtalo de nuevo.",
     noAccess:
       "La app no tiene acceso al calendario del sistema. Hay más información en la pestaña Calendario.",
@@ -150,6 +179,8 @@ export const calendar = defineStrings({
     readOnly: "No se ha cambiado nada: no se puede escribir en ese calendario.",
     guests:
       "No se ha cambiado nada: este cambio quitaría a los invitados. Hazlo en la app de calendario.",
+    fixedHours:
+      "No se ha cambiado nada: con el nuevo horario, esta serie perdería algunas fechas. Usa la app de calendario.",
     stays: "Desde aquí no se puede quitar una sola vez de esta serie. Usa la app de calendario.",
   },
   de: {
@@ -170,6 +201,7 @@ export const calendar = defineStrings({
     },
     allHidden: "Alle Kalender sind ausgeblendet.",
     showAll: "Alle zeigen",
+    switchedOff: "Kalender, die in der Kalender-App des Geräts ausgeschaltet sind, fehlen hier.",
     noCalendars: "Auf diesem Gerät gibt es keinen Kalender. Leg in seiner Kalender-App einen an.",
     accessTitle: "Deine Termine auf einen Blick",
     access:
@@ -196,6 +228,12 @@ export const calendar = defineStrings({
     other: "Wie in der Kalender-App",
     dates: "Außerdem am",
     separate: "Als einzelne Termine gespeichert, der letzte am %{date}.",
+    location: "Ort",
+    saving: "Wird gespeichert …",
+    deleting: "Wird gelöscht …",
+    savedOn: "Gespeichert für %{date}",
+    savedHidden: "Im Kalender „%{calendar}“ gespeichert, der hier ausgeblendet ist",
+    notSaved: "Nicht gespeichert. %{reason}",
     needsTitle: "Gib dem Termin einen Titel.",
     needsOrder: "Das Ende darf nicht vor dem Beginn liegen.",
     needsDates: "Wähle 1 bis %{limit} Daten außer dem Beginn.",
@@ -205,6 +243,11 @@ export const calendar = defineStrings({
     one: "Nur diesen Termin",
     all: "Alle Termine der Serie",
     changeTitle: "Serie ändern",
+    changeAll: "„Alle“ umfasst auch vergangene Termine.",
+    keepsOwn: "Ein einzeln geänderter Termin bleibt womöglich, wie er ist.",
+    leftOut:
+      "Ein in einer anderen App geänderter Termin, der über zwei Jahre entfernt liegt, wird womöglich ausgelassen.",
+    mayReturn: "Gelöschte Termine, die über zwei Jahre entfernt liegen, können zurückkehren.",
     changeOne: "Diese Änderung geht nur für diesen Termin. Die anderen bleiben, wie sie sind.",
     changeDates:
       "Entfernte Daten werden gelöscht. Deine übrigen Änderungen gelten für alle Termine.",
@@ -221,6 +264,8 @@ export const calendar = defineStrings({
     partial: "Erledigt: %{written}\n\nFehlgeschlagen: %{missed}",
     doubled:
       "Deine Änderung ist als neuer Termin gespeichert, aber der Kalender hat auch den alten behalten. Bitte lösche ihn in der Kalender-App.",
+    returned:
+      "Die Serie hat ihre neue Uhrzeit, aber gelöschte Termine sind womöglich wieder da. Bitte prüfe das.",
     failed: "Der Kalender des Geräts meldet einen Fehler. Bitte versuch es noch einmal.",
     noAccess:
       "Die App hat keinen Zugriff auf den Kalender des Geräts. Mehr dazu im Tab „Kalender“.",
@@ -228,6 +273,8 @@ export const calendar = defineStrings({
     readOnly: "Nichts geändert: In diesen Kalender lässt sich nicht schreiben.",
     guests:
       "Nichts geändert: Dabei gingen die Gäste des Termins verloren. Bitte ändere ihn in der Kalender-App.",
+    fixedHours:
+      "Nichts wurde geändert: Mit der neuen Uhrzeit verlöre diese Serie Termine. Bitte nutze die Kalender-App.",
     stays:
       "Aus dieser Serie lässt sich hier kein einzelner Termin lösen. Bitte nutze die Kalender-App.",
   },
@@ -246,6 +293,8 @@ export const calendar = defineStrings({
     hidden: { one: "%{count} calendrier est masqué.", other: "%{count} calendriers sont masqués." },
     allHidden: "Tous les calendriers sont masqués.",
     showAll: "Tout afficher",
+    switchedOff:
+      "Les calendriers désactivés dans l’app de calendrier de l’appareil ne figurent pas ici.",
     noCalendars: "Cet appareil n’a aucun calendrier. Ajoutez-en un dans son app de calendrier.",
     accessTitle: "Vos événements, ici même",
     access:
@@ -273,6 +322,12 @@ export const calendar = defineStrings({
     other: "Selon l’app de calendrier",
     dates: "Également le",
     separate: "Enregistré en événements distincts, le dernier le %{date}.",
+    location: "Lieu",
+    saving: "Enregistrement…",
+    deleting: "Suppression…",
+    savedOn: "Enregistré pour le %{date}",
+    savedHidden: "Enregistré dans « %{calendar} », qui est masqué ici",
+    notSaved: "Non enregistré. %{reason}",
     needsTitle: "Donnez un titre à l’événement.",
     needsOrder: "La fin ne peut pas précéder le début.",
     needsDates: "Choisissez de 1 à %{limit} dates en plus du début.",
@@ -282,6 +337,11 @@ export const calendar = defineStrings({
     one: "Cette occurrence",
     all: "Toutes les occurrences",
     changeTitle: "Modifier un événement récurrent",
+    changeAll: "« Toutes les occurrences » inclut celles du passé.",
+    keepsOwn: "Une occurrence modifiée à part peut rester telle quelle.",
+    leftOut:
+      "Une occurrence modifiée par une autre app, à plus de deux ans de ces dates, peut être omise.",
+    mayReturn: "Des occurrences supprimées à plus de deux ans d’écart peuvent revenir.",
     changeOne:
       "Cette modification ne peut s’appliquer qu’à cette occurrence. Les autres restent inchangées.",
     changeDates:
@@ -299,12 +359,16 @@ export const calendar = defineStrings({
     partial: "Effectué : %{written}\n\nÉchec : %{missed}",
     doubled:
       "Votre modification est enregistrée comme nouvel événement, mais le calendrier a aussi gardé l’ancien. Supprimez-le dans l’app de calendrier.",
+    returned:
+      "La série a son nouvel horaire, mais des occurrences supprimées sont peut-être revenues. Veuillez vérifier.",
     failed: "Le calendrier du système a signalé une erreur. Veuillez réessayer.",
     noAccess: "L’app n’a pas accès au calendrier du système. L’onglet Calendrier en dit plus.",
     gone: "Cet événement a été déplacé ou supprimé.",
     readOnly: "Rien n’a été modifié : ce calendrier n’est pas modifiable.",
     guests:
       "Rien n’a été modifié : les invités seraient perdus. Faites cette modification dans l’app de calendrier.",
+    fixedHours:
+      "Rien n’a été modifié : avec ce nouvel horaire, la série perdrait des dates. Utilisez l’app de calendrier.",
     stays:
       "Impossible de retirer d’ici une seule occurrence de cette série. Utilisez l’app de calendrier.",
   },
@@ -323,6 +387,7 @@ export const calendar = defineStrings({
     hidden: { other: "%{count}件のカレンダーが非表示です。" },
     allHidden: "すべてのカレンダーが非表示です。",
     showAll: "すべて表示",
+    switchedOff: "端末のカレンダーアプリでオフになっているカレンダーは表示されません。",
     noCalendars: "この端末にはカレンダーがありません。カレンダーアプリで追加してください。",
     accessTitle: "予定をここに表示",
     access:
@@ -349,6 +414,12 @@ export const calendar = defineStrings({
     other: "カレンダーアプリの設定どおり",
     dates: "ほかの日付",
     separate: "個別の予定として保存されます。最後は%{date}です。",
+    location: "場所",
+    saving: "保存中…",
+    deleting: "削除中…",
+    savedOn: "%{date}に保存しました",
+    savedHidden: "非表示のカレンダー「%{calendar}」に保存しました",
+    notSaved: "保存されていません。%{reason}",
     needsTitle: "タイトルを入力してください。",
     needsOrder: "終了は開始より前にできません。",
     needsDates: "開始日のほかに1〜%{limit}件の日付を選んでください。",
@@ -358,6 +429,10 @@ export const calendar = defineStrings({
     one: "この予定のみ",
     all: "すべての予定",
     changeTitle: "繰り返しの予定を変更",
+    changeAll: "「すべての予定」には過去の回も含まれます。",
+    keepsOwn: "個別に変更した回は、そのまま残ることがあります。",
+    leftOut: "ほかのアプリで変更された、2年以上離れた回は対象外になることがあります。",
+    mayReturn: "2年以上離れた削除済みの回は、元に戻ることがあります。",
     changeOne: "この変更はこの予定にのみ適用できます。ほかの回は変わりません。",
     changeDates: "外した日付の予定は削除されます。そのほかの変更はすべての回に適用されます。",
     changeRepeat:
@@ -372,12 +447,16 @@ export const calendar = defineStrings({
     partial: "完了：%{written}\n\n失敗：%{missed}",
     doubled:
       "変更は新しい予定として保存されましたが、元の予定も残っています。カレンダーアプリで削除してください。",
+    returned:
+      "繰り返しの時間は変更されましたが、削除した回が戻っている可能性があります。確認してください。",
     failed: "端末のカレンダーでエラーが発生しました。もう一度お試しください。",
     noAccess: "端末のカレンダーにアクセスできません。詳しくはカレンダータブをご覧ください。",
     gone: "この予定は移動または削除されています。",
     readOnly: "変更されていません。このカレンダーには書き込めません。",
     guests:
       "この変更では参加者が失われるため、保存していません。カレンダーアプリで変更してください。",
+    fixedHours:
+      "変更されていません。時間を変えると、この繰り返しの一部の日付が失われます。カレンダーアプリで変更してください。",
     stays:
       "この繰り返しの1回分だけをここから変更することはできません。カレンダーアプリをお使いください。",
   },
