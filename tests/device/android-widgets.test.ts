@@ -88,7 +88,7 @@ function propsOf(kind, name: string) {
       expect(drawing(kind).light.props).toMatchObject({
         backgroundColor: PALETTES.light.card,
         clickAction: "OPEN_URI",
-        clickActionData: { uri: `diary-organizer:///${kind}` },
+        clickActionData: { uri: expect.stringContaining(`diary-organizer:///${kind}`) },
       });
     }
     expect(propsOf("calendar", "backgroundColor")).toContain("#1BADF8");

@@ -153,7 +153,7 @@ test("every constant, colour and word that the Swift names is generated", () => 
   const constants = project.read(`${GENERATED}/Shared.swift`);
   expect(matches(widgetSwift, /Shared\.(\w+)/g)).toEqual(matches(constants, /static let (\w+)/g));
   expect(constants).toContain('snapshotKey = "widget-snapshot"');
-  expect(constants).toContain('tasksLink = "diary-organizer:///tasks"');
+  expect(constants).toContain('tasksLink = "diary-organizer:///tasks?list=today"');
 
   for (const colour of matches(widgetSwift, /\bColor\("(\w+)"\)/g)) {
     expect(

@@ -4,13 +4,14 @@ import { widgetLink } from "@/lib/widgets/kinds";
 
 import { field, launch, press, type, wait } from "./app";
 
-test("a widget's link opens its tab, but asks before it closes an editor with unsaved text", async () => {
-  const listen = jest.spyOn(jest.requireMock("expo-linking"), "addEventListener");
-  async function tapWidget(kind) {
-    await act(() => listen.mock.calls.at(-1)[1]({ url: widgetLink(kind) }));
-    await wait(500);
-  }
+const listen = jest.spyOn(jest.requireMock("expo-linking"), "addEventListener");
 
+async function tapWidget(kind) {
+  await act(() => listen.mock.calls.at(-1)[1]({ url: widgetLink(kind) }));
+  await wait(500);
+}
+
+test("a widget's link opens its tab, but asks before it closes an editor with unsaved text", async () => {
   await launch();
   await tapWidget("tasks");
   await press("Add task");
@@ -22,4 +23,10 @@ test("a widget's link opens its tab, but asks before it closes an editor with un
   await tapWidget("diary");
   await press("Discard");
   expect(screen).toHavePathname("/diary");
+});
+
+test("the task widget opens today's list, whichever was looked at last", async () => {
+  await launch("/tasks?list=future");
+  await tapWidget("tasks");
+  expect(screen).toHaveSearchParams({ list: "today" });
 });

@@ -6,14 +6,11 @@ import { useCell } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
 import { lock } from "@/lib/live/lock";
 import type { LockFailure } from "@/lib/lock/lock";
-import { GUTTER } from "@/lib/theme";
+import { GUTTER, TOUCH } from "@/lib/theme";
 
 import { Button } from "../ui/button";
 import { themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
-
-/** The splash's size, so that the sticker stays where it is when the splash goes. */
-const STICKER_SIZE = 144;
 
 /** The app's sticker and one button. Without the button it is the app switcher's cover. */
 export function LockScreen({ isLocked }: { isLocked: boolean }) {
@@ -22,8 +19,13 @@ export function LockScreen({ isLocked }: { isLocked: boolean }) {
   const insets = useSafeAreaInsets();
   return (
     <View collapsable={false} style={styles.page}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <View style={[styles.half, { minHeight: insets.top }]} />
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[
+          styles.content,
+          { paddingTop: insets.top + GUTTER, paddingBottom: insets.bottom + GUTTER },
+        ]}
+      >
         <Image
           accessible
           role="img"
@@ -32,11 +34,7 @@ export function LockScreen({ isLocked }: { isLocked: boolean }) {
           fadeDuration={0}
           style={styles.sticker}
         />
-        <View style={styles.half}>
-          <View style={[styles.controls, { paddingBottom: insets.bottom + GUTTER }]}>
-            {isLocked && <UnlockButton />}
-          </View>
-        </View>
+        <View style={styles.controls}>{isLocked && <UnlockButton />}</View>
       </ScrollView>
     </View>
   );
@@ -80,10 +78,10 @@ function UnlockButton() {
 
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
-  content: { flexGrow: 1, paddingHorizontal: GUTTER },
-  half: { flexGrow: 1, flexBasis: 0 },
-  sticker: { alignSelf: "center", width: STICKER_SIZE, height: STICKER_SIZE },
-  controls: { alignItems: "center", gap: 16, paddingTop: 32 },
+  content: { flexGrow: 1, justifyContent: "center", gap: 32, paddingHorizontal: GUTTER },
+  sticker: { alignSelf: "center", width: 144, height: 144 },
+  // The cover leaves the button's room empty, so the sticker does not move when the button comes.
+  controls: { minHeight: TOUCH, alignItems: "center", gap: 16 },
   button: { minWidth: 200 },
   failure: { maxWidth: 320, textAlign: "center" },
 }));

@@ -12,6 +12,7 @@ import { spokenSticker, stickerName } from "../stickers/label";
 import { damagedIn } from "../store/damage";
 import type { State } from "../store/store";
 import { openTasksOn } from "../tasks/lists";
+import { firstDate } from "../tasks/repeats";
 import { excerpt, LINE_LIMIT } from "../text";
 import { UNKNOWN_STICKER, type WidgetKind } from "./kinds";
 import { blankFrame, spoken, type Frame, type WidgetSnapshot, type Texts } from "./snapshot";
@@ -122,10 +123,11 @@ function tasksOf(context: DayContext): Pick<Frame, "topTasks" | "tasks"> {
   return { topTasks, tasks: textsFor(context, "tasks", message, rows) };
 }
 
-function timeOf({ date, t, format }: DayContext, { dueDate, time }: Task): string {
+function timeOf({ date, t, format }: DayContext, task: Task): string {
+  const dueDate = firstDate(task);
   if (dueDate !== null && dueDate < date) return t("widgets.overdue");
   if (dueDate !== null && dueDate > date) return format.day(dueDate, "short");
-  return time === null ? "" : format.time(time);
+  return task.time === null ? "" : format.time(task.time);
 }
 
 const NO_EVENTS = {

@@ -17,6 +17,13 @@ export const SNAPSHOT_KEY = "widget-snapshot";
 /** Stands in a snapshot for every sticker that this release cannot draw. */
 export const UNKNOWN_STICKER = "unknown";
 
+/** The Tasks tab would otherwise come back to the last list, and the widget shows today's. */
+export const WIDGET_PATHS = {
+  diary: "/diary",
+  calendar: "/calendar",
+  tasks: "/tasks?list=today",
+} as const;
+
 export function widgetLink(kind: WidgetKind): string {
-  return `${SCHEME}:///${kind}`;
+  return `${SCHEME}://${WIDGET_PATHS[kind]}`;
 }
