@@ -20,7 +20,7 @@ import { confirm } from "../ui/dialog";
 import { Text } from "../ui/text";
 import { useToastFailure } from "../ui/use-toast-failure";
 
-const FOLDED_LENGTH = 280;
+const FOLDED_LENGTH = 200;
 
 type Props = { listed: ListedVersion; showsDate?: boolean };
 
@@ -32,8 +32,8 @@ export function VersionCard({ listed: { set, version }, showsDate = true }: Prop
   const [unfolded, setUnfolded] = useState<typeof version>();
 
   const { stickerId } = withDraft(version.entry, version.draft);
-  const text = [...new Set(textsOfDay(version).filter(hasText))].join("\n\n");
-  const isFolded = text.length > FOLDED_LENGTH && unfolded !== version;
+  const texts = [...new Set(textsOfDay(version).filter(hasText))];
+  const isFolded = unfolded !== version && texts.some((text) => text.length > FOLDED_LENGTH);
   const made = wallClock(Date.parse(set.at), zone);
   const cause = t(version.isFromFile ? "versions.fromFile" : `versions.${set.cause}`);
 
@@ -57,11 +57,12 @@ export function VersionCard({ listed: { set, version }, showsDate = true }: Prop
         </View>
         {stickerId !== null && <Sticker id={stickerId} size={40} date={version.date} />}
       </View>
-      {text === "" ? (
-        <Text tone="muted">{t("versions.noWords")}</Text>
-      ) : (
-        <Text selectable>{withoutPiledMarks(isFolded ? excerpt(text, FOLDED_LENGTH) : text)}</Text>
-      )}
+      {texts.length === 0 && <Text tone="muted">{t("versions.noWords")}</Text>}
+      {texts.map((text, index) => (
+        <Text key={index} selectable>
+          {withoutPiledMarks(isFolded ? excerpt(text, FOLDED_LENGTH) : text)}
+        </Text>
+      ))}
       <View style={styles.actions}>
         <Button
           kind="soft"

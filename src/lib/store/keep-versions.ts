@@ -3,7 +3,14 @@ import { draftWhere, unsavedFields, withDraft, type Draft } from "../records/dra
 import type { Entry } from "../records/entry";
 import { changedFields, fieldsOf, hasFields, isBlank, textsOf } from "../records/fields";
 import { entryOn } from "../records/months";
-import { textsOfDay, type Version, type VersionCause, type VersionSet } from "../records/version";
+import {
+  isImport,
+  textsOfDay,
+  type ImportUndo,
+  type Version,
+  type VersionCause,
+  type VersionSet,
+} from "../records/version";
 import { losesWords } from "../records/words";
 import { changedKeys, changedRecords, dayIn, type Data } from "./data";
 
@@ -14,6 +21,8 @@ export type Intent = {
   retyped: Map<Day, Draft | undefined>;
   /** Writing from outside the saved data, to keep unless its day already holds its words. */
   setAside: Version[];
+  /** Stored with the versions, so that an import can be undone as a whole. */
+  undo?: ImportUndo;
 };
 
 export function blankIntent(): Intent {
@@ -51,6 +60,8 @@ export function displacedVersions(saved: Data, next: Data, intent: Intent): Vers
   }
 
   function isDraftDisplaced(date: Day, { fields }: Draft): boolean {
+    // Undoing an import must find every draft that it changed, also one whose words it saved.
+    if (isImport(intent.cause)) return true;
     if (isBlank(fields) || movedDrafts.has(fields)) return false;
     const { entry, draft } = dayIn(next, date);
     const shown = withDraft(entry, draft);
