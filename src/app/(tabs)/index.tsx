@@ -1,6 +1,7 @@
 import { BackupBanner } from "@/components/backup/backup-banner";
 import { SafetyCopyOffer } from "@/components/backup/safety-copy-offer";
 import { TodayEvents } from "@/components/calendar/today-events";
+import { WritingReminderOffer } from "@/components/reminders/writing-reminder-offer";
 import { DamageNotice } from "@/components/shell/damage-notice";
 import { TodayTasks } from "@/components/tasks/today-tasks";
 import { OnThisDay } from "@/components/today/on-this-day";
@@ -23,6 +24,7 @@ export default function TodayRoute() {
         <SafetyCopyOffer />
         <WeekStrip />
         <WritingDesk />
+        <WritingReminderOffer />
         <BackupBanner />
         <TodayTasks />
         <TodayEvents />

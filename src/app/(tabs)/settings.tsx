@@ -1,4 +1,5 @@
 import { LockRow } from "@/components/lock/lock-row";
+import { WritingReminderRow } from "@/components/reminders/writing-reminder-row";
 import { BackupSection } from "@/components/settings/backup-section";
 import { DeleteAllButton } from "@/components/settings/delete-all-button";
 import { HelpLinks } from "@/components/settings/help-links";
@@ -20,6 +21,7 @@ export default function SettingsRoute() {
         <Preferences />
         <RowCard>
           <LockRow />
+          <WritingReminderRow />
         </RowCard>
         <HelpLinks />
         <DeleteAllButton />

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useEffect } from "react";
 
-import { lineFocusRequests } from "@/lib/live/line-focus";
+import { isLineFocusWanted } from "@/lib/live/diary";
 import { watchReminderTaps } from "@/lib/live/reminders";
 import type { Subject } from "@/lib/reminders/notifier";
 
@@ -17,5 +17,5 @@ function open(subject: Subject): void {
   // Dismissing lets an open editor ask about its unsaved text.
   if (router.canDismiss()) router.dismissTo("/");
   else router.navigate("/");
-  lineFocusRequests.set(lineFocusRequests.get() + 1);
+  isLineFocusWanted.set(true);
 }

@@ -1,8 +1,8 @@
 import { startBackupCare } from "./backup";
 import { startCalendar } from "./calendar";
 import { startDiary } from "./diary";
-import { startTasks } from "./tasks";
+import { startReminders } from "./reminders";
 import { startWidgets } from "./widgets";
 
 /** Work that runs beside the screens while the diary is open. Each returns its own stop. */
-export const JOBS = [startDiary, startTasks, startCalendar, startWidgets, startBackupCare];
+export const JOBS = [startDiary, startReminders, startCalendar, startWidgets, startBackupCare];

@@ -39,7 +39,10 @@ export function createScheduler(notifier: Notifier) {
       if (!isWanted) continue;
       room -= 1;
       unwanted.delete(id);
-      if (at > now && pending !== reminder && !isSame(reminder, pending)) missing.push(reminder);
+      if (at <= now || pending === reminder) continue;
+      // Holding the new object lets the next pass tell by identity.
+      if (isSame(reminder, pending)) held.set(id, reminder);
+      else missing.push(reminder);
     }
 
     const notCancelled = await Promise.all([...unwanted.values()].map(cancel));

@@ -1,6 +1,6 @@
-import { addDays, instantAt, monthOf, type Day, type Time } from "../dates";
-import { NIGHT_ENDS } from "../diary/night";
+import { addDays, instantAt, monthOf, NIGHT_ENDS, type Day, type Time } from "../dates";
 import { unsavedFields } from "../records/draft";
+import { hasFields } from "../records/fields";
 import { entryOn } from "../records/months";
 import { damagedIn } from "../store/damage";
 import type { State } from "../store/store";
@@ -35,7 +35,7 @@ export function createWritingReminders(time: Time, today: Day, zone: string, { t
 export function mayBeWritten({ data, damage }: State, date: Day, today: Day): boolean {
   return (
     entryOn(data.entries, date) !== undefined ||
-    Object.keys(unsavedFields(undefined, data.drafts[date])).length > 0 ||
+    hasFields(unsavedFields(undefined, data.drafts[date])) ||
     (date <= today && damagedIn(damage, "entries", "unreadable").includes(monthOf(date)))
   );
 }
