@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import type { Day } from "@/lib/dates";
 import { useData } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
-import { useToday } from "@/lib/live/now";
 import { emojiStickersIn } from "@/lib/stickers/emoji";
 import { recentStickers } from "@/lib/stickers/favourites";
 import { GUTTER } from "@/lib/theme";
@@ -18,9 +17,7 @@ import { useStickerSearch } from "./use-sticker-search";
 import { useSuggestions } from "./use-suggestions";
 
 type Props = {
-  date?: Day;
-  title?: string;
-  text?: string;
+  date: Day;
   /** The day's words. The stickers that they suggest come first. */
   line?: string;
   body?: string;
@@ -29,18 +26,7 @@ type Props = {
   onClose: () => void;
 };
 
-export function StickerPicker({
-  date: day,
-  title,
-  text = "",
-  line = text,
-  body = "",
-  chosen,
-  onChoose,
-  onClose,
-}: Props) {
-  const today = useToday();
-  const date = day ?? today;
+export function StickerPicker({ date, line = "", body = "", chosen, onChoose, onClose }: Props) {
   const { t, format } = useI18n();
   const [query, setQuery] = useState("");
   const found = useStickerSearch(query);
@@ -53,7 +39,7 @@ export function StickerPicker({
   }
 
   return (
-    <Sheet tall list title={title ?? format.title(date, "full")} onClose={onClose}>
+    <Sheet tall list title={format.title(date, "full")} onClose={onClose}>
       <View style={styles.search}>
         <Field
           bare

@@ -1,7 +1,7 @@
 import { expect, test } from "bun:test";
 
 import catalogue from "emojibase-data/en/compact.json";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { translatorFor } from "../i18n/translate";
 import { emojiOf, emojiStickersIn } from "./emoji";
