@@ -151,6 +151,12 @@ describe("the day's page", () => {
     expect(screen.getByText("A year before")).toBeOnTheScreen();
   });
 
+  test("a single other year shows at once, by its scales if it has nothing else", async () => {
+    await open("/day/2027-01-07", [...ENTRIES, entryOf("2026-01-07", { mood: 2 })]);
+    await press(/Mood · Low/);
+    expect(screen).toHavePathname("/day/2026-01-07");
+  });
+
   test("a link to an empty day opens its editor", async () => {
     await open("/day/2027-01-05");
     expect(screen).toHavePathname("/entry/2027-01-05");

@@ -1,15 +1,20 @@
 import { Gesture } from "react-native-gesture-handler";
 
 const SWIPE_DISTANCE = 56;
+const FLICK_MS = 500;
 
 /** A sideways swipe that turns a page: by 1 to the next, by -1 to the one before. */
-export function turnGesture(onTurn: (by: 1 | -1, speed: number) => void) {
+export function turnGesture(onTurn: (by: 1 | -1, isFlick: boolean) => void) {
+  let touchedAt = 0;
   return Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-20, 20])
     .failOffsetY([-20, 20])
-    .onEnd(({ translationX, velocityX }, isComplete) => {
+    .onBegin(() => {
+      touchedAt = Date.now();
+    })
+    .onEnd(({ translationX }, isComplete) => {
       if (!isComplete || Math.abs(translationX) <= SWIPE_DISTANCE) return;
-      onTurn(translationX < 0 ? 1 : -1, Math.abs(velocityX));
+      onTurn(translationX < 0 ? 1 : -1, Date.now() - touchedAt < FLICK_MS);
     });
 }

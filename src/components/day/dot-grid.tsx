@@ -1,8 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { useTheme } from "@/lib/live/theme";
-import { PAGE_WIDTH } from "@/lib/theme";
 
 const PITCH = 24;
 const DOT = 2.5;
@@ -10,22 +10,31 @@ const DOT = 2.5;
 /** The paper that a short day leaves blank. It takes whatever height is left over. */
 export function DotGrid() {
   const { palette } = useTheme();
-  const { height } = useWindowDimensions();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  // As near to `PITCH` as lets a row of dots run from margin to margin.
+  const pitch = (width - 2 * DOT) / Math.round(width / PITCH);
   const rows = Array.from(
-    { length: Math.ceil(height / PITCH) },
-    (_, row) => `M${DOT / 2} ${(row + 1) * PITCH}H${PAGE_WIDTH}`,
+    { length: Math.floor(height / PITCH - 0.5) },
+    (_, row) => `M${DOT} ${(row + 1) * PITCH}H${width}`,
   );
   return (
-    <View aria-hidden pointerEvents="none" style={styles.blank}>
-      <Svg width={PAGE_WIDTH} height={height} style={styles.dots}>
-        <Path
-          d={rows.join("")}
-          stroke={palette.hairline}
-          strokeWidth={DOT}
-          strokeLinecap="round"
-          strokeDasharray={[0.01, PITCH]}
-        />
-      </Svg>
+    <View
+      aria-hidden
+      pointerEvents="none"
+      style={styles.blank}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      {rows.length > 1 && (
+        <Svg width={width} height={height} style={styles.dots}>
+          <Path
+            d={rows.join("")}
+            stroke={palette.hairline}
+            strokeWidth={DOT}
+            strokeLinecap="round"
+            strokeDasharray={[0.01, pitch]}
+          />
+        </Svg>
+      )}
     </View>
   );
 }

@@ -16,8 +16,6 @@ import type { Neighbours } from "@/lib/diary/neighbours";
 import { turnGesture } from "../dates/turn-gesture";
 import { isSelecting } from "./is-selecting";
 
-// A drag with a mouse selects text, so there only a flick turns the page.
-const FLICK_SPEED = 600;
 // The strip in which a phone's own swipe leads back.
 const BACK_EDGE = 24;
 const ARRIVES_FROM = 32;
@@ -47,9 +45,10 @@ export function PageTurner({ date, previous, next, onTurn, children }: Props) {
     shift.set(withSequence(withTiming(from, { duration: 0 }), withTiming(0, SETTLE)));
   }, [date, isMotionReduced, shift]);
 
-  const swipe = turnGesture((by, speed) => {
+  const swipe = turnGesture((by, isFlick) => {
     const to = by > 0 ? next : previous;
-    if (to && (speed > FLICK_SPEED || !isSelecting())) onTurn(to);
+    // A drag with a mouse selects text, so there only a flick turns the page.
+    if (to && (isFlick || !isSelecting())) onTurn(to);
   })
     .withTestId("day-swipe")
     .hitSlop({ left: -BACK_EDGE })

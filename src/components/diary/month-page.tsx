@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 
-import type { Month } from "@/lib/dates";
 import { useCell } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
 import type { Months } from "@/lib/records/months";
@@ -19,8 +18,6 @@ import { Planner } from "./planner";
 
 type Props = {
   months: Months;
-  month?: Month;
-  onMonthChange?: (month: Month) => void;
   onChooseSticker: (id: string) => void;
 };
 

@@ -56,7 +56,7 @@ function NamedDots({ scale, step }: { scale: "mood" | "energy"; step: Step }) {
 }
 
 const styles = StyleSheet.create({
-  scales: { flexDirection: "row", flexWrap: "wrap", columnGap: 16 },
+  scales: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 16 },
   scale: {
     maxWidth: "100%",
     flexDirection: "row",

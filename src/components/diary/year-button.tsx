@@ -1,7 +1,6 @@
 import Grid3x3 from "lucide-react-native/icons/grid-3x3";
 import { useState } from "react";
 
-import type { Month } from "@/lib/dates";
 import { useI18n } from "@/lib/live/i18n";
 import type { Months } from "@/lib/records/months";
 
@@ -13,10 +12,8 @@ import { YearSheet } from "./year-sheet";
 
 const WIDTH_FOR_WORD = 300;
 
-type Props = { months: Months; month?: Month; onChoose?: (month: Month) => void };
-
 /** Opens the year sheet. Its word gives way when large text leaves the page's title no room. */
-export function YearButton({ months }: Props) {
+export function YearButton({ months }: { months: Months }) {
   const { t } = useI18n();
   const month = useMonthInView();
   const [isOpen, setOpen] = useState(false);

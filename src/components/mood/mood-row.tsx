@@ -27,9 +27,7 @@ export function MoodRow({ value, onChange }: Props) {
             onPress={() => onChange(chosen ? null : mood)}
             style={pick(styles, "choice", { chosen })}
           >
-            <View style={pick(styles, { passedOver: value !== null && !chosen })}>
-              <MoodFace mood={mood} size={chosen ? 42 : 36} />
-            </View>
+            <MoodFace mood={mood} size={chosen ? 44 : value === null ? 38 : 32} />
           </Touchable>
         );
       })}
@@ -49,5 +47,4 @@ const useStyles = themedStyles((palette) => ({
     borderColor: "transparent",
   },
   chosen: { backgroundColor: palette.wash, borderColor: palette.accent },
-  passedOver: { opacity: 0.5 },
 }));

@@ -6,6 +6,7 @@ import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 
 import { EntryRow } from "../diary/entry-row";
+import { openDay } from "../diary/open-entry";
 import { RowCard } from "../ui/card";
 import { Section } from "../ui/section";
 
@@ -35,5 +36,5 @@ function Memory({ date, today }: { date: Day; today: Day }) {
   const { format } = useI18n();
   const entry = useEntry(date);
   const when = date.endsWith(today.slice(4)) ? String(yearOf(date)) : format.day(date, "medium");
-  return entry && <EntryRow entry={entry} when={when} />;
+  return entry && <EntryRow entry={entry} when={when} onPress={() => openDay(date)} />;
 }
