@@ -1,7 +1,7 @@
 import { stepWord } from "@/lib/diary/labels";
 import { previewOf, type WrittenDay } from "@/lib/diary/timeline";
 import { useI18n } from "@/lib/live/i18n";
-import { SCALES } from "@/lib/records/entry";
+import { SCALES } from "@/lib/records/fields";
 import type { Passage } from "@/lib/search/passages";
 
 import { themedStyles } from "../ui/styles";

@@ -65,8 +65,10 @@ export function EntryList({ days, terms, filter, header }: Props) {
     if (contentOffset.y <= 0) return place.set(null);
     // The oldest months cannot come to the top, so at the end a month that was asked for stands.
     const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
-    const top = rows[list.current?.getFirstVisibleIndex() ?? 0];
-    if (top === undefined || (isAtEnd && (place.get() ?? "9999") < monthOfRow(top))) return;
+    // The first row lies under the pinned heading.
+    const top = rows[(list.current?.getFirstVisibleIndex() ?? 0) + 1];
+    const asked = place.get();
+    if (top === undefined || (isAtEnd && asked !== null && asked < monthOfRow(top))) return;
     place.set(monthOfRow(top));
   }
 

@@ -1,13 +1,15 @@
 import { expect, test } from "bun:test";
 
 import { entryOf } from "../../../scripts/samples/entries";
+import { BLANK, FIELD_NAMES, textsOf } from "../records/fields";
 import { groupByMonth } from "../records/months";
-import { headingIndex, previewOf, underMonths, writtenDays } from "./timeline";
+import { headingIndex, previewOf, searchedTextsOf, underMonths, writtenDays } from "./timeline";
 
 const old = entryOf("1917-01-05", { stickerId: "rain" });
 const early = entryOf("2027-01-02", { summary: "Plain" });
 const late = entryOf("2027-01-20", { stickerId: "rain" });
 const months = groupByMonth([early, old, late]);
+const draftOf = (summary) => ({ fields: { summary }, updatedAt: "2027-01-20T20:00:00.000Z" });
 const rows = underMonths(writtenDays(months, {}));
 
 test("days run from the latest back, each month under its own heading", () => {
@@ -22,9 +24,9 @@ test("a jump to an unwritten month lands on the next one back, or on the oldest"
 
 test("a draft shows over its entry or as a day of its own, unless it changes nothing", () => {
   const days = writtenDays(months, {
-    "2027-01-02": { line: "Plain sailing" },
-    "2027-01-10": { line: "Half a thought" },
-    "2027-01-11": { line: " " },
+    "2027-01-02": draftOf("Plain sailing"),
+    "2027-01-10": draftOf("Half a thought"),
+    "2027-01-11": draftOf(" "),
   });
   expect(days.map((day) => [day.date, day.summary, day.saved?.summary])).toEqual([
     ["2027-01-20", "", undefined],
@@ -35,7 +37,7 @@ test("a draft shows over its entry or as a day of its own, unless it changes not
 });
 
 test("a day that its draft has cleared still shows its saved words", () => {
-  const [, day] = writtenDays(months, { "2027-01-02": { line: "" } });
+  const [, day] = writtenDays(months, { "2027-01-02": draftOf("") });
   expect(day).toMatchObject({ summary: "Plain", saved: early });
 });
 
@@ -46,4 +48,11 @@ test.each([
   [{ body: "word ".repeat(30) }, `${"word ".repeat(24).trim()}…`, ""],
 ])("a card of %j shows its line, and what more there is", (fields, line, more) => {
   expect(previewOf(entryOf("2027-01-01", fields))).toEqual({ line, more });
+});
+
+test("search reads every field that holds the diarist's words", () => {
+  const fields = Object.fromEntries(
+    FIELD_NAMES.map((name) => [name, Array.isArray(BLANK[name]) ? [name] : name]),
+  );
+  expect(searchedTextsOf(fields)).toEqual(textsOf(fields));
 });

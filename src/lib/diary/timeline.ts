@@ -1,6 +1,7 @@
 import { monthOf, type Day, type Month } from "../dates";
 import { unsavedFields, withDraft, type Draft } from "../records/draft";
-import { BLANK, isBlank, textsOf, type Fields } from "../records/entry";
+import { headline } from "../records/entry";
+import { BLANK, hasFields, hasText, isBlank, type Fields } from "../records/fields";
 import { allEntries, entryOn, type Months } from "../records/months";
 import { excerpt, LINE_LIMIT } from "../text";
 
@@ -13,14 +14,12 @@ export type WrittenDay = Fields & {
 
 export type TimelineRow = Month | WrittenDay;
 
-const EXCERPT_LENGTH = 120;
-
 /** The days that the timeline shows, with their drafts, latest first. */
 export function writtenDays(months: Months, drafts: Record<Day, Draft>): WrittenDay[] {
   const drafted = new Map<Day, WrittenDay>();
   for (const [date, draft] of Object.entries(drafts)) {
     const entry = entryOn(months, date);
-    if (Object.keys(unsavedFields(entry, draft)).length === 0) continue;
+    if (!hasFields(unsavedFields(entry, draft))) continue;
     const typed = withDraft(entry, draft);
     // A draft that has cleared the day would leave nothing to show.
     drafted.set(date, {
@@ -38,18 +37,19 @@ export function writtenDays(months: Months, drafts: Record<Day, Draft>): Written
 
 /** What a card shows: the line or else the first writing, and the start of whatever comes next. */
 export function previewOf(day: WrittenDay): { line: string; more: string } {
-  const [first = "", next = ""] = textsOf(day)
-    .map((text) => text.trim())
-    .filter(Boolean);
-  // A draft's line has no limit.
-  const length = day.summary.trim() === "" ? EXCERPT_LENGTH : LINE_LIMIT;
-  return { line: excerpt(first, length), more: excerpt(next, EXCERPT_LENGTH) };
+  const first = (["summary", "body", "reflection"] as const).find((name) => hasText(day[name]));
+  return {
+    // A draft's line has no limit.
+    line: excerpt(headline(day).trim(), LINE_LIMIT),
+    more: first ? headline({ ...day, [first]: "" }) : "",
+  };
 }
 
 /** What search reads of a day: its words, and those that its draft has replaced but not yet saved. */
-export function searchedTextsOf(day: WrittenDay): string[] {
-  const texts = textsOf(day).filter(Boolean);
-  return day.saved ? [...new Set([...texts, ...textsOf(day.saved).filter(Boolean)])] : texts;
+export function searchedTextsOf(day: Omit<WrittenDay, "date">): string[] {
+  // Spelt out, since the first search runs this for every day and `textsOf` would triple its time.
+  const texts = [day.summary, day.body, ...day.gratitude, day.reflection].filter(Boolean);
+  return day.saved ? [...new Set([...texts, ...searchedTextsOf(day.saved)])] : texts;
 }
 
 /** The days in the same order, with each month named before its first. */

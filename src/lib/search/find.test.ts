@@ -5,7 +5,7 @@ import * as fc from "fast-check";
 import { entryOf } from "../../../scripts/samples/entries";
 import { addDays } from "../dates";
 import { fold } from "../fold";
-import { BLANK, type Fields } from "../records/entry";
+import { BLANK, type Fields } from "../records/fields";
 import { findDays } from "./find";
 import { toHiragana } from "./pattern";
 import { termsOf } from "./query";

@@ -3,7 +3,7 @@ import { expect, test } from "bun:test";
 import * as fc from "fast-check";
 
 import { entryOf } from "../../../scripts/samples/entries";
-import type { Fields } from "../records/entry";
+import type { Fields } from "../records/fields";
 import { passagesFor } from "./passages";
 import { termsOf } from "./query";
 
