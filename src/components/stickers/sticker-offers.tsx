@@ -1,64 +1,107 @@
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import type { Day } from "@/lib/dates";
-import { useData } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
-import { favouriteStickers } from "@/lib/stickers/favourites";
-import { suggestStickers } from "@/lib/stickers/suggest";
-import { TOUCH } from "@/lib/theme";
+import { LONGEST_ROW, type Offers } from "@/lib/suggestions/offers";
+import { RADIUS, TOUCH } from "@/lib/theme";
 
 import { Button } from "../ui/button";
 import { useTextZoom } from "../ui/measures";
+import { themedStyles } from "../ui/styles";
 import { StickerButton } from "./sticker-button";
+import { useSuggestions } from "./use-suggestions";
 
-// Reading all of a very long entry would delay Today.
-const BODY_SAMPLE = 5000;
+const FULL_SIZE = 42;
+const PADDING_SIZE = 30;
 
-type Props = {
-  date: Day;
-  /** The day's words. The stickers that they suggest come first. */
-  line: string;
-  body: string;
+type Choice = {
   chosen: string | null;
   /** Pressing the chosen sticker again peels it off. */
   onChoose: (id: string | null) => void;
   onShowAll: () => void;
 };
 
-/** A row of stickers, each one tap away. Only typing reorders it, and never under a finger. */
+type Props = Choice & {
+  date: Day;
+  /** The day's words. The stickers that they suggest come first. */
+  line: string;
+  body: string;
+};
+
+/** A row of stickers, each one tap away. It is never reordered under a finger. */
 export function StickerOffers({ date, line, body, chosen, onChoose, onShowAll }: Props) {
-  const { t, language } = useI18n();
   const { width } = useWindowDimensions();
   const zoom = useTextZoom();
-  const months = useData((data) => data.entries);
-  const [held, setHeld] = useState<string[]>();
+  const { suggested, padding } = useSuggestions({ date, line, body });
 
-  const favourites = favouriteStickers(months, date);
   const room = width - 104 - 32 * zoom;
-  const count = Math.max(2, Math.min(6, Math.floor(room / TOUCH)));
-  const standing = [...suggestStickers(body.slice(0, BODY_SAMPLE), language), ...favourites];
-  const offers = held ?? [...new Set([...suggestStickers(line, language), ...standing])];
+  const count = Math.max(2, Math.min(LONGEST_ROW, Math.floor(room / TOUCH)));
+  const latest = {
+    suggested: suggested.slice(0, count),
+    padding: padding.slice(0, Math.max(0, count - suggested.length)),
+  };
+
+  // Most keys change no offer, and then the row keeps its props and is not drawn again.
+  const [shown, setShown] = useState(latest);
+  const [isHeld, setHeld] = useState(false);
+  if (!isHeld && JSON.stringify(latest) !== JSON.stringify(shown)) setShown(latest);
+
+  return (
+    <Row
+      offers={shown}
+      chosen={chosen}
+      onChoose={onChoose}
+      onShowAll={onShowAll}
+      onHold={setHeld}
+    />
+  );
+}
+
+type RowProps = Choice & { offers: Offers; onHold: (isHeld: boolean) => void };
+
+/** Real suggestions lie together on a tinted strip. Beside them the padding is smaller. */
+function Row({ offers: { suggested, padding }, chosen, onChoose, onShowAll, onHold }: RowProps) {
+  const { t } = useI18n();
+  const styles = useStyles();
+  const hasSuggestions = suggested.length > 0;
+
+  function offer(id: string, size: number) {
+    return (
+      <StickerButton
+        key={id}
+        id={id}
+        size={size}
+        chosen={id === chosen}
+        style={styles.offer}
+        onPressIn={() => onHold(true)}
+        onPressOut={() => onHold(false)}
+        onChoose={() => onChoose(id === chosen ? null : id)}
+      />
+    );
+  }
 
   return (
     <View role="group" aria-label={t("stickers.offers")} style={styles.row}>
-      {offers.slice(0, count).map((id) => (
-        <StickerButton
-          key={id}
-          id={id}
-          size={42}
-          chosen={id === chosen}
-          onPressIn={() => setHeld(offers)}
-          onPressOut={() => setHeld(undefined)}
-          onChoose={() => onChoose(id === chosen ? null : id)}
-        />
-      ))}
+      {hasSuggestions && (
+        <View
+          role="group"
+          aria-label={t("suggestions.fromWords")}
+          style={[styles.strip, { flex: suggested.length }]}
+        >
+          {suggested.map((id) => offer(id, FULL_SIZE))}
+        </View>
+      )}
+      {padding.map((id) => offer(id, hasSuggestions ? PADDING_SIZE : FULL_SIZE))}
       <Button kind="quiet" label={t("stickers.all")} onPress={onShowAll} style={styles.all} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+const useStyles = themedStyles((palette) => ({
+  row: { flexDirection: "row", alignItems: "center" },
+  strip: { flexDirection: "row", borderRadius: RADIUS.card, backgroundColor: palette.wash },
+  // As tall as a full-sized sticker, so that the row keeps its height.
+  offer: { flex: 1, minHeight: FULL_SIZE + 7, justifyContent: "center" },
   all: { minWidth: TOUCH, paddingHorizontal: 4 },
-});
+}));

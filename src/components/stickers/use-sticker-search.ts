@@ -1,5 +1,5 @@
 import { useI18n } from "@/lib/live/i18n";
-import { searchStickers } from "@/lib/stickers/suggest";
+import { searchStickers } from "@/lib/suggestions/search";
 
 /** The stickers that a search in the picker finds, best first. */
 export function useStickerSearch(query: string): string[] {

@@ -1,21 +1,56 @@
+import { useEffect, useMemo, useState } from "react";
+
 import type { Day } from "@/lib/dates";
 import { useData } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
+import { useCanRead } from "@/lib/live/suggestions";
+import { entryOn } from "@/lib/records/months";
 import { favouriteStickers } from "@/lib/stickers/favourites";
-import { suggestStickers } from "@/lib/stickers/suggest";
+import { habitsBefore } from "@/lib/suggestions/habits";
+import {
+  offersFor,
+  paddingFor,
+  readBody,
+  readLine,
+  readMood,
+  type Offers,
+} from "@/lib/suggestions/offers";
+
+// A body can be long, so it is read when typing pauses and not at every key.
+const PAUSE_MS = 300;
 
 type Writing = { date: Day; line: string; body: string };
 
-/** `suggested` comes from the day's words, best first. `padding` may fill a row after them. */
-export function useSuggestions({ date, line, body }: Writing): {
-  suggested: string[];
-  padding: string[];
-} {
+/** The stickers to offer for what is written on a day. */
+export function useSuggestions({ date, line, body: typedBody }: Writing): Offers {
   const { language } = useI18n();
   const months = useData((data) => data.entries);
-  const suggested = suggestStickers(`${line}\n${body.slice(0, 5000)}`, language);
-  return {
-    suggested,
-    padding: favouriteStickers(months, date).filter((id) => !suggested.includes(id)),
-  };
+  const body = useAfterPause(typedBody);
+  const hasText = /\S/.test(line) || /\S/.test(body);
+  const canRead = useCanRead(language, hasText);
+
+  // Apart from each other, so that a key in the line repeats none of these.
+  const favourites = useMemo(() => favouriteStickers(months, date), [months, date]);
+  const habitsIn = useMemo(() => habitsBefore(date, months, language), [date, months, language]);
+  const bodyCues = useMemo(
+    () => (canRead ? readBody(body, language) : []),
+    [canRead, body, language],
+  );
+  const moodCues = readMood(entryOn(months, date)?.mood);
+
+  if (!canRead) {
+    const isBlank = !hasText && moodCues.length === 0;
+    return { suggested: [], padding: isBlank ? favourites : paddingFor("unclear", favourites) };
+  }
+  const cues = [...readLine(line, language), ...bodyCues, ...moodCues];
+  return offersFor(cues, habitsIn(line, body), favourites);
+}
+
+function useAfterPause(text: string): string {
+  const [paused, setPaused] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setPaused(text), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return paused;
 }

@@ -1,6 +1,6 @@
 import type { Day } from "../dates";
 import { writtenMonths, type Months } from "../records/months";
-import { findSticker } from "./catalogue";
+import { isSticker } from "./catalogue";
 
 const STARTERS = ["happy", "calm", "tired", "sun", "rain", "tea"];
 const MONTHS_CONSIDERED = 12;
@@ -12,7 +12,7 @@ function usedStickers(months: Months, except?: Day): string[] {
     .slice(-MONTHS_CONSIDERED)
     .flatMap((month) => months[month] ?? [])
     .flatMap(({ date, stickerId }) =>
-      stickerId && date !== except && findSticker(stickerId) ? [stickerId] : [],
+      stickerId && date !== except && isSticker(stickerId) ? [stickerId] : [],
     )
     .reverse();
 }

@@ -1,22 +1,19 @@
-import { fold } from "@/lib/fold";
-import type { Language } from "@/lib/i18n/languages";
-
-import { idsInText } from "./scan";
-import { splitWords, VOCABULARIES } from "./vocabulary";
+import { fold } from "../fold";
+import type { Language } from "../i18n/languages";
+import { findSticker } from "../stickers/catalogue";
+import { stickerNames } from "../stickers/names";
+import { readLine } from "./offers";
+import { splitTerms, VOCABULARIES } from "./vocabulary";
 
 type SearchEntry = { id: string; name: string; words: string[] };
 
 const KATAKANA = /[ァ-ヶ]/g;
 const KATAKANA_OFFSET = 0x60;
+const PHRASE_PATTERN = / .*[|~@#*]|[|~@#*].* /;
 
 const searchEntries = new Map<Language, SearchEntry[]>();
 
-/** The stickers that the words of a text call for, in order of appearance. */
-export function suggestStickers(text: string, language: Language): string[] {
-  return [...new Set(idsInText(text, language))];
-}
-
-/** The stickers with a name or word that starts with the query, best first. */
+/** The drawn stickers with a name or word that starts with the query, best first. */
 export function searchStickers(query: string, language: Language): string[] {
   const key = searchKey(query).trim().replace(/\s+/g, " ");
   if (key === "") return [];
@@ -24,10 +21,10 @@ export function searchStickers(query: string, language: Language): string[] {
     entriesFor(source)
       .map((entry) => ({ id: entry.id, score: score(entry, key) }))
       .filter((match) => match.score > 0)
-      .sort((a, b) => b.score - a.score)
-      .map((match) => match.id),
+      .sort((a, b) => b.score - a.score),
   );
-  return found.length > 0 ? [...new Set(found)] : suggestStickers(query, language);
+  const matches = found.length > 0 ? found : readLine(query, language);
+  return [...new Set(matches.map(({ id }) => id))].filter(findSticker);
 }
 
 function score({ name, words }: SearchEntry, key: string): number {
@@ -39,15 +36,22 @@ function score({ name, words }: SearchEntry, key: string): number {
 }
 
 function entriesFor(language: Language): SearchEntry[] {
-  const entries =
-    searchEntries.get(language) ??
-    Object.entries(VOCABULARIES[language].stickers).map(([id, [name, words, searchOnly]]) => ({
-      id,
-      name: searchKey(name),
-      words: splitWords(searchKey(`${words},${searchOnly ?? ""}`)),
-    }));
+  const known = searchEntries.get(language);
+  if (known) return known;
+
+  const { stickers, searchOnly } = VOCABULARIES[language]();
+  const lists: Partial<Record<string, string>>[] = [stickers, searchOnly];
+  const entries = Object.entries(stickerNames(language)).map(([id, name]) => ({
+    id,
+    name: searchKey(name),
+    words: lists.flatMap((list) => splitTerms(searchKey(list[id] ?? "")).flatMap(plainWords)),
+  }));
   searchEntries.set(language, entries);
   return entries;
+}
+
+function plainWords(term: string): string[] {
+  return PHRASE_PATTERN.test(term) ? [] : term.replace(/[!?*]/g, "").split("|");
 }
 
 // A Japanese keyboard shows hiragana until the word is converted, so both scripts match.

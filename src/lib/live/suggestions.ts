@@ -1,0 +1,44 @@
+import { useEffect } from "react";
+
+import { createCell } from "../cell";
+import type { Language } from "../i18n/languages";
+import { runInSlices } from "../search/slices";
+import { loadHabits } from "../suggestions/habits";
+import { loadLexicon } from "../suggestions/lexicon";
+import { useCell } from "./hooks";
+import { store } from "./services";
+
+// Late enough to leave the launch alone, and early enough to be done before most first words.
+const UNHURRIED_MS = 1000;
+
+const loaded = createCell<Language | undefined>(undefined);
+
+/**
+ * Whether there is text to read and the words to read it with. They load in slices: at once when
+ * they are needed, and otherwise a little after the screen has opened.
+ */
+export function useCanRead(language: Language, hasText: boolean): boolean {
+  useEffect(() => {
+    if (hasText) return load(language);
+    let stop: (() => void) | undefined;
+    const timer = setTimeout(() => (stop = load(language)), UNHURRIED_MS);
+    return () => {
+      clearTimeout(timer);
+      stop?.();
+    };
+  }, [language, hasText]);
+  return useCell(loaded, (ready) => hasText && ready === language);
+}
+
+function load(language: Language): (() => void) | undefined {
+  if (loaded.get() === language) return undefined;
+  return runInSlices(steps(language), (isDone) => {
+    if (isDone) loaded.set(language);
+  });
+}
+
+function* steps(language: Language): Generator<void> {
+  yield* loadLexicon(language);
+  yield* loadLexicon("en");
+  yield* loadHabits(store.get().data.entries);
+}

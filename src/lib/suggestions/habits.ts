@@ -1,0 +1,113 @@
+import type { Day } from "../dates";
+import type { Language } from "../i18n/languages";
+import type { Entry } from "../records/entry";
+import type { Months } from "../records/months";
+import { isSticker } from "../stickers/catalogue";
+import { lexiconFor } from "./lexicon";
+import { toneOf } from "./tone";
+
+/** A word of today's that went with one sticker on earlier days. */
+export type Habit = { word: string; id: string; days: number };
+
+type StickerDay = { date: Day; id: string };
+type MonthIndex = { days: StickerDay[]; daysWith: Map<string, StickerDay[]> };
+
+const FEWEST_DAYS = 2;
+const LEAST_SHARE = 0.4;
+// Further into a long entry, two days share a rare word by chance too often.
+const BODY_OPENING = 200;
+// A sticker's share of a few other days says little, so this many are added without it.
+const PRIOR_DAYS = 10;
+// A word in a spaced script, a run of katakana or of kanji, or a name in hiragana before a particle.
+const WORD =
+  /[a-z\u00df-\u024f\u0370-\u052f]{2,}|[ァ-ヺー]{2,}|[々\u4e00-\u9fff]{2,}|(?<![ぁ-ゖ\u4e00-\u9fff])[ぁ-ゖ]{2,4}?(?=ちゃん|くん|[とがのはをに])/g;
+
+// A save replaces only its own month's array, so the other months are never read again.
+const indexes = new WeakMap<readonly Entry[], MonthIndex>();
+
+/** Reads the diary a month at a time, so that `habitsBefore` finds it ready. */
+export function* loadHabits(months: Months): Generator<void> {
+  for (const entries of Object.values(months)) {
+    indexOf(entries);
+    yield;
+  }
+}
+
+/** Gives the habits that a day's writing shows, from the days before it. The firmest comes first. */
+export function habitsBefore(date: Day, months: Months, language: Language) {
+  const known = new Map<string, Habit[]>();
+  let uses: Map<string, number> | undefined;
+
+  function earlier(pick: (index: MonthIndex) => StickerDay[] | undefined): Map<string, number> {
+    const counts = new Map<string, number>();
+    for (const entries of Object.values(months)) {
+      for (const day of pick(indexOf(entries)) ?? []) {
+        if (day.date < date) counts.set(day.id, (counts.get(day.id) ?? 0) + 1);
+      }
+    }
+    return counts;
+  }
+
+  function habitOf(word: string): Habit[] {
+    if (!isTelling(word, language)) return [];
+    const counts = earlier(({ daysWith }) => daysWith.get(word));
+    const [[id, days] = ["", 0], [, rival] = ["", 0]] = [...counts].sort((a, b) => b[1] - a[1]);
+    if (days < FEWEST_DAYS || days === rival) return [];
+
+    // Someone who mostly picks Happy would otherwise teach it to every word.
+    uses ??= earlier((index) => index.days);
+    const share = days / sum(counts);
+    const shareElsewhere = ((uses.get(id) ?? 0) - days) / (sum(uses) - sum(counts) + PRIOR_DAYS);
+    return share >= LEAST_SHARE && share > 2 * shareElsewhere ? [{ word, id, days }] : [];
+  }
+
+  return (line: string, body: string): Habit[] =>
+    wordsOf(line, body)
+      .flatMap((word) => {
+        const habits = known.get(word) ?? habitOf(word);
+        known.set(word, habits);
+        return habits;
+      })
+      .sort((one, other) => other.days - one.days);
+}
+
+// Feelings are left to `readCues`, which sees the "not" before them.
+function isTelling(word: string, language: Language): boolean {
+  return [lexiconFor(language), lexiconFor("en")].every(
+    ({ common, terms, keysOf }) =>
+      !common.has(word) &&
+      !keysOf(word)
+        .flatMap((key) => terms.get(key) ?? [])
+        .some(
+          (term) => term.role === "sticker" && term.slots.length === 1 && toneOf(term.id) !== 0,
+        ),
+  );
+}
+
+function indexOf(entries: readonly Entry[]): MonthIndex {
+  const known = indexes.get(entries);
+  if (known) return known;
+
+  const index: MonthIndex = { days: [], daysWith: new Map() };
+  for (const { date, stickerId: id, summary, body } of entries) {
+    if (!id || !isSticker(id)) continue;
+    const day = { date, id };
+    index.days.push(day);
+    for (const word of wordsOf(summary, body)) {
+      const days = index.daysWith.get(word);
+      if (days) days.push(day);
+      else index.daysWith.set(word, [day]);
+    }
+  }
+  indexes.set(entries, index);
+  return index;
+}
+
+function wordsOf(line: string, body: string): string[] {
+  const text = `${line}\n${body.slice(0, BODY_OPENING)}`;
+  return [...new Set(text.normalize("NFKC").toLowerCase().match(WORD))];
+}
+
+function sum(counts: Map<string, number>): number {
+  return [...counts.values()].reduce((total, count) => total + count, 0);
+}

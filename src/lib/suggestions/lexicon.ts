@@ -1,0 +1,128 @@
+import { fold } from "../fold";
+import type { Language } from "../i18n/languages";
+import { isJapanese, normalise } from "./tokens";
+import { splitTerms, VOCABULARIES } from "./vocabulary";
+
+export const WEIGHT = { hint: 0.5, plain: 1, decisive: 2 };
+export const GAP = "~";
+export const DEAR = "@dear";
+export const NOT = "@not";
+
+const SHORTEST_STEM = 4;
+const SHORTEST_PART = 3;
+const HIRAGANA = /^[ぁ-ゖ]+$/;
+
+export type Grammar = "ignored" | "negator" | "negatorAfter" | "contrast" | "concession" | "join";
+
+export type Term = {
+  /** What may stand at each place. */
+  slots: string[][];
+  weight: number;
+} & ({ role: "sticker"; id: string } | { role: Grammar });
+
+/** A vocabulary, arranged for reading. */
+export type Lexicon = {
+  /** The terms that can start with each key. */
+  terms: Map<string, Term[]>;
+  /** Every word, stem and ending that some term holds. */
+  dictionary: Set<string>;
+  common: Set<string>;
+  negatorReach: number;
+  /** The entries of the dictionary that a written word can stand for, the closest first. */
+  keysOf: (token: string) => string[];
+};
+
+const lexicons = new Map<Language, Lexicon>();
+
+/** Builds the lexicon at once, unless `loadLexicon` has done so. */
+export function lexiconFor(language: Language): Lexicon {
+  const steps = loadLexicon(language);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** Builds a language's lexicon in steps, between which the app can answer a touch. */
+export function* loadLexicon(language: Language): Generator<void, Lexicon> {
+  const known = lexicons.get(language);
+  if (known) return known;
+
+  const words = VOCABULARIES[language]();
+  const common = new Set(splitTerms(words.common));
+  const terms = new Map<string, Term[]>();
+  const dictionary = new Set([...common].filter((word) => !HIRAGANA.test(word)));
+  const lookalikes = new Set([...common, ...splitTerms(words.ignored)]);
+
+  // People leave out accents, but "the" must not be read as "thé".
+  function spellings(word: string): string[] {
+    const plain = isJapanese(word) ? word : fold(word);
+    const all = plain === word || lookalikes.has(plain) ? [word] : [word, plain];
+    for (const spelling of all) dictionary.add(spelling);
+    return all;
+  }
+
+  function add(
+    list: string | undefined,
+    meaning: { role: "sticker"; id: string } | { role: Grammar },
+  ) {
+    for (const text of splitTerms(normalise(list ?? ""))) {
+      const slots = text
+        .replace(/^[!?]/, "")
+        .split(/[ '-]/)
+        .map((slot) => slot.split("|").flatMap(spellings));
+      const weight =
+        text[0] === "!" ? WEIGHT.decisive : text[0] === "?" ? WEIGHT.hint : WEIGHT.plain;
+      const term = { slots, weight, ...meaning };
+      for (const key of slots[0] ?? []) {
+        const others = terms.get(key);
+        if (others) others.push(term);
+        else terms.set(key, [term]);
+      }
+    }
+  }
+
+  for (const [id, list] of Object.entries(words.stickers)) {
+    add(list, { role: "sticker", id });
+    yield;
+  }
+  add(words.ignored, { role: "ignored" });
+  add(words.negators, { role: "negator" });
+  add(words.negatorsAfter?.terms, { role: "negatorAfter" });
+  add(words.contrasts, { role: "contrast" });
+  add(words.concessions, { role: "concession" });
+  add(words.joins, { role: "join" });
+
+  const dear = new Set(splitTerms(words.dear).flatMap(spellings));
+  const not = new Set(splitTerms(words.not).flatMap(spellings));
+  const endings = splitTerms(words.endings).map((rule) => rule.split(">"));
+  const keys = new Map<string, string[]>();
+
+  function keysOf(token: string): string[] {
+    const found = keys.get(token) ?? [
+      token,
+      ...(dear.has(token) ? [DEAR] : not.has(token) ? [NOT] : /^\d/.test(token) ? ["#"] : []),
+      ...(common.has(token) ? [] : formsOf(token, endings).filter((key) => dictionary.has(key))),
+    ];
+    keys.set(token, found);
+    return found;
+  }
+
+  const negatorReach = words.negatorsAfter?.reach ?? 0;
+  const lexicon = { terms, dictionary, common, negatorReach, keysOf };
+  lexicons.set(language, lexicon);
+  return lexicon;
+}
+
+/** A word without each inflection, then its beginnings and its ends, the longest first. */
+function formsOf(word: string, endings: string[][]): string[] {
+  const forms = endings
+    .flatMap(([ending = "", base = ""]) =>
+      word.endsWith(ending) ? word.slice(0, -ending.length) + base : [],
+    )
+    .filter((form) => form.length >= SHORTEST_STEM);
+  for (let length = word.length; length >= SHORTEST_PART; length--) {
+    forms.push(`${word.slice(0, length)}*`, `*${word.slice(-length)}`);
+  }
+  return forms;
+}

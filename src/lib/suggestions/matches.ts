@@ -1,0 +1,101 @@
+import type { Language } from "../i18n/languages";
+import { DEAR, GAP, lexiconFor, NOT, WEIGHT, type Lexicon, type Term } from "./lexicon";
+import { endsClause, tokenise } from "./tokens";
+
+const LONGEST_GAP = 3;
+
+export type Match = {
+  term: Term;
+  /** The places of its first and last tokens. */
+  start: number;
+  end: number;
+  /** Whether it has its own "not", as "didn't get the job" does. */
+  holdsNot: boolean;
+};
+
+type Step = { place: number; key: string };
+type Candidate = Match & { steps: Step[]; rank: number };
+
+/**
+ * The terms in a text, in order. Where two overlap the longer wins, so "died laughing" hides "died".
+ * English is read in every language: a whole text in it, or single words among the language's own.
+ */
+export function findMatches(text: string, language: Language) {
+  const own = lexiconFor(language);
+  const english = lexiconFor("en");
+  const tokens = tokenise(text, own.dictionary);
+  const count = (holds: (token: string) => boolean) => tokens.filter(holds).length;
+  const isEnglish =
+    count((token) => english.common.has(token) && !own.dictionary.has(token)) >
+    count((token) => own.common.has(token));
+  const lexicon = isEnglish ? english : own;
+
+  const candidates = candidatesIn(tokens, lexicon, lexicon.keysOf);
+  if (lexicon !== english) candidates.push(...loanwordsIn(tokens, own, english));
+  return { tokens, matches: withoutOverlaps(candidates), negatorReach: lexicon.negatorReach };
+}
+
+function loanwordsIn(tokens: string[], own: Lexicon, english: Lexicon): Candidate[] {
+  const isOwn = (token: string) =>
+    own.common.has(token) || own.keysOf(token).some((key) => own.terms.has(key));
+  return candidatesIn(tokens, english, (token) => (isOwn(token) ? [] : english.keysOf(token)))
+    .filter(({ term }) => term.weight > WEIGHT.hint)
+    .map((candidate) => ({ ...candidate, rank: -1 / candidate.rank }));
+}
+
+function candidatesIn(tokens: string[], lexicon: Lexicon, keysOf: Lexicon["keysOf"]): Candidate[] {
+  const keys = tokens.map(keysOf);
+
+  function follow(slots: string[][], index: number, place: number): Step[] | undefined {
+    const slot = slots[index];
+    if (!slot) return [];
+    if (slot[0] === GAP) {
+      for (let next = place; next <= place + LONGEST_GAP; next++) {
+        if (endsClause(tokens[next] ?? ".")) return undefined;
+        const rest = follow(slots, index + 1, next);
+        if (rest) return rest;
+      }
+      return undefined;
+    }
+    const key = keys[place]?.find((one) => slot.includes(one));
+    const rest = key === undefined ? undefined : follow(slots, index + 1, place + 1);
+    return key === undefined || !rest ? undefined : [{ place, key }, ...rest];
+  }
+
+  const candidates: Candidate[] = [];
+  keys.forEach((tokenKeys, start) => {
+    for (const term of new Set(tokenKeys.flatMap((key) => lexicon.terms.get(key) ?? []))) {
+      const steps = follow(term.slots, 0, start);
+      if (!steps) continue;
+      const end = steps.at(-1)?.place ?? start;
+      const holdsNot = steps.some(({ place }) => keys[place]?.includes(NOT));
+      // More words first, then fewer words skipped, then the spelling closest to the written one.
+      const distance = steps.reduce((sum, { place, key }) => sum + distanceOf(key, keys[place]), 0);
+      const rank = steps.length * 1000 - (end - start) * 50 - distance;
+      candidates.push({ term, start, end, holdsNot, steps, rank });
+    }
+  });
+  return candidates;
+}
+
+function distanceOf(key: string, keys: string[] = []): number {
+  return key === DEAR || key === NOT ? 0 : keys.indexOf(key);
+}
+
+// Terms of equal rank on the same words all count: "cancer" is both Hospital and Sad.
+function withoutOverlaps(candidates: Candidate[]): Match[] {
+  const owners = new Map<number, Candidate>();
+  return candidates
+    .sort((one, other) => other.rank - one.rank)
+    .filter((candidate) => {
+      // "Lost my dog" is still about the dog.
+      const places = candidate.steps.filter(({ key }) => key !== DEAR).map(({ place }) => place);
+      const isFree = places.every((place) => {
+        const { rank, start, end } = owners.get(place) ?? candidate;
+        return rank === candidate.rank && start === candidate.start && end === candidate.end;
+      });
+      if (isFree) for (const place of places) owners.set(place, candidate);
+      return isFree;
+    })
+    .sort((one, other) => one.start - other.start);
+}

@@ -1,0 +1,140 @@
+import { emojiOf } from "../stickers/emoji";
+import type { Cue } from "./cues";
+import type { Habit } from "./habits";
+import { WEIGHT } from "./lexicon";
+import {
+  CHEERFUL,
+  FIT_FOR_DISTRESS,
+  FIT_FOR_LOSS,
+  GLOOMY,
+  MOURNING,
+  prominenceOf,
+  themeOf,
+  toneOf,
+} from "./tone";
+
+/** What kind of day the words tell of. */
+export type DayKind = "loss" | "distress" | "bad" | "unclear" | "good";
+
+// Cheer on a bad day hurts more than its absence on a good one.
+const GLOOM_BIAS = 1.2;
+// Being tired or bored is milder than this, and does not make a bad day.
+const TROUBLING = -0.5;
+const LEAST_CHEER = 1;
+// What a further mention adds: of the sticker itself, of another on its theme, and all together.
+const REPEAT = 0.6;
+const RELATED = 0.5;
+const MOST_SUPPORT = 1.5;
+const EMPHASIS = { mourning: 10, gloom: 1.25, lesserGloom: 0.85 };
+const LEAST_SCORE = 0.4;
+
+/** The stickers that a day's cues call for, the best first, with nothing tactless among them. */
+export function suggest(cues: Cue[], habits: Habit[]): { kind: DayKind; ids: string[] } {
+  const kind = kindOfDay(cues);
+  const isTroubled = cues.some(isTrouble);
+  const taught = new Set(habits.map(({ word }) => word));
+  const ranked = rank(
+    cues.filter((cue) => {
+      const tone = toneOf(cue.id);
+      // For someone whose dog is called Biscuit, the word is not about baking.
+      if (tone === 0) return !taught.has(cue.source);
+      if (tone > 0) return !isTroubled || cue.weight > WEIGHT.hint;
+      // "A rough morning, but a lovely evening" is not a day for Sad.
+      return !GLOOMY.includes(cue.id) || isDark(kind) || !isAside(cue, cues);
+    }),
+    kind,
+  );
+
+  // The gentle sticker comes before a habit, and on the worst days before everything.
+  const leaders = kind === "bad" ? ranked.slice(0, 1) : isDark(kind) ? ranked : [];
+  const gentle = leaders.filter((id) => isTrouble({ id })).slice(0, 1);
+  const ids = [...gentle, ...habits.map(({ id }) => id), ...ranked]
+    .filter((id) => isFitting(id, kind))
+    .flatMap((id) => [id, ...emojiFor(id, cues)]);
+  return { kind, ids: [...new Set(ids)] };
+}
+
+function kindOfDay(cues: Cue[]): DayKind {
+  const cheer = cues.filter(({ id }) => toneOf(id) > 0);
+  const troubles = cues.filter(isTrouble);
+  const [good, bad] = [strengthOf(cheer), strengthOf(cues.filter(({ id }) => toneOf(id) < 0))];
+
+  // A bare "dead" on a glad day is a figure of speech.
+  const isLoss = ({ id, weight }: Cue) =>
+    MOURNING.includes(id) && (weight > WEIGHT.hint || good < LEAST_CHEER);
+  if (cues.some(isLoss)) return "loss";
+
+  // A nice lunch does not make up for a dismissal, but passing makes up for the fear of failing.
+  const isRelieved =
+    cheer.some(isDecisive) && good >= strengthOf(troubles.filter(({ id }) => GLOOMY.includes(id)));
+  if (troubles.some(isDecisive)) return isRelieved ? "unclear" : "distress";
+
+  // Nor does one hint, such as a missed bus, make a bad day.
+  const isTroubled = troubles.length > 1 || troubles.some(({ weight }) => weight > WEIGHT.hint);
+  if (isTroubled && bad * GLOOM_BIAS >= good) return "bad";
+  return good >= LEAST_CHEER && troubles.length === 0 ? "good" : "unclear";
+}
+
+/** A sticker scores its strongest mention, and some of all else that is said on its theme. */
+function rank(cues: Cue[], kind: DayKind): string[] {
+  const strongest = new Map<string, number>();
+  const totals = new Map<string, number>();
+  for (const { id, weight, share } of cues) {
+    strongest.set(id, Math.max(strongest.get(id) ?? 0, weight * share));
+    for (const key of [id, themeOf(id)]) totals.set(key, (totals.get(key) ?? 0) + weight * share);
+  }
+  return [...strongest]
+    .map(([id, best]) => {
+      const own = totals.get(id) ?? 0;
+      const support = REPEAT * (own - best) + RELATED * ((totals.get(themeOf(id)) ?? 0) - own);
+      return {
+        id,
+        score: (best + Math.min(support, MOST_SUPPORT)) * prominenceOf(id) * emphasisOf(id, kind),
+      };
+    })
+    .filter(({ score }) => score >= LEAST_SCORE)
+    .sort((one, other) => other.score - one.score)
+    .map(({ id }) => id);
+}
+
+// On a bad day the feeling comes before what happened.
+function emphasisOf(id: string, kind: DayKind): number {
+  if (MOURNING.includes(id)) return kind === "loss" ? EMPHASIS.mourning : 0;
+  if (GLOOMY.includes(id)) return isDark(kind) ? EMPHASIS.gloom : EMPHASIS.lesserGloom;
+  return 1;
+}
+
+function isFitting(id: string, kind: DayKind): boolean {
+  if (kind === "loss") return FIT_FOR_LOSS.includes(id);
+  if (kind === "distress") return FIT_FOR_DISTRESS.includes(id);
+  return kind !== "bad" || !CHEERFUL.includes(id);
+}
+
+function isDark(kind: DayKind): boolean {
+  return kind !== "good" && kind !== "unclear";
+}
+
+function isAside(gloom: Cue, cues: Cue[]): boolean {
+  const isOutweighed = (cue: Cue) =>
+    toneOf(cue.id) > 0 && cue.weight * cue.share >= Math.min(2 * gloom.weight * gloom.share, 2);
+  return !emojiOf(gloom.source) && cues.some(isOutweighed);
+}
+
+function isTrouble({ id }: Pick<Cue, "id">): boolean {
+  return toneOf(id) <= TROUBLING;
+}
+
+function isDecisive({ weight }: Cue): boolean {
+  return weight === WEIGHT.decisive;
+}
+
+function strengthOf(cues: Cue[]): number {
+  return cues.reduce(
+    (sum, { id, weight, share }) => sum + Math.abs(toneOf(id)) * weight * share,
+    0,
+  );
+}
+
+function emojiFor(id: string, cues: Cue[]): string[] {
+  return cues.filter((cue) => cue.id === id && emojiOf(cue.source)).map(({ source }) => source);
+}

@@ -1,0 +1,49 @@
+import { describe, expect, test } from "bun:test";
+
+import { LANGUAGES } from "../i18n/languages";
+import { SHEETS } from "../stickers/catalogue";
+import { stickerNames } from "../stickers/names";
+import { readCues } from "./cues";
+import { searchStickers } from "./search";
+import { splitTerms, VOCABULARIES } from "./vocabulary";
+
+const IDS = SHEETS.flatMap((sheet) => sheet.stickers.map((sticker) => sticker.id));
+
+/** A text that the term should match. */
+function exampleOf(term, { dear, not }, language) {
+  const words = term
+    .replace(/^[!?]/, "")
+    .split(" ")
+    .filter((slot) => slot !== "~")
+    .map((slot) =>
+      slot
+        .split("|")[0]
+        .replace("*", "")
+        .replace("#", "7")
+        .replace("@dear", splitTerms(dear)[0])
+        .replace("@not", splitTerms(not)[0]),
+    );
+  return words.join(language === "ja" ? "" : " ");
+}
+
+describe.each([...LANGUAGES])("in %s", (language) => {
+  const vocabulary = VOCABULARIES[language]();
+
+  test("a sticker comes first in a search for its name", () => {
+    const names = stickerNames(language);
+    expect(IDS.filter((id) => searchStickers(names[id], language)[0] !== id)).toEqual([]);
+  });
+
+  test("every sticker has terms, and no term is hidden by another", () => {
+    const strays = IDS.flatMap((id) => {
+      const terms = splitTerms(vocabulary.stickers[id]);
+      expect(terms.length).toBeGreaterThan(0);
+      return terms
+        .filter((term) =>
+          readCues(exampleOf(term, vocabulary, language), language).every((cue) => cue.id !== id),
+        )
+        .map((term) => `${id}: ${term}`);
+    });
+    expect(strays).toEqual([]);
+  });
+});
