@@ -9,7 +9,7 @@ import { useI18n } from "@/lib/live/i18n";
 import { now, useToday } from "@/lib/live/now";
 import type { Task } from "@/lib/records/task";
 import { isOverdue } from "@/lib/tasks/lists";
-import { reminderInstant } from "@/lib/tasks/reminder";
+import { hasReminder, reminderInstant } from "@/lib/tasks/reminder";
 import { datesOf } from "@/lib/tasks/repeats";
 
 import { Icon } from "../ui/icon";
@@ -19,16 +19,16 @@ type Facts = ReturnType<typeof useTaskFacts>;
 
 /** What a row shows of a task. */
 export function TaskWords({ task, facts }: { task: Task; facts: Facts }) {
-  const { when, overdue, passed, hasReminder, repeats, hasNotes } = facts;
+  const { when, overdue, passed, reminds, repeats, hasNotes } = facts;
   return (
     <View style={styles.words}>
       <Text tone={task.done ? "muted" : "ink"} style={task.done && styles.done}>
         {task.title}
       </Text>
-      {(when !== "" || hasReminder || repeats || hasNotes) && (
+      {(when !== "" || reminds || repeats || hasNotes) && (
         <View style={styles.details}>
           {when !== "" && <Detail words={when} />}
-          {hasReminder && <Icon icon={Bell} tone="muted" size={15} />}
+          {reminds && <Icon icon={Bell} tone="muted" size={15} />}
           {repeats && <Icon icon={Repeat} tone="muted" size={15} />}
           {hasNotes && <Icon icon={TextAlignStart} tone="muted" size={15} />}
           {overdue && <Detail words={overdue} tone="danger" />}
@@ -46,8 +46,8 @@ export function useTaskFacts(task: Task) {
   const zone = useCell(now, (present) => present.zone);
   const dates = datesOf(task);
   const [dueDate, lastDate] = [dates.at(0), dates.at(-1)];
-  const hasReminder = !task.done && task.reminderOffsetMin !== null && lastDate !== undefined;
-  const lastAt = hasReminder ? reminderInstant(task, lastDate, zone) : Infinity;
+  const reminds = hasReminder(task) && lastDate !== undefined;
+  const lastAt = reminds ? reminderInstant(task, lastDate, zone) : Infinity;
   const hasPassed = useCell(now, ({ instant }) => lastAt <= instant);
 
   const { time } = task;
@@ -64,13 +64,13 @@ export function useTaskFacts(task: Task) {
     task.title,
     when,
     overdue,
-    passed || (hasReminder && t("tasks.hasReminder")),
+    passed || (reminds && t("tasks.hasReminder")),
     repeats && t("tasks.repeats"),
     hasNotes && t("tasks.hasNotes"),
   ]
     .filter(Boolean)
     .join(t("common.comma"));
-  return { when, overdue, passed, hasReminder, repeats, hasNotes, spoken };
+  return { when, overdue, passed, reminds, repeats, hasNotes, spoken };
 }
 
 function Detail({ words, tone = "muted" }: { words: string; tone?: "muted" | "danger" }) {

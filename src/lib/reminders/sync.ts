@@ -1,14 +1,15 @@
 import { createCell, watchInputs } from "../cell";
 import { todayOn, type Day } from "../dates";
 import { createQueue } from "../queue";
-import { findTask } from "../records/task-pages";
+import type { Task } from "../records/task";
+import { findTask, pageOf } from "../records/task-pages";
 import { ok } from "../result";
 import { damagedIn } from "../store/damage";
 import type { Services, State } from "../store/store";
 import type { Localization, Notifier, Pending, Permission, ReminderKind } from "./notifier";
 import { createScheduler } from "./scheduler";
-import { createTaskFields, type WillAlert } from "./task-fields";
-import { createTaskReminders } from "./task-reminders";
+import { createFieldCorrector, type WillAlert } from "./task-fields";
+import { createTaskReminders, tasksWithReminders } from "./task-reminders";
 import { createWritingReminders, mayBeWritten } from "./writing-reminders";
 
 /** Whether reminders would alert. `failing`: a call to the device threw. */
@@ -20,7 +21,7 @@ type Sources = {
   key: string;
   tasks: ReturnType<typeof createTaskReminders>;
   writing: ReturnType<typeof createWritingReminders>;
-  fields: ReturnType<typeof createTaskFields>;
+  corrected: ReturnType<typeof createFieldCorrector>;
 };
 
 /**
@@ -97,11 +98,12 @@ export function createReminderSync(
         key,
         tasks: createTaskReminders(zone, localization),
         writing: time ? createWritingReminders(time, today, zone, localization) : () => [],
-        fields: createTaskFields(zone),
+        corrected: createFieldCorrector(zone),
       };
     }
 
-    const forTasks = sources.tasks(state.data.tasks, now);
+    const tasks = tasksWithReminders(state.data.tasks);
+    const forTasks = sources.tasks(tasks, now);
     hasUpcomingTask.set(forTasks.some(({ at }) => at > now));
     const failed = await scheduler.match({
       now,
@@ -118,11 +120,11 @@ export function createReminderSync(
     }
 
     const canAlert = permission.task === "granted";
-    await storeFields(
-      sources.fields,
-      ({ id }, at) =>
-        scheduler.holds(id) || (canAlert && at > now && !failed.some((one) => one.id === id)),
-    );
+    const willAlert: WillAlert = ({ id }, at) =>
+      scheduler.holds(id) || (canAlert && at > now && !failed.some((one) => one.id === id));
+    const { corrected } = sources;
+    const outdated = tasks.filter((task) => corrected(task, willAlert) !== task);
+    if (outdated.length > 0) await storeFields(outdated, (task) => corrected(task, willAlert));
   }
 
   async function readDevice(): Promise<Device> {
@@ -135,18 +137,14 @@ export function createReminderSync(
   }
 
   // A failed write is left for the next pass: nothing in the app reads these fields.
-  async function storeFields(fields: Sources["fields"], willAlert: WillAlert) {
-    const { data, damage } = store.get();
+  async function storeFields(outdated: readonly Task[], corrected: (task: Task) => Task) {
     // A damaged page stays untouched until the user saves something to it.
-    const damaged = damagedIn(damage, "tasks");
-    const keys = fields
-      .outdatedPages(data.tasks, willAlert)
-      .filter((key) => !damaged.includes(key));
-    if (keys.length === 0) return;
+    const damaged = damagedIn(store.get().damage, "tasks");
+    const keys = new Set(outdated.map(pageOf).filter((key) => !damaged.includes(key)));
     await store.update((next, saved) => {
       for (const key of keys) {
         const page = saved.tasks[key] ?? [];
-        const right = page.map((task) => fields.corrected(task, willAlert));
+        const right = page.map(corrected);
         if (right.some((task, index) => task !== page[index])) next.tasks[key] = right;
       }
       return ok(undefined);

@@ -1,7 +1,7 @@
 import { DAY_MS, type Day } from "../dates";
 import type { Task } from "../records/task";
 import { pageOf, perPage, type TaskPages } from "../records/task-pages";
-import { reminderInstant, reminderWallTime } from "../tasks/reminder";
+import { hasReminder, reminderInstant, reminderWallTime } from "../tasks/reminder";
 import { chainOf, datesOf } from "../tasks/repeats";
 import type { Localization, Reminder } from "./notifier";
 import { LATE_MS, SCHEDULE_LIMIT } from "./scheduler";
@@ -17,28 +17,17 @@ type Occurrence = {
   reminder?: Reminder;
 };
 
-/** The reminders of the tasks in one zone and language. It reads each page once. */
+/** The reminders of the tasks in one zone and language. It works out each of them once. */
 export function createTaskReminders(zone: string, { t, format }: Localization) {
   const byTask = new WeakMap<Task, Occurrence[]>();
-  const onPage = perPage((page) =>
-    page
-      .filter((task) => !task.done && task.reminderOffsetMin !== null)
-      .flatMap((task) => {
-        if (!byTask.has(task)) byTask.set(task, occurrencesOf(task));
-        return byTask.get(task) ?? [];
-      }),
-  );
+  let last: { tasks: readonly Task[]; occurrences: Occurrence[] } = { tasks: [], occurrences: [] };
 
   /** Those that have just come due, and as many of the next as can be scheduled. Soonest first. */
-  function nearest(pages: TaskPages, now: number): Reminder[] {
-    const occurrences: Occurrence[] = [];
-    for (const page of Object.values(pages)) occurrences.push(...onPage(page));
-    occurrences.sort((one, other) => one.wallTime - other.wallTime);
-
+  function nearest(tasks: readonly Task[], now: number): Reminder[] {
     // A merge can leave two tasks of one repeat open. The later one reminds of the dates of both.
     const found = new Map<string, Reminder>();
     let justDue = 0;
-    for (const occurrence of occurrences) {
+    for (const occurrence of inOrder(tasks)) {
       // No zone is a whole day from UTC.
       if (occurrence.wallTime < now - DAY_MS) continue;
       const reminder = (occurrence.reminder ??= reminderFor(occurrence));
@@ -48,6 +37,21 @@ export function createTaskReminders(zone: string, { t, format }: Localization) {
       if (found.size === SCHEDULE_LIMIT + justDue) break;
     }
     return [...found.values()];
+  }
+
+  function inOrder(tasks: readonly Task[]): Occurrence[] {
+    if (tasks.length !== last.tasks.length || tasks.some((task, n) => task !== last.tasks[n])) {
+      const occurrences = tasks.flatMap((task) => {
+        let own = byTask.get(task);
+        if (!own) byTask.set(task, (own = occurrencesOf(task)));
+        return own;
+      });
+      last = {
+        tasks,
+        occurrences: occurrences.sort((one, other) => one.wallTime - other.wallTime),
+      };
+    }
+    return last.occurrences;
   }
 
   function reminderFor({ task, date }: Occurrence): Reminder {
@@ -64,7 +68,19 @@ export function createTaskReminders(zone: string, { t, format }: Localization) {
   return nearest;
 }
 
+/** The few tasks that have a reminder, or still hold the stored fields of one. */
+export function tasksWithReminders(pages: TaskPages): Task[] {
+  return Object.values(pages).flatMap(remindedOn);
+}
+
+const remindedOn = perPage((page) =>
+  page.filter(
+    (task) => hasReminder(task) || task.reminderAt !== null || task.notificationId !== null,
+  ),
+);
+
 function occurrencesOf(task: Task): Occurrence[] {
+  if (!hasReminder(task)) return [];
   return datesOf(task).map((date) => {
     const wallTime = reminderWallTime(task, date);
     return { task, date, wallTime, key: `${wallTime} ${chainOf(task.id)} ${task.title}` };
