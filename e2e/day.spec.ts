@@ -93,7 +93,7 @@ test("Back returns to the same place in the timeline", async ({ page }) => {
   await expect.poll(() => card.boundingBox()).toEqual(before);
 });
 
-test("a mouse selects text without turning the page", async ({ page }) => {
+test("a mouse selects text with a drag, and turns the page with a flick", async ({ page }) => {
   await seed(page, { entries: sampleEntries({ days: 3, kind: "full" }) });
   await page.goto("/day/2027-01-25");
   const body = await page
@@ -107,6 +107,13 @@ test("a mouse selects text without turning the page", async ({ page }) => {
   await page.mouse.up();
   expect(await page.evaluate(() => String(getSelection()))).toMatch(/^Today .{8,}/);
   await expect(page).toHaveURL("/day/2027-01-25");
+
+  await page.clock.setFixedTime(`${TODAY}T13:00:00Z`);
+  await page.mouse.move(body.x + 250, body.y + 60);
+  await page.mouse.down();
+  await page.mouse.move(body.x + 50, body.y + 60, { steps: 4 });
+  await page.mouse.up();
+  await expect(page).toHaveURL("/day/2027-01-26");
 });
 
 async function openMonth(page: Page) {

@@ -153,7 +153,7 @@ describe("the day's page", () => {
 
   test("a single other year shows at once, by its scales if it has nothing else", async () => {
     await open("/day/2027-01-07", [...ENTRIES, entryOf("2026-01-07", { mood: 2 })]);
-    await press(/Mood · Low/);
+    await press(/Mood: Low/);
     expect(screen).toHavePathname("/day/2026-01-07");
   });
 

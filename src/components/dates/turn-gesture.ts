@@ -5,16 +5,17 @@ const FLICK_MS = 500;
 
 /** A sideways swipe that turns a page: by 1 to the next, by -1 to the one before. */
 export function turnGesture(onTurn: (by: 1 | -1, isFlick: boolean) => void) {
-  let touchedAt = 0;
+  // The worklets plugin would give each callback its own copy of a plain variable.
+  const touch = { beganAt: 0 };
   return Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-20, 20])
     .failOffsetY([-20, 20])
     .onBegin(() => {
-      touchedAt = Date.now();
+      touch.beganAt = Date.now();
     })
     .onEnd(({ translationX }, isComplete) => {
       if (!isComplete || Math.abs(translationX) <= SWIPE_DISTANCE) return;
-      onTurn(translationX < 0 ? 1 : -1, Date.now() - touchedAt < FLICK_MS);
+      onTurn(translationX < 0 ? 1 : -1, Date.now() - touch.beganAt < FLICK_MS);
     });
 }

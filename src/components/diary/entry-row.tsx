@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { stepWord } from "@/lib/diary/labels";
+import { scalesInWords } from "@/lib/diary/labels";
 import { useI18n } from "@/lib/live/i18n";
-import { headline, SCALES, type Entry } from "@/lib/records/entry";
+import { headline, type Entry } from "@/lib/records/entry";
 import { spokenSticker, stickerName } from "@/lib/stickers/label";
 
 import { Sticker } from "../stickers/sticker";
@@ -49,11 +49,7 @@ function Line({ entry }: { entry: Entry }) {
       </Text>
     );
   }
-  const scales = SCALES.flatMap((scale) => {
-    const step = entry[scale];
-    return step ? `${t(`scales.${scale}`)} · ${stepWord(t, scale, step)}` : [];
-  });
-  return <Text tone="muted">{scales.join(t("common.comma"))}</Text>;
+  return <Text tone="muted">{scalesInWords(t, entry)}</Text>;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import type { Translate } from "../i18n/translate";
-import type { Scale, Step } from "../records/entry";
+import { SCALES, type Fields, type Scale, type Step } from "../records/entry";
 
 /** "Mood 4 of 5". */
 export function spokenStep(t: Translate, scale: Scale, step: Step): string {
@@ -9,4 +9,12 @@ export function spokenStep(t: Translate, scale: Scale, step: Step): string {
 /** "Good". */
 export function stepWord(t: Translate, scale: Scale, step: Step): string {
   return t(`scales.${scale}${step}`);
+}
+
+/** "Mood: Good · Focus: Clear". */
+export function scalesInWords(t: Translate, fields: Fields): string {
+  return SCALES.flatMap((scale) => {
+    const step = fields[scale];
+    return step === null ? [] : `${t(`scales.${scale}`)}: ${stepWord(t, scale, step)}`;
+  }).join(" · ");
 }
