@@ -18,12 +18,12 @@ export function TextSizeField({ value, onChange }: Props) {
   const label = t("settings.textSize");
   const words = t("settings.percent", { percent: Math.round(nearestTextScale(shown) * 100) });
 
-  const save = useEffectEvent(async (size: number) => {
-    await onChange(nearestTextScale(size));
-    setUnsaved((latest) => (latest === size ? undefined : latest));
-  });
+  const save = useEffectEvent(onChange);
   useEffect(() => {
-    if (!isHeld && unsaved !== undefined) void save(unsaved);
+    if (isHeld || unsaved === undefined) return;
+    void save(nearestTextScale(unsaved)).then(() =>
+      setUnsaved((latest) => (latest === unsaved ? undefined : latest)),
+    );
   }, [isHeld, unsaved]);
 
   return (

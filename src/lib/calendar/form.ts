@@ -97,11 +97,14 @@ export function endingAt(form: FormTimes, endTime: Time): FormTimes {
 /** An event of a few hours becomes one day, also if it ran past midnight, and then comes back. */
 export function withAllDay(form: FormTimes, allDay: boolean): FormTimes {
   const { startDay, startTime, endDay, endTime } = form;
-  if (allDay && isShort(form)) return { ...form, allDay, endDay: startDay };
-  const isOneDay = endDay === startDay;
-  // The end's time is on the day after the last one that the event touches.
-  const endsNextDay = isOneDay ? !allDay && endTime < startTime : endTime === "00:00";
-  return { ...form, allDay, endDay: endsNextDay ? addDays(endDay, allDay ? -1 : 1) : endDay };
+  // An event that ends at midnight does not touch the day that begins then.
+  const endsAtMidnight = endTime === "00:00";
+  if (allDay) {
+    const lastDay = endsAtMidnight && endDay > startDay ? addDays(endDay, -1) : endDay;
+    return { ...form, allDay, endDay: isShort(form) ? startDay : lastDay };
+  }
+  const endsNextDay = endsAtMidnight || (endDay === startDay && endTime < startTime);
+  return { ...form, allDay, endDay: endsNextDay ? addDays(endDay, 1) : endDay };
 }
 
 /** In milliseconds on a clock without daylight saving, as is `lengthOf`. */

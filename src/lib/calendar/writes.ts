@@ -18,7 +18,7 @@ export type CalendarError =
  * What a write left behind. `doubled`: an event was written anew and the old one stayed.
  * `returned`: new hours may have brought back occurrences that were deleted.
  */
-export type Leftover = "doubled" | "returned";
+type Leftover = "doubled" | "returned";
 
 /** The calendar has no transactions, so an edit can succeed in part. */
 export type WriteReport = { written: Day[]; missed: Day[]; leftovers: Leftover[] };
