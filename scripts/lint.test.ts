@@ -35,9 +35,11 @@ test("lint accepts their look-alikes on arrays", async () => {
   expect(await brokenRules(code)).toEqual([]);
 });
 
-test.each(["storage", "records", "store"])("lint keeps features out of %s", async (folder) => {
-  const code = 'export { latinDigits } from "../calendar/digits";';
-  expect(await brokenRules(code, `src/lib/${folder}/sample.ts`)).toEqual([
-    "import/no-restricted-paths",
-  ]);
-});
+// The rule for import circles needs a file that exists.
+test.each(["storage/disk", "records/entry", "store/store"])(
+  "lint keeps features out of %s",
+  async (file) => {
+    const code = 'export { latinDigits } from "../calendar/digits";';
+    expect(await brokenRules(code, `src/lib/${file}.ts`)).toEqual(["import/no-restricted-paths"]);
+  },
+);
