@@ -123,6 +123,18 @@ test("a swiped-away task can be brought back after another swipe and a tick", as
   expect(await storedTasks()).toMatchObject(tasks.map(({ id }) => ({ id, done: false })));
 });
 
+test("a task that was deleted in its editor can be brought back after another was", async () => {
+  const tasks = ["Bins", "Dentist"].map((title) => taskOf({ title }));
+  await seed({ tasks });
+  await launch("/tasks");
+  for (const { title } of tasks) {
+    await press(title);
+    await press("Delete task");
+  }
+  for (let undo = 0; undo < 2; undo++) await press(/^Undo/);
+  expect(await storedTasks()).toEqual(tasks);
+});
+
 describe("turning a reminder on and off again", () => {
   test.each([
     ["by its box", () => press(/^Remind me/, "checkbox")],

@@ -7,6 +7,7 @@ import { Preferences } from "@/components/settings/preferences";
 import { RowCard } from "@/components/ui/card";
 import { Page, PageScroll } from "@/components/ui/page";
 import { PageHeader } from "@/components/ui/page-header";
+import { Section } from "@/components/ui/section";
 import { VersionsRow } from "@/components/versions/versions-row";
 import { useI18n } from "@/lib/live/i18n";
 
@@ -19,10 +20,12 @@ export default function SettingsRoute() {
         <BackupSection />
         <VersionsRow />
         <Preferences />
-        <RowCard>
-          <LockRow />
-          <WritingReminderRow />
-        </RowCard>
+        <Section title={t("shell.diary")}>
+          <RowCard>
+            <LockRow />
+            <WritingReminderRow />
+          </RowCard>
+        </Section>
         <HelpLinks />
         <DeleteAllButton />
       </PageScroll>

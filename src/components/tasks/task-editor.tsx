@@ -59,6 +59,7 @@ export function TaskEditor({ task, list = "today" }: { task?: Task; list?: TaskL
   return (
     <FormProvider {...form}>
       <EditorPage
+        keepsLastingToasts
         title={t(task ? "tasks.task" : "tasks.newTask")}
         error={problem && t(problem === "invalid" ? "tasks.invalid" : `errors.${problem}`)}
         onSave={() => form.handleSubmit(save)()}

@@ -13,7 +13,7 @@ import { useTextZoom } from "./measures";
 import { Notice } from "./notice";
 import { Page, PageScroll } from "./page";
 import { Text } from "./text";
-import { dismissToast } from "./toast";
+import { removeToast, toasts } from "./toast";
 import { useAnnouncement } from "./use-announcement";
 import { useEscape } from "./use-escape";
 
@@ -28,18 +28,23 @@ type Props = {
   error?: string;
   /** Names a write that is under way. Until it ends, the page takes no input. */
   busy?: string;
+  /** For a form that no delete's Undo can affect, and which so need not take one away. */
+  keepsLastingToasts?: boolean;
   children: ReactNode;
 };
 
 /** A modal editor. Save sits in the bar at the top, where no keyboard can cover it. */
-export function EditorPage({ title, onSave, error, busy, children }: Props) {
+export function EditorPage({ title, onSave, error, busy, keepsLastingToasts, children }: Props) {
   const { t } = useI18n();
   const { palette } = useTheme();
   const isBusy = busy !== undefined;
   const { width } = useWindowDimensions();
   const zoom = useTextZoom();
   // An Undo from the screen behind would change what the form has just read.
-  useEffect(() => dismissToast(), []);
+  useEffect(() => {
+    for (const shown of toasts.get())
+      if (!(keepsLastingToasts && shown.lasting)) removeToast(shown);
+  }, [keepsLastingToasts]);
   useEffect(() => {
     if (isBusy) Keyboard.dismiss();
   }, [isBusy]);

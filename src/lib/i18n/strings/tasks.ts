@@ -33,7 +33,7 @@ export const tasks = defineStrings({
     remindMe: "Remind me",
     reminder: "Reminder",
     remindsAt: "Set for %{day}, %{time}.",
-    remindsEachDate: "Set for %{day}, %{time}, and for each date after it.",
+    remindsEachDate: "Set for %{day}, %{time}, and each later date.",
     remindsNever: "%{day}, %{time} has passed, so it won't alert.",
     offWhileDone: "This task is done, so its reminder and repeats are off.",
     repeatDates: "Repeat dates",
