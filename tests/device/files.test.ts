@@ -2,7 +2,7 @@ import { deviceFiles } from "@/lib/device/files";
 
 import { files } from "../fakes/files";
 
-const { copyPlace } = deviceFiles;
+const { copyFolder } = deviceFiles;
 const [OLD, NEW] = [Buffer.from("the old copy"), Buffer.from("the new copy")];
 const outgoing = [{ name: "backup.json", mimeType: "application/json", bytes: NEW }];
 
@@ -10,33 +10,33 @@ test("a kill at any step of writing the safety copy leaves the old one or the ne
   const found = [];
   for (let changes = 0; changes <= 4; changes++) {
     files.reset();
-    copyPlace.write("2027-01-26", OLD);
+    copyFolder.write("2027-01-26", OLD);
     files.changesLeft = changes;
     try {
-      copyPlace.write("2027-01-27", NEW);
+      copyFolder.write("2027-01-27", NEW);
     } catch {}
     files.changesLeft = Infinity;
-    found.push(await copyPlace.read(copyPlace.day()));
+    found.push(await copyFolder.read(copyFolder.day()));
 
-    copyPlace.write("2027-01-28", NEW);
+    copyFolder.write("2027-01-28", NEW);
     expect(files.under("documents")).toEqual(["safety-copy/2027-01-28.json"]);
   }
   expect(found).toEqual([OLD, OLD, OLD, NEW, NEW]);
 });
 
 test.each(["throws", "silently"])("a full disk (%s) leaves no half-written file", async (how) => {
-  copyPlace.write("2027-01-26", OLD);
+  copyFolder.write("2027-01-26", OLD);
   files.diskFull = how;
-  expect(() => copyPlace.write("2027-01-27", NEW)).toThrow();
+  expect(() => copyFolder.write("2027-01-27", NEW)).toThrow();
   await expect(deviceFiles.share(outgoing)).rejects.toThrow();
   expect([...files.contents.values()]).toEqual([OLD]);
   expect(files.shared).toEqual([]);
 });
 
 test("a copy written after the clock was set back replaces the later-dated one", () => {
-  copyPlace.write("2037-01-01", OLD);
-  copyPlace.write("2027-01-27", NEW);
-  expect(copyPlace.day()).toBe("2027-01-27");
+  copyFolder.write("2037-01-01", OLD);
+  copyFolder.write("2027-01-27", NEW);
+  expect(copyFolder.day()).toBe("2027-01-27");
 });
 
 test("a second pick while the first is open is ignored", async () => {

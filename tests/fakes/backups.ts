@@ -13,9 +13,40 @@ import { createFakeStorage } from "./storage";
 
 export const EXPORTED_AT = "2027-01-05T18:00:00.000Z";
 
-export function backupWith({ settings, ...lists }: Content = {}): Backup {
+export function backupWith({ settings, drafts = {}, ...lists }: Content = {}): Backup {
   const empty = emptyData({ ...defaultSettings("en"), ...settings });
-  return { ...backupOf(empty, Date.parse(EXPORTED_AT)), ...lists };
+  const typed = Object.entries(drafts).map(([date, fields]) => [
+    date,
+    { fields, updatedAt: `${date}T21:00:00.000Z` },
+  ]);
+  return {
+    ...backupOf(empty, Date.parse(EXPORTED_AT)),
+    ...lists,
+    drafts: Object.fromEntries(typed),
+  };
+}
+
+/** The same as a file's JSON has it. */
+export function fileWith(content: Content = {}) {
+  const { drafts, ...rest } = backupWith(content);
+  const listed = Object.entries(drafts).map(([date, draft]) => ({ date, ...draft }));
+  return listed.length > 0 ? { ...rest, drafts: listed } : rest;
+}
+
+/** The safety copy's folder, in memory. */
+export function createFakeCopyFolder() {
+  const folder = {
+    file: undefined as { day: string; bytes: Uint8Array } | undefined,
+    writes: 0,
+    day: () => folder.file?.day,
+    read: async () => folder.file.bytes,
+    write(day, bytes) {
+      folder.file = { day, bytes };
+      folder.writes++;
+    },
+    remove: () => void (folder.file = undefined),
+  };
+  return folder;
 }
 
 export function bytesOf(json: unknown): Uint8Array {
@@ -32,10 +63,12 @@ const text = fc.oneof(
   fc.constantFrom("a\r\nb", "\ud83d", "\ufeffx", '"\\', "%{name}"),
 );
 const stamp = fc.nat(2).map((late) => Date.parse("2026-12-01T00:00:00Z") + late);
+const date = fc.nat(11).map((step) => addDays("2026-10-25", step * 8));
 const entry = fc
   .record({
-    date: fc.nat(11).map((step) => addDays("2026-10-25", step * 8)),
+    date,
     id: fc.nat(11),
+    isWordless: fc.nat(3).map((chance) => chance === 0),
     now: stamp,
     fields: fc.record({
       summary: text.map((line) => `Line ${line}`),
@@ -45,9 +78,18 @@ const entry = fc
       stickerId: fc.constantFrom(null, "rain", "from-a-later-release"),
     }),
   })
-  .map(({ date, id, now, fields }) =>
-    revise(undefined, { ...BLANK, ...fields }, { date, now, newId: () => `entry-${id}` }),
-  );
+  .map(({ date, id, isWordless, now, fields }) => {
+    const chosen = isWordless
+      ? { stickerId: fields.stickerId ?? "sun", mood: fields.mood }
+      : fields;
+    const made = revise(
+      undefined,
+      { ...BLANK, ...chosen },
+      { date, now, newId: () => `entry-${id}` },
+    );
+    // An id keeps its `createdAt`, as an entry that was edited or moved does.
+    return { ...made, createdAt: "2026-10-01T00:00:00.000Z" };
+  });
 const task = fc
   .record({
     id: fc.nat(7).map((id) => `task-${id}`),
@@ -64,6 +106,17 @@ export const anyContent = fc.record({
       comparator: (one, other) => one.date === other.date || one.id === other.id,
     })
     .map((entries) => entries.sort((one, other) => one.date.localeCompare(other.date))),
+  drafts: fc.dictionary(
+    date,
+    fc.record(
+      {
+        summary: text.map((line) => `Draft ${line}`),
+        reflection: text.map((line) => `Half ${line}`),
+      },
+      { requiredKeys: ["summary"], noNullPrototype: true },
+    ),
+    { maxKeys: 4, noNullPrototype: true },
+  ),
   tasks: fc.uniqueArray(task, { selector: ({ id }) => id }),
   calendarPrefs: fc.subarray([{ calendarId: "17", visible: false }]),
   settings: fc.record({

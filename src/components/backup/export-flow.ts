@@ -1,8 +1,8 @@
-import { deliverDamagedText, deliverExport, prepareExport } from "@/lib/backup/export";
+import { deliverDamagedText } from "@/lib/backup/damaged-text";
+import { deliverExport, prepareExport } from "@/lib/backup/export";
 import type { Deliver } from "@/lib/backup/files";
 import type { Translate } from "@/lib/i18n/translate";
-import { files } from "@/lib/live/backup";
-import { services } from "@/lib/live/services";
+import { backupServices, files, safetyCopy } from "@/lib/live/backup";
 import { describeDocuments } from "@/lib/store/describe";
 
 import { ask } from "../ui/dialog";
@@ -11,14 +11,21 @@ import { toast } from "../ui/toast";
 import type { FlowTools } from "./use-progress";
 
 export async function runExport({ t, format, working }: FlowTools): Promise<void> {
-  const prepared = await working(t("backup.exporting"), (pace) =>
-    prepareExport(services, pace),
-  ).catch(() => tell(t, t("backup.notExported"), t("backup.cannotShare")));
+  const prepared = await working(t("backup.exporting"), async (onProgress) => {
+    await safetyCopy.check();
+    return prepareExport(backupServices, {
+      onProgress,
+      hasLoss: safetyCopy.get().kind === "offered",
+    });
+  }).catch(() => cannotShare(t));
   if (!prepared) return;
 
-  const { missing, files: parts } = prepared;
-  if (missing.length > 0) {
-    const message = t("backup.incomplete", { parts: describeDocuments(missing, t, format) });
+  const { content, missing, files: parts } = prepared;
+  if (content === "incomplete") {
+    const message =
+      missing.length > 0
+        ? t("backup.incomplete", { parts: describeDocuments(missing, t, format) })
+        : t("backup.lacksLoss");
     if (!(await goOn(t("backup.incompleteTitle"), message, t("backup.exportAnyway")))) return;
   }
   if (parts.length > 1) {
@@ -26,33 +33,47 @@ export async function runExport({ t, format, working }: FlowTools): Promise<void
     if (!(await goOn(t("backup.inPartsTitle"), message, t("backup.export")))) return;
   }
 
-  const deliver = await chooseWay(t);
+  const deliver = await chooseWay(t, content === "whole" ? shareAndAsk(t) : files.share);
   if (!deliver) return;
-  const result = await deliverExport(services, prepared, deliver);
-  if (result.ok) toast(t("backup.exported"));
-  else if (result.error === "failed")
-    await tell(t, t("backup.notExported"), t("backup.cannotShare"));
+  const result = await deliverExport(backupServices, prepared, deliver);
+  if (result.ok) toast(t(content === "whole" ? "backup.exported" : `backup.notCounted_${content}`));
+  else if (result.error === "failed") await cannotShare(t);
 }
 
 export async function shareDamagedText(t: Translate): Promise<void> {
-  const deliver = await chooseWay(t);
-  if (!deliver) return;
-  await deliverDamagedText(services, deliver).catch(() =>
-    tell(t, t("backup.notExported"), t("backup.cannotShare")),
-  );
+  const deliver = await chooseWay(t, shareAndAsk(t));
+  if (deliver) await deliverDamagedText(backupServices, deliver).catch(() => cannotShare(t));
+}
+
+async function chooseWay(t: Translate, share: Deliver): Promise<Deliver | undefined> {
+  if (!files.saveToFolder) return share;
+  return ask({
+    title: t("backup.whereTo"),
+    choices: [
+      { value: files.saveToFolder, label: t("backup.saveToFolder") },
+      { value: share, label: t("backup.share"), kind: "soft" },
+    ],
+  });
+}
+
+// Neither a share sheet nor a download tells the app whether the file was kept.
+function shareAndAsk(t: Translate): Deliver {
+  return async (outgoing) => {
+    await files.share(outgoing);
+    const isSaved = await ask({
+      title: t("backup.savedTitle"),
+      message: t("backup.savedMessage"),
+      choices: [{ value: true, label: t("backup.isSaved") }],
+      cancel: t("backup.isNotSaved"),
+    });
+    return isSaved === true;
+  };
 }
 
 function goOn(title: string, message: string, label: string) {
   return ask({ title, message, choices: [{ value: true, label }] });
 }
 
-async function chooseWay(t: Translate): Promise<Deliver | undefined> {
-  if (!files.saveToFolder) return files.share;
-  return ask({
-    title: t("backup.whereTo"),
-    choices: [
-      { value: files.saveToFolder, label: t("backup.saveToFolder") },
-      { value: files.share, label: t("backup.share"), kind: "soft" },
-    ],
-  });
+function cannotShare(t: Translate): Promise<void> {
+  return tell(t, t("backup.notExported"), t("backup.cannotShare"));
 }

@@ -1,94 +1,94 @@
-import type { Mode } from "@/lib/backup/combine";
 import { describeFault } from "@/lib/backup/fault";
 import type { Backup } from "@/lib/backup/format";
-import { hasUnreadable, importBackup, previewImport, type Preview } from "@/lib/backup/import";
+import { importBackup } from "@/lib/backup/import";
+import { costOf, planImport, type ImportCost, type Mode } from "@/lib/backup/plan";
 import { readPicked } from "@/lib/backup/read";
-import { wallClock } from "@/lib/dates";
+import { isEmpty, recordsOf } from "@/lib/backup/records";
+import { undoImport } from "@/lib/backup/undo";
+import { catchUp } from "@/lib/backup/update-whole";
 import type { Translate } from "@/lib/i18n/translate";
-import { files } from "@/lib/live/backup";
-import { drafts } from "@/lib/live/diary";
-import { services, store } from "@/lib/live/services";
+import { backupServices, files } from "@/lib/live/backup";
+import type { I18n } from "@/lib/live/i18n";
+import { store } from "@/lib/live/services";
 import { presentTranslator } from "@/lib/live/settings";
+import { hasUnreadableRecords } from "@/lib/store/damage";
 
-import { ask } from "../ui/dialog";
 import { tell } from "../ui/tell";
 import { toast } from "../ui/toast";
 import { confirmTwice } from "./confirm-twice";
+import { describeCost, describeDays } from "./describe";
 import type { FlowTools } from "./use-progress";
 
-/** Pick, check, say what would happen, ask, and only then write. */
-export async function runImport(tools: FlowTools): Promise<void> {
-  const { t, working } = tools;
-  const read = await files
-    .pick()
-    .then((file) => file && working(t("backup.checking"), (pace) => readPicked(file, pace)))
-    .catch(() => tell(t, t("backup.notImported"), t("backup.cannotOpen")));
+/** A valid file, and what each way of importing it would cost. */
+export type Preview = { backup: Backup; costs: Record<Mode, ImportCost> };
+
+/** Picks and checks a file. It says why, if the file cannot be imported. */
+export async function pickBackup({ t, working }: FlowTools): Promise<Preview | void> {
+  const file = await files.pick().catch(() => cannotOpen(t));
+  if (!file) return;
+  const read = await working(t("backup.checking"), async (onProgress) => {
+    const checked = await readPicked(file, onProgress);
+    return checked.ok ? { ...checked, value: await previewOf(checked.value) } : checked;
+  }).catch(() => cannotOpen(t));
   if (!read) return;
   if (!read.ok) return tell(t, t("backup.invalid"), describeFault(read.error, t));
-  const backup = read.value;
+  if (!hasUnreadableRecords(store.get().damage)) return read.value;
+  return tell(t, t("backup.notImported"), t("backup.unreadable"));
+}
 
-  await store.reread();
-  if (hasUnreadable(store.get())) return tell(t, t("backup.notImported"), t("backup.unreadable"));
-  const mode = await chooseMode(backup, tools);
-  if (!mode) return;
-
+export async function runImport({ backup, costs }: Preview, mode: Mode, tools: FlowTools) {
+  const { t, working } = tools;
+  if (mode === "replace" && !(await confirmReplace(costs.replace, t))) return;
   const result = await working(t("backup.importing"), () =>
-    importBackup({ ...services, drafts }, backup, mode),
+    importBackup(backupServices, backup, mode),
   );
-  if (!result.ok) return tell(t, t("backup.notImported"), t(`backup.${result.error}`));
-  toast(presentTranslator()(`backup.done_${mode}`));
+  if (!result.ok) {
+    const isCrowded =
+      result.error === "storageFull" && mode === "replace" && !isEmpty(recordsOf(store.get().data));
+    return tell(
+      t,
+      t("backup.notImported"),
+      t(`backup.${isCrowded ? "noRoomBeside" : result.error}`),
+    );
+  }
+  const { setId } = result.value;
+  const undo = setId === undefined ? undefined : () => runUndo(setId, tools);
+  toast(presentTranslator()(`backup.done_${mode}`), undo, { lasting: undo !== undefined });
 }
 
-async function chooseMode(backup: Backup, tools: FlowTools): Promise<Mode | undefined> {
-  const { t } = tools;
-  const { data } = store.get();
-  const merging = describeLoss(previewImport(data, backup, "merge"), t);
-  const replacing = describeLoss(previewImport(data, backup, "replace"), t);
-  const mode = await ask({
-    title: t("backup.importTitle"),
-    message: [
-      describeContent(backup, tools),
-      t("backup.mergeMeans", { loss: merging }),
-      t("backup.replaceMeans", { loss: replacing }),
-    ].join("\n\n"),
-    choices: [
-      { value: "merge", label: t("backup.merge") },
-      { value: "replace", label: t("backup.replace"), kind: "danger" },
-    ],
-  });
-  if (mode !== "replace") return mode;
-
-  const question = {
-    title: t("backup.replaceTitle"),
-    message: t("backup.replaceMeans", { loss: replacing }),
-    action: t("backup.replace"),
-  };
-  const isSure = await confirmTwice(t, question, t("backup.replaceForGood"));
-  return isSure ? mode : undefined;
+/** Says what became of the days written since. The caller reports a failure. */
+export async function runUndo(setId: string, { format }: Pick<I18n, "format">) {
+  const result = await undoImport(backupServices, setId);
+  if (!result.ok) return result;
+  const t = presentTranslator();
+  const days = describeDays(result.value, { t, format });
+  if (result.value.length === 0) toast(t("backup.undone"));
+  else void tell(t, t("backup.undone"), t("backup.keptSince", { days }));
+  return result;
 }
 
-function describeContent({ entries, tasks, exportedAt }: Backup, { t, format }: FlowTools): string {
-  const { date } = wallClock(Date.parse(exportedAt), services.clock.zone());
-  return t("backup.holds", {
-    date: format.day(date, "dayMonthYear"),
-    records: describeRecords(entries.length, tasks.length, t),
-  });
+async function previewOf(backup: Backup): Promise<Preview> {
+  await catchUp(backupServices);
+  const cost = (mode: Mode) =>
+    costOf(planImport(store.get().data, backup, mode, backupServices.newId));
+  return { backup, costs: { merge: cost("merge"), replace: cost("replace") } };
 }
 
-function describeLoss({ entries, tasks }: Preview, t: Translate): string {
-  const overwrites = entries.overwritten + tasks.overwritten > 0;
-  const removes = entries.removed + tasks.removed > 0;
-  const records = {
-    overwritten: describeRecords(entries.overwritten, tasks.overwritten, t),
-    removed: describeRecords(entries.removed, tasks.removed, t),
-  };
-  if (overwrites) return t(removes ? "backup.overwritesAndRemoves" : "backup.overwrites", records);
-  return t(removes ? "backup.removes" : "backup.losesNothing", records);
+function confirmReplace(cost: ImportCost, t: Translate): Promise<boolean> {
+  const message = describeCost(cost, t)
+    .map(({ text }) => text)
+    .join("\n");
+  return confirmTwice(
+    t,
+    {
+      title: t("backup.replaceTitle"),
+      message: message || t("backup.means_replace"),
+      action: t("backup.replace"),
+    },
+    { message: t("backup.canUndo"), action: t("backup.replaceForGood") },
+  );
 }
 
-function describeRecords(entryCount: number, taskCount: number, t: Translate): string {
-  const entries = t("backup.entries", { count: entryCount });
-  const tasks = t("backup.tasks", { count: taskCount });
-  if (entryCount > 0 !== taskCount > 0) return entryCount > 0 ? entries : tasks;
-  return t("backup.both", { entries, tasks });
+function cannotOpen(t: Translate): Promise<void> {
+  return tell(t, t("backup.notImported"), t("backup.cannotOpen"));
 }

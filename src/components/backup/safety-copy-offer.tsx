@@ -7,20 +7,22 @@ import { confirm } from "../ui/dialog";
 import { Notice } from "../ui/notice";
 import { tell } from "../ui/tell";
 import { toast } from "../ui/toast";
+import { describeDays } from "./describe";
 import { useProgress } from "./use-progress";
 
 export function SafetyCopyOffer() {
   const { tools, progress } = useProgress();
   const { t, format, working } = tools;
-  const copiedOn = useCell(safetyCopy.offer, (day) => day);
-  if (!copiedOn) return null;
+  const copy = useCell(safetyCopy, (state) => state);
+  if (copy.kind !== "offered") return null;
 
   async function restore() {
     const result = await working(t("backup.restoring"), safetyCopy.restore);
     if (!result.ok) return tell(t, t("backup.notRestored"), t(`backup.${result.error}`));
     const say = presentTranslator();
     if (result.value.length === 0) return toast(say("backup.restored"));
-    await tell(say, say("backup.restored"), say("backup.keptAsDraft"));
+    const days = describeDays(result.value, { t: say, format });
+    await tell(say, say("backup.restored"), say("backup.twiceWritten", { days }));
   }
 
   async function decline() {
@@ -37,7 +39,7 @@ export function SafetyCopyOffer() {
     <Notice
       kind="error"
       title={t("backup.offerTitle")}
-      message={t("backup.offer", { date: format.day(copiedOn, "dayMonthYear") })}
+      message={t("backup.offer", { date: format.day(copy.day, "dayMonthYear"), count: copy.lost })}
     >
       <Button kind="quiet" label={t("backup.restore")} onPress={restore} />
       <Button kind="quiet" label={t("backup.decline")} onPress={decline} />

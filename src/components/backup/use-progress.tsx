@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 
-import type { Pace } from "@/lib/backup/pace";
+import type { OnProgress } from "@/lib/backup/progress";
 import { createCell, type Readable } from "@/lib/cell";
-import { framePace } from "@/lib/live/backup";
+import { betweenFrames } from "@/lib/live/backup";
 import { useCell } from "@/lib/live/hooks";
 import { useI18n, type I18n } from "@/lib/live/i18n";
 import { useTheme } from "@/lib/live/theme";
@@ -20,8 +20,11 @@ type Progress = { label: string; done?: number } | undefined;
 
 /** What a flow of questions and long steps needs from the screen that starts it. */
 export type FlowTools = Pick<I18n, "t" | "format"> & {
-  /** Covers the screen while `work` runs. If it calls `pace`, a bar shows how far it is. */
-  working: <Value>(label: string, work: (pace: Pace) => Promise<Value>) => Promise<Value>;
+  /** Covers the screen while `work` runs. If it calls `onProgress`, a bar shows how far it is. */
+  working: <Value>(
+    label: string,
+    work: (onProgress: OnProgress) => Promise<Value>,
+  ) => Promise<Value>;
 };
 
 /** Render `progress` anywhere. A flow carries on if its screen goes away. */
@@ -34,8 +37,8 @@ export function useProgress() {
     working(label, work) {
       shown.set({ label });
       // The first rest draws the cover, before any step that cannot be interrupted.
-      return framePace(WORK_MS)(0)
-        .then(() => work(framePace(WORK_MS, (done) => shown.set({ label, done }))))
+      return betweenFrames(WORK_MS)(0)
+        .then(() => work(betweenFrames(WORK_MS, (done) => shown.set({ label, done }))))
         .finally(() => shown.set(undefined));
     },
   };

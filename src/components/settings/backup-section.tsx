@@ -1,11 +1,12 @@
 import { StyleSheet, View } from "react-native";
 
-import { damagedNames } from "@/lib/backup/export";
+import { eraseDamagedText } from "@/lib/backup/damaged-text";
 import { wallClock } from "@/lib/dates";
 import { useCell, useData } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
 import { now } from "@/lib/live/now";
-import { store } from "@/lib/live/services";
+import { services, store } from "@/lib/live/services";
+import { withDamagedText } from "@/lib/store/damage";
 import { describeDocuments } from "@/lib/store/describe";
 
 import { ExportButton } from "../backup/export-button";
@@ -13,9 +14,11 @@ import { shareDamagedText } from "../backup/export-flow";
 import { ImportButton } from "../backup/import-button";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
+import { confirm } from "../ui/dialog";
 import { Notice } from "../ui/notice";
 import { Section } from "../ui/section";
 import { Text } from "../ui/text";
+import { useToastFailure } from "../ui/use-toast-failure";
 
 export function BackupSection() {
   const { t, format } = useI18n();
@@ -49,14 +52,26 @@ function DamagedText() {
   const { t, format } = useI18n();
   const damage = useCell(store, (state) => state.damage);
   const rescued = useCell(store, (state) => state.rescued);
-  const names = damagedNames({ damage, rescued });
+  const toastFailure = useToastFailure();
+  const names = withDamagedText(damage, rescued);
   if (names.length === 0) return null;
+
+  async function erase() {
+    const isSure = await confirm({
+      title: t("storage.eraseTitle"),
+      message: t("backup.noUndo"),
+      action: t("storage.erase"),
+    });
+    if (isSure) toastFailure(await eraseDamagedText(services));
+  }
+
   return (
     <Notice
-      title={t("storage.corruptTitle", { parts: describeDocuments(names, t, format) })}
+      title={t("storage.keptTitle", { parts: describeDocuments(names, t, format) })}
       message={t("settings.damagedText")}
     >
       <Button kind="quiet" label={t("settings.shareDamaged")} onPress={() => shareDamagedText(t)} />
+      <Button kind="quiet" label={t("storage.erase")} onPress={erase} />
     </Notice>
   );
 }

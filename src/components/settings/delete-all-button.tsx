@@ -5,7 +5,7 @@ import { confirmTwice } from "../backup/confirm-twice";
 import { useProgress } from "../backup/use-progress";
 import { Button } from "../ui/button";
 import { tell } from "../ui/tell";
-import { toast } from "../ui/toast";
+import { dismissToast, toast } from "../ui/toast";
 
 export function DeleteAllButton() {
   const { tools, progress } = useProgress();
@@ -17,8 +17,12 @@ export function DeleteAllButton() {
       message: t("settings.deleteAllMeans"),
       action: t("common.delete"),
     };
-    if (!(await confirmTwice(t, question, t("settings.deleteForGood")))) return;
+    const last = { message: t("backup.noUndo"), action: t("settings.deleteForGood") };
+    if (!(await confirmTwice(t, question, last))) return;
+    // An Undo would bring a record back, also one that a write still under way is about to offer.
+    dismissToast();
     const result = await working(t("settings.deleting"), eraseAllData);
+    dismissToast();
     const say = presentTranslator();
     if (result.ok) toast(say("settings.deleted"));
     else await tell(say, say("settings.notDeletedTitle"), say("settings.notDeleted"));

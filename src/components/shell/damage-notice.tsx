@@ -1,31 +1,49 @@
+import { createCell } from "@/lib/cell";
 import { useCell } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
 import { store } from "@/lib/live/services";
+import { damagedNames } from "@/lib/store/damage";
 import { describeDocuments } from "@/lib/store/describe";
 
+import { ImportButton } from "../backup/import-button";
 import { Button } from "../ui/button";
 import { Notice } from "../ui/notice";
+import { useToastFailure } from "../ui/use-toast-failure";
+
+// Nothing may be written over unreadable data, so its notice is back at the next start.
+const dismissed = createCell<readonly string[]>([]);
 
 /** Says which months or lists did not load whole. */
 export function DamageNotice() {
   const { t, format } = useI18n();
+  const toastFailure = useToastFailure();
   const damage = useCell(store, (state) => state.damage);
+  const known = useCell(dismissed, (names) => names);
+  const unreadable = damagedNames(damage, "unreadable");
+  const corrupt = damagedNames(damage, "corrupt");
 
-  return (["unreadable", "corrupt"] as const).map((harm) => {
-    const names = Object.keys(damage).filter((name) => damage[name] === harm);
-    if (names.length === 0) return null;
-    const parts = describeDocuments(names, t, format);
-    return (
-      <Notice
-        key={harm}
-        kind="error"
-        title={t(`storage.${harm}Title`, { parts })}
-        message={t(`storage.${harm}`)}
-      >
-        {harm === "unreadable" && (
+  return (
+    <>
+      {unreadable.some((name) => !known.includes(name)) && (
+        <Notice
+          kind="error"
+          title={t("storage.unreadableTitle", { parts: describeDocuments(unreadable, t, format) })}
+          message={t("storage.unreadable")}
+          onDismiss={() => dismissed.set(unreadable)}
+        >
           <Button kind="quiet" label={t("common.tryAgain")} onPress={store.reread} />
-        )}
-      </Notice>
-    );
-  });
+        </Notice>
+      )}
+      {corrupt.length > 0 && (
+        <Notice
+          kind="error"
+          title={t("storage.corruptTitle", { parts: describeDocuments(corrupt, t, format) })}
+          message={t("storage.corrupt")}
+          onDismiss={() => store.setDamageAside().then(toastFailure)}
+        >
+          <ImportButton kind="quiet" />
+        </Notice>
+      )}
+    </>
+  );
 }

@@ -2,12 +2,13 @@ import { FlashList } from "@shopify/flash-list";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { KEPT_DAYS, listVersions } from "@/lib/diary/versions";
+import { KEPT_DAYS, listImports, listVersions } from "@/lib/diary/versions";
 import { versions } from "@/lib/live/diary";
 import { useData } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
 import { GUTTER } from "@/lib/theme";
 
+import { ImportCard } from "../backup/import-card";
 import { EmptyState } from "../ui/empty-state";
 import { LONG_LIST } from "../ui/long-list";
 import { Text } from "../ui/text";
@@ -16,7 +17,9 @@ import { VersionCard } from "./version-card";
 /** Every earlier version, newest first. */
 export function VersionList() {
   const { t } = useI18n();
-  const listed = listVersions(useData((data) => data.versions));
+  const sets = useData((data) => data.versions);
+  const listed = listVersions(sets);
+  const imports = listImports(sets);
   useEffect(() => void versions.markSeen(), []);
 
   return (
@@ -31,9 +34,14 @@ export function VersionList() {
             {t("versions.title")}
           </Text>
           <Text tone="muted">{t("versions.about", { count: KEPT_DAYS })}</Text>
+          {imports.map((item) => (
+            <ImportCard key={item.setId} listed={item} />
+          ))}
         </View>
       }
-      ListEmptyComponent={<EmptyState sticker="writing" title={t("versions.none")} />}
+      ListEmptyComponent={
+        imports.length > 0 ? null : <EmptyState sticker="writing" title={t("versions.none")} />
+      }
       renderItem={({ item }) => (
         <View style={styles.item}>
           <VersionCard listed={item} />
@@ -45,6 +53,6 @@ export function VersionList() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 88 },
-  header: { gap: 8, paddingBottom: 20 },
+  header: { gap: 12, paddingBottom: 12 },
   item: { paddingBottom: 12 },
 });

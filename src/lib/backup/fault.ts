@@ -24,7 +24,7 @@ const FIELD_CAUSES = [
 type FileCause = "tooLarge" | "empty" | "encoding" | "json" | "otherApp" | "newer";
 type RecordCause = "missing" | "record" | "tooLong" | "repeated";
 
-export type List = "entries" | "tasks" | "calendarPrefs";
+export type List = "entries" | "drafts" | "tasks" | "calendarPrefs";
 
 /** Why a file is not a backup. `position` counts from 1. */
 export type Fault = {

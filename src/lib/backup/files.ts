@@ -12,8 +12,8 @@ export type PickedFile = {
 /** Resolves with false if the user is known to have backed out. */
 export type Deliver = (files: readonly OutgoingFile[]) => Promise<boolean>;
 
-/** The private place that holds the safety copy. */
-export type CopyPlace = {
+/** The private folder that holds the safety copy. */
+export type CopyFolder = {
   /** The day on which the copy was written, if there is one. */
   day: () => Day | undefined;
   read: (day: Day) => Promise<Uint8Array>;
@@ -31,5 +31,5 @@ export type Files = {
   /** Removes what sharing and picking left in the cache. */
   clearCache: () => void;
   /** A browser has none. */
-  copyPlace?: CopyPlace;
+  copyFolder?: CopyFolder;
 };

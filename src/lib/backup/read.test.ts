@@ -4,7 +4,7 @@ import * as fc from "fast-check";
 
 import { entryOf } from "../../../scripts/samples/entries";
 import { taskOf } from "../../../scripts/samples/tasks";
-import { anyContent, backupWith, bytesOf } from "../../../tests/fakes/backups";
+import { anyContent, backupWith, bytesOf, fileWith } from "../../../tests/fakes/backups";
 import { translatorFor } from "../i18n/translate";
 import { describeFault } from "./fault";
 import { SIZE_LIMIT } from "./format";
@@ -16,7 +16,8 @@ const [first, second] = [
   entryOf("2027-01-02", { body: "散歩", mood: 4 }),
 ];
 const task = taskOf({ order: 1 });
-const clean = backupWith({ entries: [first, second], tasks: [task] });
+const draft = { date: first.date, fields: { body: "Half" }, updatedAt: first.updatedAt };
+const clean = fileWith({ entries: [first, second], tasks: [task] });
 const json = JSON.stringify(clean, null, 2);
 
 function withEntry(fields: object) {
@@ -48,7 +49,7 @@ describe("the same backup is read", () => {
       { ...clean, entries: [first, second, { ...first, date: "2027-01-03", summary: " " }] },
     ],
   ])("%s", async (_, file) => {
-    expect(await read(file)).toEqual(clean);
+    expect(await read(file)).toEqual({ ...clean, drafts: {} });
   });
 });
 
@@ -58,7 +59,7 @@ test.each([
   ["an unknown sticker", withEntry({ stickerId: "from-a-later-release" })],
   ["past repeat dates", withTask({ repeatDates: ["2001-01-01"] })],
 ])("%s is kept as it is", async (_, file) => {
-  expect(await read(file)).toEqual(file);
+  expect(await read(file)).toEqual({ ...file, drafts: {} });
 });
 
 test("the last choice for a calendar counts", async () => {
@@ -70,15 +71,18 @@ test("characters that straddle the decoder's steps stay whole", async () => {
   const entries = ["01", "02", "03"].map((day) =>
     entryOf(`2027-01-${day}`, { body: "雪😀".repeat(50_000) }),
   );
-  expect((await read(backupWith({ entries }))).entries).toEqual(entries);
+  expect((await read(fileWith({ entries }))).entries).toEqual(entries);
 });
 
 describe("a file is refused with its cause", () => {
   test.each([
     ["It is empty.", " \r\n"],
     ["It is not JSON, or it was cut short.", json.slice(0, -20)],
-    ["It is not UTF-8 text.", Buffer.from(json, "latin1")],
-    ["It is not UTF-8 text.", Buffer.from(`\ufeff${json}`, "utf16le")],
+    ["was saved in another encoding", Buffer.from(json, "latin1")],
+    ["it is another kind of file", Buffer.from([0xff, 0xd8, 0xff, 0xe0])],
+    ["it is another kind of file", Buffer.from([0x50, 0x4b, 3, 4, 0x9c, 0xed])],
+    ["was cut short", Buffer.from(json).subarray(0, Buffer.from(json).indexOf("散") + 1)],
+    ["It is not whole UTF-8 text", Buffer.from(`\ufeff${json}`, "utf16le")],
     ["It is not from this app", { ...clean, app: "notes" }],
     ["It is not from this app", "null"],
     ["Please update the app.", { app: clean.app, schemaVersion: 2 }],
@@ -86,7 +90,7 @@ describe("a file is refused with its cause", () => {
     ["schemaVersion has an unknown value", { ...clean, schemaVersion: "1" }],
     ["entries must be a list", { ...clean, entries: {} }],
     ["settings must be a JSON object", { ...clean, settings: null }],
-    ["settings.textScale must be 0.85–1.5", backupWith({ settings: { textScale: 2 } })],
+    ["settings.textScale must be 0.85–1.5", fileWith({ settings: { textScale: 2 } })],
     ["entry 1: this record must be a JSON object", { ...clean, entries: [7] }],
     ["entry 2: mood must be 1–5", withEntry({ mood: 6 })],
     ["entry 2: body is missing", withEntry({ body: undefined })],
@@ -97,13 +101,17 @@ describe("a file is refused with its cause", () => {
     ["entry 2: date is the same as an earlier one's", withEntry({ date: first.date })],
     ["entry 2: updatedAt must be an ISO date", withEntry({ updatedAt: "2027-01-02T20:00:00" })],
     ["entry 2: createdAt must be an ISO date", withEntry({ createdAt: "2027-02-30T20:00:00Z" })],
+    ["drafts must be a list", { ...clean, drafts: {} }],
+    ["draft 1: date must be a real date", { ...clean, drafts: [{ ...draft, date: "2027-02-30" }] }],
+    ["draft 1: fields.mood must be 1–5", { ...clean, drafts: [{ ...draft, fields: { mood: 0 } }] }],
+    ["draft 2: date is the same", { ...clean, drafts: [draft, draft] }],
     ["task 1: title must not be empty", withTask({ title: " " })],
     ["task 1: time must be 00:00–23:59", withTask({ time: "25:00" })],
     ["task 1: reminderOffsetMin must be whole minutes", withTask({ reminderOffsetMin: -1 })],
     ["task 2: id is the same as an earlier one's", { ...clean, tasks: [task, task] }],
     [
       "calendar choice 1: visible must be true or false",
-      backupWith({ calendarPrefs: [{ calendarId: "1", visible: 0 }] }),
+      fileWith({ calendarPrefs: [{ calendarId: "1", visible: 0 }] }),
     ],
   ])("%s", async (cause, file) => {
     expect(await read(file)).toContain(cause);

@@ -1,116 +1,145 @@
 import { createCell } from "../cell";
 import { todayOn, type Day } from "../dates";
-import type { Drafts } from "../diary/drafts";
-import { type Entry } from "../records/entry";
-import { entryOn } from "../records/months";
+import { createQueue } from "../queue";
 import { fail, ok, type Result } from "../result";
-import { splitName, type Data } from "../store/documents";
-import type { Services, State, WriteError } from "../store/store";
-import { damagedNames } from "./export";
-import type { CopyPlace } from "./files";
-import { backupOf, type Backup } from "./format";
-import { hasUnreadable, previewImport, putRecords, updateWhole } from "./import";
-import type { Pace } from "./pace";
-import { readBackup } from "./read";
-import { writeBackup } from "./write";
+import { hasUnreadableRecords } from "../store/damage";
+import type { Data } from "../store/data";
+import type { WriteError } from "../store/store";
+import { idsOf, indexOf, readCopy, readIndex, writeCopy, type CopyIndex } from "./copy-file";
+import { heal } from "./damaged-text";
+import type { CopyFolder } from "./files";
+import { backupOf } from "./format";
+import { lostIds, missingIds, presumedRemovals, withLossRestored } from "./loss";
+import type { OnProgress } from "./progress";
+import { isEmpty, putRecords } from "./records";
+import { isSame } from "./replace";
+import { updateWhole, type BackupServices } from "./update-whole";
+
+/** How the copy compares with storage. It is replaced only while it is `none` or `sound`. */
+export type CopyState =
+  /** Not compared yet, or one of the two cannot be read. */
+  | { kind: "unknown" }
+  | { kind: "none" }
+  /** Storage has all that the copy holds, except what the user removed. */
+  | { kind: "sound"; day: Day; fingerprint: string }
+  /** The copy holds `lost` records that storage has lost, and waits to be restored or declined. */
+  | { kind: "offered"; day: Day; lost: number };
 
 export type SafetyCopy = ReturnType<typeof createSafetyCopy>;
 
-/** A daily backup in a private file, for when storage loses what it held. */
-export function createSafetyCopy(services: Services, drafts: Drafts, place: CopyPlace | undefined) {
+/** A daily backup in a private file, for when storage loses what it held. A browser has no folder. */
+export function createSafetyCopy(services: BackupServices, folder: CopyFolder | undefined) {
   const { store, clock } = services;
-  /** The day of the copy that waits to be restored or declined. */
-  const offer = createCell<Day | undefined>(undefined);
-  let queue: Promise<unknown> = Promise.resolve();
+  const state = createCell<CopyState>({ kind: "unknown" });
+  // One job at a time, so that no copy is written behind the back of a restore or an erase.
+  const enqueue = createQueue();
+  let known: { day: Day; index: CopyIndex } | undefined;
 
-  // One at a time, so that no copy is written behind the back of a restore or an erase.
-  function inTurn<Value, Cause>(job: () => Promise<Result<Value, Cause>>) {
-    const result = queue.then(job).catch(() => fail("fileFailed"));
-    queue = result;
-    return result;
+  async function compare(onProgress?: OnProgress): Promise<CopyState> {
+    const day = folder?.day();
+    if (!folder || !day) return { kind: "none" };
+    const { status, damage } = store.get();
+    if (status !== "ready" || hasUnreadableRecords(damage)) return { kind: "unknown" };
+
+    const isFirstLook = known?.day !== day;
+    const index = isFirstLook ? await readIndex(folder, day, onProgress) : known?.index;
+    if (!index) return remove();
+    known = { day, index };
+    if (!store.get().data.removedIds) {
+      const copy = await readCopy(folder, day, onProgress);
+      if (!copy) return remove();
+      await noteRemovals((data) => data.removedIds ?? presumedRemovals(copy, store.get()));
+    }
+    // A kill just after this copy was written leaves the removals of the one before.
+    if (isFirstLook)
+      await noteRemovals((data) => data.removedIds && only(index.ids, data.removedIds));
+    const lost = lostIds(index.ids, store.get().data).length;
+    return lost > 0
+      ? { kind: "offered", day, lost }
+      : { kind: "sound", day, fingerprint: index.fingerprint };
   }
 
-  async function check() {
-    const state = store.get();
-    const isLost = state.damage.device !== "unreadable" && hasLostData(state);
-    offer.set(isLost ? place?.day() : undefined);
-
-    const known = state.data.device.safetyCopy;
-    const unread = Object.keys(state.damage).filter(
-      (name) =>
-        state.damage[name] === "unreadable" && isRecords(name) && !known?.unread?.includes(name),
-    );
-    if (known && unread.length > 0)
-      await note({ ...known, unread: [...(known.unread ?? []), ...unread] });
+  async function check(onProgress?: OnProgress) {
+    state.set(await compare(onProgress));
     return ok(undefined);
   }
 
-  async function keep(pace?: Pace): Promise<Result<undefined, WriteError>> {
-    const state = store.get();
-    if (!place || state.status !== "ready" || hasUnreadable(state)) return ok(undefined);
-    const [today, copiedOn] = [todayOn(clock), place.day()];
-    if (copiedOn === today || (copiedOn && hasLostData(state))) return ok(undefined);
+  async function renew(onProgress?: OnProgress): Promise<Result<undefined, WriteError>> {
+    await check(onProgress);
+    const [present, today] = [state.get(), todayOn(clock)];
+    const isDue = present.kind === "none" || (present.kind === "sound" && present.day !== today);
+    const { status, damage, data } = store.get();
+    if (!folder || !isDue || status !== "ready" || hasUnreadableRecords(damage))
+      return ok(undefined);
 
-    const backup = backupOf(state.data, clock.now());
-    if (backup.entries.length + backup.tasks.length === 0) return decline();
-    const fingerprint = fingerprintOf(backup);
-    if (copiedOn && fingerprint === state.data.device.safetyCopy?.fingerprint) return ok(undefined);
+    const backup = backupOf(data, clock.now());
+    if (isEmpty(backup)) return decline();
+    const index = indexOf(backup);
+    if (present.kind === "sound" && present.fingerprint === index.fingerprint) return ok(undefined);
 
-    const knownDamage = damagedRecords(state);
-    if (hasLostData(state)) {
-      const claimed = await note({ knownDamage });
-      if (!claimed.ok) return claimed;
-    }
-    place.write(today, await writeBackup(backup, pace));
-    return note({ knownDamage, fingerprint });
+    await writeCopy(folder, today, backup, onProgress);
+    known = { day: today, index };
+    state.set({ kind: "sound", day: today, fingerprint: index.fingerprint });
+    // Whatever the new copy holds and storage lacks, the user removed while it was being written.
+    return noteRemovals((latest) => missingIds(index.ids, latest));
   }
 
-  function note(safetyCopy: Data["device"]["safetyCopy"]) {
-    return store.update((next) => {
-      next.device.safetyCopy = safetyCopy;
+  function noteRemovals(idsFor: (data: Data) => Data["removedIds"]) {
+    return store.update((next, saved) => {
+      const ids = idsFor(saved);
+      if (!isSame(ids, saved.removedIds)) next.removedIds = ids;
       return ok(undefined);
     });
   }
 
-  /** Merges the copy in. It gives the days whose newer writing was kept as a draft. */
-  async function restore(pace?: Pace): Promise<Result<Day[], WriteError | "fileFailed">> {
-    const copiedOn = place?.day();
-    const copy = place && copiedOn && (await readBackup(await place.read(copiedOn), pace));
-    if (!copy || !copy.ok) return fail("fileFailed");
-    const backup = copy.value;
-    await store.reread();
+  async function restore(
+    onProgress?: OnProgress,
+  ): Promise<Result<Day[], WriteError | "fileFailed">> {
+    const day = folder?.day();
+    const copy = folder && day && (await readCopy(folder, day, onProgress));
+    if (!copy) return fail("fileFailed");
 
-    // A day written again after the loss must neither hide the lost entry nor be lost itself.
-    const rewritten = rewrittenDays(store.get().data, backup);
-    await drafts.leave();
-
-    const result = await updateWhole(services, (next, saved) => {
-      const preview = previewImport(without(saved, rewritten), backup, "merge");
-      putRecords(next, saved, preview, services.newId);
-      if (!saved.device.safetyCopy) {
-        next.settings = backup.settings;
-        next.calendarPrefs = backup.calendarPrefs;
-      }
-      next.device.safetyCopy = { knownDamage: damagedRecords(store.get()) };
+    const written = await updateWhole(services, (next, saved, intent) => {
+      const { records, setAside, twiceWritten } = withLossRestored(saved, copy);
+      Object.assign(intent, { cause: "restore", setAside });
+      putRecords(next, saved, records);
+      if (!store.isStored("settings")) next.settings = copy.settings;
+      if (!store.isStored("calendarPrefs")) next.calendarPrefs = copy.calendarPrefs;
+      // A lost record that has joined another, or become a version, is not to be offered again.
+      const restored = new Set(idsOf(records));
+      next.removedIds = idsOf(copy).filter((id) => !restored.has(id));
+      return { saved, twiceWritten };
     });
-    if (!result.ok) return result;
-    offer.set(undefined);
-    return ok(rewritten.map(({ date }) => date));
+    if (!written.ok) return written;
+    await heal(store, written.value.saved);
+    await check();
+    return ok(written.value.twiceWritten);
+  }
+
+  function remove(): CopyState {
+    folder?.remove();
+    known = undefined;
+    return { kind: "none" };
   }
 
   async function decline() {
-    place?.remove();
-    offer.set(undefined);
+    state.set(remove());
     return ok(undefined);
   }
 
+  function inTurn<Value, Cause>(job: () => Promise<Result<Value, Cause>>) {
+    return enqueue(job).catch(() => fail("fileFailed"));
+  }
+
   return {
-    offer,
-    /** Offers the copy if storage has lost something since it was made. */
-    check: () => inTurn(check),
-    /** Writes today's copy if it is due and nothing speaks against replacing the last. */
-    keep: (pace?: Pace) => inTurn(() => keep(pace)),
-    restore: (pace?: Pace) => inTurn(() => restore(pace)),
+    get: state.get,
+    subscribe: state.subscribe,
+    /** Compares the copy with storage. */
+    check: (onProgress?: OnProgress) => inTurn(() => check(onProgress)),
+    /** Compares, and writes today's copy if the last one is older, differs and holds nothing lost. */
+    renew: (onProgress?: OnProgress) => inTurn(() => renew(onProgress)),
+    /** Brings back what was lost. It gives the days that now have a second text as an earlier version. */
+    restore: (onProgress?: OnProgress) => inTurn(() => restore(onProgress)),
     decline: () => inTurn(decline),
     /** Removes the copy first, so that a kill during `erase` leaves nothing to come back. */
     removeThen: <Cause>(erase: () => Promise<Result<undefined, Cause>>) =>
@@ -118,49 +147,7 @@ export function createSafetyCopy(services: Services, drafts: Drafts, place: Copy
   };
 }
 
-/** Storage has forgotten the copy or a document, or has damage that the copy may predate. */
-function hasLostData(state: State): boolean {
-  const known = state.data.device.safetyCopy;
-  return (
-    !known ||
-    damagedRecords(state).some((name) => !known.knownDamage.includes(name)) ||
-    (known.unread ?? []).some((name) => hasVanished(state, name))
-  );
-}
-
-function hasVanished({ data, damage }: State, name: string): boolean {
-  const { section, key } = splitName(name);
-  return !damage[name] && !(key in (section === "entries" ? data.entries : data.tasks));
-}
-
-function damagedRecords(state: State): string[] {
-  return damagedNames(state).filter(isRecords);
-}
-
-function isRecords(name: string): boolean {
-  return ["entries", "tasks"].includes(splitName(name).section);
-}
-
-/** Every save moves an `updatedAt`, and every delete takes one away. */
-function fingerprintOf({ entries, tasks, calendarPrefs, settings }: Backup): string {
-  const stamps = [entries, tasks].map((records) => [
-    records.length,
-    records.reduce((sum, { updatedAt }) => (sum + Date.parse(updatedAt)) % 2 ** 48, 0),
-  ]);
-  return JSON.stringify([stamps, calendarPrefs, settings]);
-}
-
-function rewrittenDays({ entries }: Data, backup: Backup): Entry[] {
-  return backup.entries.flatMap((lost) => {
-    const own = entryOn(entries, lost.date);
-    return own && own.id !== lost.id ? [own] : [];
-  });
-}
-
-function without(data: Data, entries: readonly Entry[]): Data {
-  const months = Object.entries(data.entries).map(([month, list]) => [
-    month,
-    list.filter((entry) => !entries.includes(entry)),
-  ]);
-  return { ...data, entries: Object.fromEntries(months) };
+function only(held: readonly string[], ids: readonly string[]): string[] {
+  const wanted = new Set(held);
+  return ids.filter((id) => wanted.has(id));
 }

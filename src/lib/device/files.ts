@@ -3,11 +3,12 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
-import type { CopyPlace, Files, OutgoingFile, PickedFile } from "../backup/files";
+import type { CopyFolder, Files, OutgoingFile, PickedFile } from "../backup/files";
 import { isDay } from "../dates";
+import { withSystemPrompt } from "./system-prompt";
 
 const EXPORTS = "exports";
-// expo-document-picker copies each picked file here and never removes it.
+// On Android expo-document-picker copies each picked file here and never removes it.
 const PICKED = "DocumentPicker";
 // The iOS build keeps the folder of this name out of iCloud backups.
 const SAFETY_COPY = "safety-copy";
@@ -15,16 +16,16 @@ const SAFETY_COPY = "safety-copy";
 let isPicking = false;
 
 // A move that overwrites deletes its target first, so each copy takes a new name: its day.
-const copyPlace: CopyPlace = {
+const copyFolder: CopyFolder = {
   day: () =>
     copyFiles()
       .map(({ name }) => name.replace(/\.json$/, ""))
       .filter(isDay)
       .sort()
       .at(-1),
-  read: (day) => new File(copyFolder(), `${day}.json`).bytes(),
+  read: (day) => new File(safetyCopyFolder(), `${day}.json`).bytes(),
   write(day, bytes) {
-    const file = writeInto(copyFolder(), "next.tmp", bytes);
+    const file = writeInto(safetyCopyFolder(), "next.tmp", bytes);
     file.rename(`${day}.json`);
     for (const other of copyFiles()) if (other.name !== `${day}.json`) other.delete();
   },
@@ -38,24 +39,27 @@ export const deviceFiles: Files = {
   pick,
   clearCache() {
     for (const name of [EXPORTS, PICKED]) removeIfThere(new Directory(Paths.cache, name));
+    if (Platform.OS === "ios") pickerInboxes().forEach(removeIfThere);
   },
-  copyPlace,
+  copyFolder,
 };
 
 // The file stays until the next start: the receiving app may read it after the sheet has closed.
 async function share(files: readonly OutgoingFile[]): Promise<boolean> {
   for (const { name, mimeType, bytes } of files) {
     const { uri } = writeInto(new Directory(Paths.cache, EXPORTS), name, bytes);
-    await shareAsync(uri, { mimeType, dialogTitle: name });
+    await withSystemPrompt(() => shareAsync(uri, { mimeType, dialogTitle: name }));
   }
   // Neither platform tells a cancelled sheet from a used one.
   return true;
 }
 
 async function saveToFolder(files: readonly OutgoingFile[]): Promise<boolean> {
-  const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
-    if (error.code !== "ERR_PICKER_CANCELLED") throw error;
-  });
+  const folder = await withSystemPrompt(() => Directory.pickDirectoryAsync()).catch(
+    (error: { code?: string }) => {
+      if (error.code !== "ERR_PICKER_CANCELLED") throw error;
+    },
+  );
   if (!folder) return false;
   for (const { name, mimeType, bytes } of files) fill(folder.createFile(name, mimeType), bytes);
   return true;
@@ -65,19 +69,32 @@ async function pick(): Promise<PickedFile | undefined> {
   // A second pick throws while the first is open, as after a double tap.
   if (isPicking) return undefined;
   isPicking = true;
-  // Android's providers label JSON in many ways, so no type is ruled out.
-  const { assets } = await getDocumentAsync({ type: "*/*" }).finally(() => (isPicking = false));
+  const options = {
+    // Android's providers label JSON in many ways, so no type is ruled out.
+    type: "*/*",
+    // The iOS picker has made a copy already, and would leave it behind after making a second.
+    copyToCacheDirectory: Platform.OS !== "ios",
+  };
+  const { assets } = await withSystemPrompt(() => getDocumentAsync(options)).finally(
+    () => (isPicking = false),
+  );
   if (!assets?.[0]) return undefined;
   const file = new File(assets[0].uri);
   return { size: file.size, read: () => file.bytes(), discard: () => removeIfThere(file) };
 }
 
-function copyFolder(): Directory {
+/** Where iOS puts its copy of a picked file. */
+function pickerInboxes(): (File | Directory)[] {
+  const temporary = new Directory(Paths.document.parentDirectory, "tmp");
+  return temporary.exists ? temporary.list().filter(({ name }) => name.endsWith("-Inbox")) : [];
+}
+
+function safetyCopyFolder(): Directory {
   return new Directory(Paths.document, SAFETY_COPY);
 }
 
 function copyFiles(): (File | Directory)[] {
-  const folder = copyFolder();
+  const folder = safetyCopyFolder();
   return folder.exists ? folder.list() : [];
 }
 

@@ -4,6 +4,7 @@ import {
   holdsWriting,
   isImport,
   setsInOrder,
+  type ImportUndo,
   type Version,
   type VersionSet,
   type VersionSets,
@@ -30,6 +31,15 @@ export function listVersions(sets: VersionSets, date?: Day): ListedVersion[] {
           version,
         })),
     );
+}
+
+export type ListedImport = { setId: string; set: VersionSet; undo: ImportUndo };
+
+/** The imports that can still be undone, newest first. */
+export function listImports(sets: VersionSets): ListedImport[] {
+  return setsInOrder(sets)
+    .reverse()
+    .flatMap(([setId, set]) => (set.undo ? [{ setId, set, undo: set.undo }] : []));
 }
 
 export function createVersions({ store, clock }: Services) {

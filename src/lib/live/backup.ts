@@ -1,12 +1,12 @@
 import { eraseEverything } from "../backup/erase";
-import type { Pace } from "../backup/pace";
+import type { OnProgress } from "../backup/progress";
 import { createSafetyCopy } from "../backup/safety-copy";
-import { createCell } from "../cell";
+import { createCell, watchInputs } from "../cell";
 import { stampOf } from "../dates";
 import { deviceFiles } from "../device/files";
 import { deviceNotifier } from "../device/notifier";
 import { ok } from "../result";
-import { drafts } from "./diary";
+import { drafts, writing } from "./diary";
 import { foregrounds } from "./now";
 import { services, store } from "./services";
 
@@ -15,13 +15,15 @@ const QUIET_MS = 5000;
 const FRAME_MS = 12;
 
 export const files = deviceFiles;
-export const safetyCopy = createSafetyCopy(services, drafts, files.copyPlace);
+export const backupServices = { ...services, drafts };
+export const safetyCopy = createSafetyCopy(backupServices, files.copyFolder);
 
 /** Counts the times that all data was deleted, so that screens can forget what was typed in them. */
 export const erasures = createCell(0);
 
 export function eraseAllData() {
   erasures.set(erasures.get() + 1);
+  writing.day.turnOver();
   // A delivered reminder still shows its task's title.
   deviceNotifier.clearDelivered().catch(() => undefined);
   return eraseEverything(store, drafts, safetyCopy, files);
@@ -34,8 +36,8 @@ export function dismissBackupBanner() {
   });
 }
 
-/** A pace that works for `workMs` at a stretch, then reports and lets a frame be drawn. */
-export function framePace(workMs: number, report?: (done: number) => void): Pace {
+/** Lets long work run for `workMs` at a stretch, then reports and lets a frame be drawn. */
+export function betweenFrames(workMs: number, report?: (done: number) => void): OnProgress {
   let restAt = -Infinity;
   return async (done) => {
     if (performance.now() < restAt) return;
@@ -47,22 +49,23 @@ export function framePace(workMs: number, report?: (done: number) => void): Pace
 
 /** Clears the last run's files from the cache, and offers and renews the safety copy. */
 export function startBackupCare(): () => void {
-  let { damage } = store.get();
   let hasFailed = false;
   let quiet: ReturnType<typeof setTimeout> | undefined;
 
-  async function keepCopy() {
-    hasFailed = !(await safetyCopy.keep(framePace(FRAME_MS))).ok;
+  async function renewCopy() {
+    hasFailed = !(await safetyCopy.renew(betweenFrames(FRAME_MS))).ok;
   }
 
   function waitForQuiet() {
     clearTimeout(quiet);
     // On a full disk, trying again after every save would only slow the app.
-    if (!hasFailed) quiet = setTimeout(keepCopy, QUIET_MS);
+    if (!hasFailed) quiet = setTimeout(renewCopy, QUIET_MS);
   }
 
   const soon = setTimeout(() => {
-    void safetyCopy.check();
+    stops.push(
+      watchInputs([store], inputsOfOffer, () => safetyCopy.check(betweenFrames(FRAME_MS))),
+    );
     waitForQuiet();
     try {
       files.clearCache();
@@ -71,11 +74,7 @@ export function startBackupCare(): () => void {
     }
   });
   const stops = [
-    store.subscribe(() => {
-      if (damage !== store.get().damage) void safetyCopy.check();
-      damage = store.get().damage;
-      waitForQuiet();
-    }),
+    store.subscribe(waitForQuiet),
     foregrounds.subscribe(() => {
       hasFailed = false;
       waitForQuiet();
@@ -87,4 +86,11 @@ export function startBackupCare(): () => void {
     clearTimeout(quiet);
     for (const stop of stops) stop();
   };
+}
+
+// A loss shows only when storage is read, but an import can end one at any time.
+function inputsOfOffer(): unknown[] {
+  const { damage, data } = store.get();
+  const isOffered = safetyCopy.get().kind === "offered";
+  return [damage, isOffered && data.entries, isOffered && data.tasks];
 }

@@ -51,19 +51,6 @@ export const DeviceNotesSchema = v.object({
   writingReminderTime: v.optional(TimeSchema),
   wasWritingReminderOffered: v.optional(v.boolean()),
   settledRescues: v.optional(SettledRescuesSchema),
-  /** Documents whose damaged text has been shared, so exports no longer warn of them. */
-  sharedDamage: v.optional(v.array(v.string())),
-  /** Stored before the first safety copy, so a copy without it has outlived its storage. */
-  safetyCopy: v.optional(
-    v.object({
-      /** Documents that were already damaged when the copy was made or restored. */
-      knownDamage: v.array(v.string()),
-      /** Documents whose read has thrown since. iOS then drops their keys, leaving no other trace. */
-      unread: v.optional(v.array(v.string())),
-      /** Tells whether anything has changed since the copy. */
-      fingerprint: v.optional(v.string()),
-    }),
-  ),
 });
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;

@@ -114,14 +114,22 @@ export async function openDisk(storage: Storage) {
     }
   }
 
+  async function removeRescues(): Promise<void> {
+    for (const { key } of [...rescues]) {
+      await storage.removeItem(key);
+      rescues.shift();
+    }
+  }
+
   return {
     names: () => [...places.keys()],
-    rescuedNames: () => [...new Set(rescues.map(({ name }) => name))],
+    rescuedNames: () => rescues.map(({ name }) => name),
     readRescued: (name: string) =>
       readKeys(rescues.filter((copy) => copy.name === name).map(({ key }) => key)),
     read,
     write,
     rescue,
+    removeRescues,
   };
 }
 

@@ -4,6 +4,7 @@ import type { Translate } from "../i18n/translate";
 import { splitName } from "./documents";
 
 const NAMED = 4;
+const SECTIONS = ["entries", "tasks", "drafts", "versions", "calendarPrefs", "removedIds"] as const;
 
 /** Document names in the user's words, such as "March 2026, tasks". */
 export function describeDocuments(names: readonly string[], t: Translate, format: Format): string {
@@ -14,8 +15,5 @@ export function describeDocuments(names: readonly string[], t: Translate, format
 function describe(name: string, t: Translate, format: Format): string {
   const { section, key } = splitName(name);
   if (section === "entries" && isDay(`${key}-01`)) return format.month(key);
-  if (section === "tasks" || section === "drafts" || section === "calendarPrefs") {
-    return t(`storage.${section}`);
-  }
-  return t("storage.settings");
+  return t(`storage.${SECTIONS.find((known) => known === section) ?? "settings"}`);
 }

@@ -5,12 +5,13 @@ import { stampOf } from "../dates";
 import type { Clock, Storage } from "../ports";
 import { createQueue } from "../queue";
 import type { Settings } from "../records/settings";
-import type { VersionCause } from "../records/version";
+import { holdsWriting } from "../records/version";
 import { fail, ok, type Result } from "../result";
-import { eraseDisk, isFullDisk, openDisk, type Disk } from "../storage/disk";
-import type { Damage } from "./damage";
+import { eraseDisk, isFullDisk, openDisk, type Changes, type Disk } from "../storage/disk";
+import { commit } from "./commit";
+import { damagedNames, type Loaded } from "./damage";
 import { emptyData, type Data } from "./data";
-import { changesBetween } from "./documents";
+import { changesBetween, type Section } from "./documents";
 import {
   blankIntent,
   displacedVersions,
@@ -20,17 +21,13 @@ import {
 } from "./keep-versions";
 import { loadDocuments } from "./load";
 import { withRemovalsNoted } from "./removed-ids";
-import { routesBetween } from "./room";
+import { createRepair, type Repair } from "./repair";
 
 export type WriteError = "storageFull" | "writeFailed" | "unreadable" | "newerData";
 
-export type State = {
+export type State = Loaded & {
   /** `failed`: storage could not be listed. `newer`: a later release wrote it. Neither writes. */
   status: "loading" | "ready" | "failed" | "newer";
-  data: Data;
-  damage: Damage;
-  /** Documents whose corrupt text was copied aside before a save replaced it. */
-  rescued: readonly string[];
 };
 
 /** Changes `next`, an immer draft, and reads from `saved`. It may run twice. A failure writes nothing. */
@@ -61,14 +58,15 @@ const { produce } = new Immer({ autoFreeze: false });
 export function createStore({ storage, clock, newId, defaults, mayGoWithoutVersion }: Ports) {
   const state = createCell(blank("loading"));
   const enqueue = createQueue();
-  let disk: Disk | undefined;
+  let opened: { disk: Disk; repair: Repair } | undefined;
 
   function blank(status: State["status"]): State {
     return { status, data: emptyData(defaults()), damage: {}, rescued: [] };
   }
 
   async function load(): Promise<void> {
-    disk = await openDisk(storage).catch(() => undefined);
+    const disk = await openDisk(storage).catch(() => undefined);
+    opened = disk && { disk, repair: createRepair(state, disk) };
     if (!disk) return state.set(blank("failed"));
     await readInto({ ...blank("ready"), rescued: disk.rescuedNames() }, disk, disk.names());
   }
@@ -89,10 +87,6 @@ export function createStore({ storage, clock, newId, defaults, mayGoWithoutVersi
     });
   }
 
-  function unreadable(names: Iterable<string>): string[] {
-    return [...names].filter((name) => state.get().damage[name] === "unreadable");
-  }
-
   /** The one path of every write, so that none can displace words without keeping them. */
   async function apply<Value, Cause>(
     recipe: Recipe<Value, Cause>,
@@ -100,7 +94,8 @@ export function createStore({ storage, clock, newId, defaults, mayGoWithoutVersi
   ): Promise<Result<Value, Cause | WriteError> | "noRoomForVersion"> {
     const { status, data: saved } = state.get();
     if (status === "newer") return fail("newerData");
-    if (!disk) return fail("unreadable");
+    if (!opened) return fail("unreadable");
+    const { disk, repair } = opened;
 
     const intent = blankIntent();
     let result: Result<Value, Cause | WriteError> = fail("writeFailed");
@@ -110,73 +105,47 @@ export function createStore({ storage, clock, newId, defaults, mayGoWithoutVersi
     if (!result.ok) return result;
 
     const data = withRemovalsNoted(saved, withoutSpentDrafts(saved, made));
-    const displaced = keepsVersions ? displacedVersions(saved, data, intent) : [];
-    if (displaced.length > 0) {
-      const set = versionSetOf(saved, displaced, intent.cause, stampOf(clock.now()));
-      data.versions = { ...data.versions, [newId()]: set };
-    }
+    const set = keepsVersions ? setToKeep(saved, data, intent) : undefined;
+    if (set) data.versions = { ...data.versions, [newId()]: set };
     const changes = changesBetween(saved, data);
     if (changes.size === 0) return result;
 
     // A document is never replaced unread: read it now, and decide again with what it holds.
-    const unread = unreadable(changes.keys());
+    const unread = repair.unread(changes.keys());
     if (unread.some((name) => reread.includes(name))) return fail("unreadable");
     if (unread.length > 0) {
       await readInto(state.get(), disk, unread);
       return apply(recipe, { keepsVersions, reread: [...reread, ...unread] });
     }
 
-    const error = await commit(disk, saved, data, intent.cause);
-    if (error !== "storageFull" || displaced.length === 0) return error ? fail(error) : result;
+    async function write(documents: Changes): Promise<void> {
+      await repair.rescue(documents.keys());
+      await disk.write(documents);
+    }
+    const { stored, error } = await commit(write, saved, data, intent.cause);
+    if (stored !== saved) state.set({ ...state.get(), data: stored });
+    if (error !== "storageFull" || !set) return error ? fail(error) : result;
     // Nobody is interrupted in mid-sentence about what they have just typed over.
-    return intent.cause === "typing" ? apply(recipe, { keepsVersions: false }) : "noRoomForVersion";
+    const mustAsk = intent.cause !== "typing" && holdsWriting(set);
+    return mustAsk ? "noRoomForVersion" : apply(recipe, { keepsVersions: false });
   }
 
-  /** Tries each route until one fits. A route that fails is walked back. */
-  async function commit(to: Disk, saved: Data, next: Data, cause: VersionCause) {
-    let written = saved;
-    async function write(data: Data): Promise<void> {
-      const changes = changesBetween(written, data);
-      await rescue(to, changes.keys());
-      if (changes.size > 0) await to.write(changes);
-      written = data;
-    }
-
-    async function follow(route: readonly Data[]): Promise<boolean> {
-      const passed: Data[] = [];
-      try {
-        for (const data of route) {
-          const from = written;
-          await write(data);
-          passed.unshift(from);
-        }
-        return true;
-      } catch (error) {
-        for (const data of passed) await write(data);
-        if (isFullDisk(error)) return false;
-        throw error;
-      }
-    }
-
-    try {
-      for (const route of routesBetween(saved, next, cause)) {
-        if (await follow(route)) return undefined;
-      }
-      return "storageFull";
-    } catch {
-      return "writeFailed";
-    } finally {
-      if (written !== saved) state.set({ ...state.get(), data: written });
-    }
+  function setToKeep(saved: Data, next: Data, intent: Intent) {
+    const { cause, undo } = intent;
+    const displaced = displacedVersions(saved, next, intent);
+    if (displaced.length === 0 && !undo) return undefined;
+    const set = versionSetOf(saved, displaced, cause, stampOf(clock.now()));
+    return undo ? { ...set, undo } : set;
   }
 
-  async function rescue(from: Disk, names: Iterable<string>): Promise<void> {
-    for (const name of names) {
-      const { [name]: kind, ...damage } = state.get().damage;
-      if (kind !== "corrupt") continue;
-      await from.rescue(name);
-      state.set({ ...state.get(), damage, rescued: from.rescuedNames() });
-    }
+  function repairing(job: (repair: Repair) => Promise<void>) {
+    return enqueue(async (): Promise<Result<undefined, WriteError>> => {
+      if (!opened || state.get().status !== "ready") return fail("unreadable");
+      return job(opened.repair).then(
+        () => ok(undefined),
+        (error: unknown) => fail(isFullDisk(error) ? "storageFull" : "writeFailed"),
+      );
+    });
   }
 
   return {
@@ -202,27 +171,23 @@ export function createStore({ storage, clock, newId, defaults, mayGoWithoutVersi
     /** Tries again to read the documents whose read threw. */
     reread(): Promise<void> {
       return enqueue(async () => {
-        const names = unreadable(Object.keys(state.get().damage));
-        if (disk && names.length > 0) await readInto(state.get(), disk, names);
+        const names = damagedNames(state.get().damage, "unreadable");
+        if (opened && names.length > 0) await readInto(state.get(), opened.disk, names);
       });
     },
 
-    /** The raw text of every corrupt or rescued document. Rejects if storage cannot be read. */
-    damagedText(): Promise<{ name: string; text: string }[]> {
-      return enqueue(async () => {
-        const { damage, rescued } = state.get();
-        const texts: { name: string; text: string }[] = [];
-        if (!disk) return texts;
-        for (const name of rescued) {
-          texts.push({ name, text: (await disk.readRescued(name)).join("\n") });
-        }
-        for (const name in damage) {
-          if (damage[name] !== "corrupt") continue;
-          texts.push({ name, text: (await disk.read(name)).join("\n") });
-        }
-        return texts;
-      });
+    /** Whether these came from storage, and are not the defaults that stand in for them. */
+    isStored(section: Extract<Section, "settings" | "calendarPrefs">): boolean {
+      return state.get().damage[section] !== "corrupt" && !!opened?.disk.names().includes(section);
     },
+
+    /** The raw text of every corrupt or rescued document. Rejects if storage cannot be read. */
+    damagedText: () => enqueue(() => opened?.repair.text() ?? []),
+
+    /** Copies the text of these corrupt documents, or of all, aside and stores what was sound. */
+    setDamageAside: (names?: readonly string[]) => repairing((repair) => repair.setAside(names)),
+
+    eraseDamagedText: () => repairing((repair) => repair.eraseText()),
 
     /** Removes everything, rescue copies and unreadable documents too, or nothing. */
     erase(): Promise<Result<undefined, WriteError>> {

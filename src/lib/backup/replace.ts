@@ -1,0 +1,38 @@
+import type { Task } from "../records/task";
+import { byDate, byId, type Records } from "./records";
+
+/** The file's records. One that the device has already stays the same object, and is not written. */
+export function replaceRecords(local: Records, file: Records): Records {
+  const [entries, tasks] = [byDate(local.entries), byId(local.tasks)];
+  const drafts = Object.entries(file.drafts).map(([date, draft]) => [
+    date,
+    ownIfSame(local.drafts[date], draft),
+  ]);
+  return {
+    entries: file.entries.map((entry) => ownIfSame(entries.get(entry.date), entry)),
+    drafts: Object.fromEntries(drafts),
+    tasks: file.tasks.map((task) => ownIfSame(tasks.get(task.id), task, DERIVED)),
+  };
+}
+
+// These follow from the rest of a task and from the device, which keeps them right.
+const DERIVED: readonly (keyof Task)[] = ["reminderAt", "notificationId"];
+
+function ownIfSame<Item extends object>(
+  own: Item | undefined,
+  other: Item,
+  ignored: readonly (keyof Item)[] = [],
+): Item {
+  if (!own) return other;
+  for (const field in { ...own, ...other }) {
+    if (!ignored.includes(field) && !isSame(own[field], other[field])) return other;
+  }
+  return own;
+}
+
+/** For values that can be stored, which are the same if their JSON is. */
+export function isSame(one: unknown, other: unknown): boolean {
+  return (
+    one === other || (typeof one === "object" && JSON.stringify(one) === JSON.stringify(other))
+  );
+}
