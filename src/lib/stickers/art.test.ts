@@ -22,8 +22,11 @@ test.each(["", "constructor", "__proto__", "emoji:", "emoji:🦔🦔", '"/><scri
   },
 );
 
-test("an emoji lies on a blank white badge", () => {
-  expect(stickerLayers("emoji:🦔").map((layer) => layer.fill)).toEqual(["#ffffff"]);
+test("an emoji lies on a blank white badge, whose last shape has no stroke", () => {
+  expect(stickerLayers("emoji:🦔")).toMatchObject([
+    { fill: "#ffffff" },
+    { fill: "#ffffff", stroke: "none" },
+  ]);
   expect(stickerSvg("emoji:🦔")).toBe(badgeSvg());
 });
 

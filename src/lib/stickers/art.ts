@@ -10,7 +10,11 @@ export const EMOJI_SCALE = 0.52;
 
 const DRAWINGS = new Map<string, Drawing>(Object.entries(generated));
 
-const BADGE: Drawing = { edge: "M32 4a28 28 0 0 0 0 56 28 28 0 0 0 0-56z", layers: [] };
+const BADGE: Drawing = {
+  edge: "M32 4a28 28 0 0 0 0 56 28 28 0 0 0 0-56z",
+  // On Android, react-native-svg draws an emoji with the last shape's paint, which must not be a stroke.
+  layers: [{ d: "M24 24h16v16H24z", fill: "#ffffff", stroke: "none", strokeWidth: 0 }],
+};
 
 // A blank sticker with a lifted corner, for an id from a newer version of the app.
 const PLACEHOLDER: Drawing = {
