@@ -15,7 +15,7 @@ const GROUPS = [1, 3, 4, 5, 6, 7];
 // Feelings, where Unicode's keywords mislead ("face with tears of joy"), and emoji that it names
 // by their shape.
 const CHOSEN: Partial<Record<StickerId, string>> = {
-  happy: "😀 😃 😄 😁 😆 😂 🤣 😊 ☺ 🙂 😋 😎 😸 😺 😹 👍",
+  happy: "😀 😃 😄 😁 😆 😂 🤣 😊 ☺ 🙂 😋 😎 😸 😺 😹 👍 😛 😜 😝 🤪 🤭 😉 😇 🤗 🤠",
   calm: "😌 🪷",
   love: "🥰 😍 😘 😻 ❤ 🩷 🧡 💛 💚 💙 💜 💕 💞 💓 💗 💖 💘 💝 💋 💏 💑 🫶 💌 🌹",
   excited: "🤩 🙌 🌟 ✨",

@@ -100,7 +100,15 @@ function Row({ offers: { suggested, padding }, chosen, onChoose, onShowAll, onHo
 
 const useStyles = themedStyles((palette) => ({
   row: { flexDirection: "row", alignItems: "center" },
-  strip: { flexDirection: "row", borderRadius: RADIUS.card, backgroundColor: palette.wash },
+  strip: {
+    flexDirection: "row",
+    // The border lies outside, so that the row keeps its size.
+    margin: -1,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    borderColor: palette.hairline,
+    backgroundColor: palette.well,
+  },
   // As tall as a full-sized sticker, so that the row keeps its height.
   offer: { flex: 1, minHeight: FULL_SIZE + 7, justifyContent: "center" },
   all: { minWidth: TOUCH, paddingHorizontal: 4 },

@@ -78,18 +78,17 @@ export function readCues(text: string, language: Language): Cue[] {
   ];
 }
 
-/** Without a second match of the same words, and without the "awful" of "awful good". */
+/** The heaviest match of each word for each sticker, without the "awful" of "awful good". */
 function withoutEchoes(mentions: Mention[]): Mention[] {
-  return mentions.filter((one, index) => {
-    const next = mentions[index + 1];
-    if (!next) return true;
-    const isRepeat = next.start === one.start && next.id === one.id && next.weight >= one.weight;
-    const isIntensifier =
-      one.id === "sad" &&
-      one.weight < WEIGHT.decisive &&
-      next.start === one.start + 1 &&
-      isGlad(next);
-    return !isRepeat && !isIntensifier;
+  const heaviest = new Map<string, Mention>();
+  for (const one of mentions) {
+    const key = `${one.start} ${one.id}`;
+    if (one.weight > (heaviest.get(key)?.weight ?? 0)) heaviest.set(key, one);
+  }
+  return [...heaviest.values()].filter((one, index, all) => {
+    const next = all[index + 1];
+    const isBeforeGlad = next?.start === one.start + 1 && isGlad(next);
+    return !(isBeforeGlad && one.id === "sad" && one.weight < WEIGHT.decisive);
   });
 }
 
@@ -156,15 +155,15 @@ function isGlad({ id }: Cue): boolean {
 }
 
 function isAlone({ start, end }: Pick<Match, "start" | "end">, tokens: string[]): boolean {
-  return endsClause(tokens[start - 1] ?? "") && endsClause(tokens[end + 1] ?? ".");
+  return endsClause(tokens[start - 1] ?? "") && endsClause(tokens[end + 1] ?? "");
 }
 
 /** An emoji speaks for the drawing that it means or, if there is none, for itself. */
 function emojiCues(text: string): Cue[] {
-  return emojiStickersIn(text).map((source) => {
-    const id = stickerMeantBy(source) ?? source;
-    return toneOf(id) === 0
-      ? { id, weight: WEIGHT.decisive, share: EMOJI_SHARE, source }
-      : { id, weight: WEIGHT.plain, share: EMOJI_SHARE, source };
-  });
+  return emojiStickersIn(text).map((source) => ({
+    id: stickerMeantBy(source) ?? source,
+    weight: WEIGHT.plain,
+    share: EMOJI_SHARE,
+    source,
+  }));
 }

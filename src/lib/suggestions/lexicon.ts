@@ -1,12 +1,13 @@
 import { fold } from "../fold";
 import type { Language } from "../i18n/languages";
-import { isJapanese, normalise } from "./tokens";
+import { endsClause, isJapanese, normalise } from "./tokens";
 import { splitTerms, VOCABULARIES } from "./vocabulary";
 
 export const WEIGHT = { hint: 0.5, plain: 1, decisive: 2 };
 export const GAP = "~";
 export const DEAR = "@dear";
 export const NOT = "@not";
+export const STOP = "$";
 
 const SHORTEST_STEM = 4;
 const SHORTEST_PART = 3;
@@ -98,10 +99,17 @@ export function* loadLexicon(language: Language): Generator<void, Lexicon> {
   const endings = splitTerms(words.endings).map((rule) => rule.split(">"));
   const keys = new Map<string, string[]>();
 
+  function classOf(token: string): string[] {
+    if (dear.has(token)) return [DEAR];
+    if (not.has(token)) return [NOT];
+    if (endsClause(token)) return [STOP];
+    return /^\d/.test(token) ? ["#"] : [];
+  }
+
   function keysOf(token: string): string[] {
     const found = keys.get(token) ?? [
       token,
-      ...(dear.has(token) ? [DEAR] : not.has(token) ? [NOT] : /^\d/.test(token) ? ["#"] : []),
+      ...classOf(token),
       ...(common.has(token) ? [] : formsOf(token, endings).filter((key) => dictionary.has(key))),
     ];
     keys.set(token, found);

@@ -1,5 +1,5 @@
 import type { Language } from "../i18n/languages";
-import { DEAR, GAP, lexiconFor, NOT, WEIGHT, type Lexicon, type Term } from "./lexicon";
+import { DEAR, GAP, lexiconFor, NOT, STOP, WEIGHT, type Lexicon, type Term } from "./lexicon";
 import { endsClause, tokenise } from "./tokens";
 
 const LONGEST_GAP = 3;
@@ -23,7 +23,7 @@ type Candidate = Match & { steps: Step[]; rank: number };
 export function findMatches(text: string, language: Language) {
   const own = lexiconFor(language);
   const english = lexiconFor("en");
-  const tokens = tokenise(text, own.dictionary);
+  const tokens = tokenise(`${text}.`, own.dictionary);
   const count = (holds: (token: string) => boolean) => tokens.filter(holds).length;
   const isEnglish =
     count((token) => english.common.has(token) && !own.dictionary.has(token)) >
@@ -38,7 +38,10 @@ export function findMatches(text: string, language: Language) {
 function loanwordsIn(tokens: string[], own: Lexicon, english: Lexicon): Candidate[] {
   const isOwn = (token: string) =>
     own.common.has(token) || own.keysOf(token).some((key) => own.terms.has(key));
-  return candidatesIn(tokens, english, (token) => (isOwn(token) ? [] : english.keysOf(token)))
+  // Only whole words are borrowed: French "affaires" is no form of "affair".
+  const keysOf = (token: string) =>
+    isOwn(token) ? [] : english.keysOf(token).filter((key) => key === token || /^[@#$]/.test(key));
+  return candidatesIn(tokens, english, keysOf)
     .filter(({ term }) => term.weight > WEIGHT.hint)
     .map((candidate) => ({ ...candidate, rank: -1 / candidate.rank }));
 }
@@ -51,9 +54,8 @@ function candidatesIn(tokens: string[], lexicon: Lexicon, keysOf: Lexicon["keysO
     if (!slot) return [];
     if (slot[0] === GAP) {
       for (let next = place; next <= place + LONGEST_GAP; next++) {
-        if (endsClause(tokens[next] ?? ".")) return undefined;
         const rest = follow(slots, index + 1, next);
-        if (rest) return rest;
+        if (rest || endsClause(tokens[next] ?? ".")) return rest;
       }
       return undefined;
     }
@@ -65,7 +67,7 @@ function candidatesIn(tokens: string[], lexicon: Lexicon, keysOf: Lexicon["keysO
   const candidates: Candidate[] = [];
   keys.forEach((tokenKeys, start) => {
     for (const term of new Set(tokenKeys.flatMap((key) => lexicon.terms.get(key) ?? []))) {
-      const steps = follow(term.slots, 0, start);
+      const steps = follow(term.slots, 0, start)?.filter(({ key }) => key !== STOP);
       if (!steps) continue;
       const end = steps.at(-1)?.place ?? start;
       const holdsNot = steps.some(({ place }) => keys[place]?.includes(NOT));

@@ -99,6 +99,30 @@ describe("tact", () => {
     expect([...suggested, ...padding].filter((id) => GLOOMY.includes(id))).toEqual([]);
   });
 
+  test.each([
+    ["en", "Emma lost her first tooth"],
+    ["en", "Lost to my brother at chess"],
+    ["en", "Lost my mum's keys"],
+    ["en", "Didn't make it to the gym"],
+    ["en", "My son passed his exam"],
+    ["en", "Put the baby to sleep"],
+    ["en", "The lecture put me to sleep"],
+    ["en", "The dog is dead tired"],
+    ["en", "The climb left me breathless"],
+    ["es", "Terminamos el proyecto"],
+    ["es", "Lo dejamos para mañana"],
+    ["es", "Se nos fue la tarde charlando en la terraza"],
+    ["de", "Das Baby ist eingeschlafen"],
+    ["de", "Früh Schluss gemacht"],
+    ["de", "Gegen Papa im Schach verloren"],
+    ["fr", "Papa est parti ce matin à Lyon"],
+    ["fr", "Je me suis fait piquer par une guêpe"],
+    ["ja", "息子の靴がなくなった"],
+    ["ja", "駅で友達と別れた"],
+  ])("in %s, %p is no loss", (language, line) => {
+    expect(offers(line, language).suggested).not.toContain("grief");
+  });
+
   test("one small mishap does not take the party away", () => {
     expect(offers("Missed the bus to the party").suggested[0]).toBe("party");
   });
@@ -131,7 +155,8 @@ describe("tact", () => {
 describe("emoji", () => {
   test.each([
     ["😭", ["sad", "emoji:😭"]],
-    ["🏃🏽‍♀️ before work", ["run", "emoji:🏃🏽‍♀️", "work"]],
+    ["Work, tea, a book, a film and 🏃🏽‍♀️", ["work", "run", "emoji:🏃🏽‍♀️", "book", "film", "tea"]],
+    ["Spike died 🦔", ["grief", "emoji:🦔"]],
     ["Saw a 🦔", ["emoji:🦔"]],
     ["So happy 😭", ["happy", "sad", "emoji:😭"]],
     ["Dad died 🎂 🕯", ["grief", "remembrance", "emoji:🕯️"]],

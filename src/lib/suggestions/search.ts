@@ -9,7 +9,7 @@ type SearchEntry = { id: string; name: string; words: string[] };
 
 const KATAKANA = /[ァ-ヶ]/g;
 const KATAKANA_OFFSET = 0x60;
-const PHRASE_PATTERN = / .*[|~@#*]|[|~@#*].* /;
+const PHRASE_PATTERN = / .*[|~@#$*]|[|~@#*].* /;
 
 const searchEntries = new Map<Language, SearchEntry[]>();
 

@@ -48,10 +48,14 @@ export function suggest(cues: Cue[], habits: Habit[]): { kind: DayKind; ids: str
   // The gentle sticker comes before a habit, and on the worst days before everything.
   const leaders = kind === "bad" ? ranked.slice(0, 1) : isDark(kind) ? ranked : [];
   const gentle = leaders.filter((id) => isTrouble({ id })).slice(0, 1);
-  const ids = [...gentle, ...habits.map(({ id }) => id), ...ranked]
-    .filter((id) => isFitting(id, kind))
-    .flatMap((id) => [id, ...emojiFor(id, cues)]);
-  return { kind, ids: [...new Set(ids)] };
+  const [first, ...rest] = [...new Set([...gentle, ...habits.map(({ id }) => id), ...ranked])]
+    .map((id) => [...(isFitting(id, kind) ? [id] : []), ...emojiFor(id, cues, kind)])
+    .filter((group) => group.length > 0);
+  // A typed emoji lies beside its drawing, and early enough to be seen in a short row.
+  const isTyped = (group: string[]) =>
+    cues.some(({ source }) => group.includes(source) && emojiOf(source));
+  const groups = [first ?? [], ...rest.filter(isTyped), ...rest.filter((group) => !isTyped(group))];
+  return { kind, ids: [...new Set(groups.flat())] };
 }
 
 function kindOfDay(cues: Cue[]): DayKind {
@@ -100,8 +104,8 @@ function rank(cues: Cue[], kind: DayKind): string[] {
 // On a bad day the feeling comes before what happened.
 function emphasisOf(id: string, kind: DayKind): number {
   if (MOURNING.includes(id)) return kind === "loss" ? EMPHASIS.mourning : 0;
-  if (GLOOMY.includes(id)) return isDark(kind) ? EMPHASIS.gloom : EMPHASIS.lesserGloom;
-  return 1;
+  if (isDark(kind)) return isTrouble({ id }) ? EMPHASIS.gloom : 1;
+  return GLOOMY.includes(id) ? EMPHASIS.lesserGloom : 1;
 }
 
 function isFitting(id: string, kind: DayKind): boolean {
@@ -135,6 +139,7 @@ function strengthOf(cues: Cue[]): number {
   );
 }
 
-function emojiFor(id: string, cues: Cue[]): string[] {
+function emojiFor(id: string, cues: Cue[], kind: DayKind): string[] {
+  if (isDark(kind) && CHEERFUL.includes(id)) return [];
   return cues.filter((cue) => cue.id === id && emojiOf(cue.source)).map(({ source }) => source);
 }

@@ -20,6 +20,7 @@ function exampleOf(term, { dear, not }, language) {
         .split("|")[0]
         .replace("*", "")
         .replace("#", "7")
+        .replace("$", ".")
         .replace("@dear", splitTerms(dear)[0])
         .replace("@not", splitTerms(not)[0]),
     );

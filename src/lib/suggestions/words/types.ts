@@ -3,7 +3,8 @@ import type { StickerId } from "@/lib/stickers/catalogue";
 /**
  * One language's words. Each list is a string of terms, parted by commas. In a term, `a|b` is
  * either word, `stem*` and `*ending` are parts of a word, `~` skips up to three words, `#` is a
- * number, and `@dear` or `@not` is any word of that list. Japanese terms have a space between words.
+ * number, `$` is the end of a clause, and `@dear` or `@not` is any word of that list. A Japanese
+ * term has a space between its words.
  */
 export type Vocabulary = {
   /** What suggests each sticker. `!` marks a term that decides the day, and `?` a mere hint. */
