@@ -89,7 +89,7 @@ test("the timeline is as it was left after a page has covered the tabs", async (
   await expect(day(page, "26 January")).toBeInViewport();
   await openTab(page, "Settings");
   await button(page, /^About/).click();
-  await button(page, "Back").click();
+  await button(page, /^Back/).click();
   await openTab(page, "Diary");
   await expect(day(page, "26 January")).toBeInViewport();
   await expect(day(page, "22 January")).toBeInViewport();

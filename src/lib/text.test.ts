@@ -25,6 +25,7 @@ test.each(["👩‍👩‍👧‍👦", "🇯🇵", "e\u0301", "か\u3099", "�
 test.each([
   ["Walked to the harbour", "Walked to the…"],
   ["Walked to the inn and back", "Walked to the inn…"],
+  ["Walked to the inn. And back", "Walked to the inn…"],
   ["One.\n\nTwo.\r\n Three.", "One. Two. Three."],
   ["午後 九段を散歩す。夜、雪ふりて寒さ甚し。", "午後 九段を散歩す。夜、雪ふりて寒さ…"],
   ["See example.org/a/long/address", "See example.org/a/…"],

@@ -10,6 +10,7 @@ const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 export const UNSPACED = String.raw`\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u3007\u3040-\u30ff\u3400-\u9fff\uf900-\ufaff\uff66-\uff9f`;
 
 const BETWEEN_WORDS = new RegExp(`[ 、。${UNSPACED}]`);
+const LAST_PAUSE = /[ .,;:…。、]+$/;
 const WORD_END = /\s|[、，]/g;
 // A full stop after "Dr", an initial or a German ordinal, or before a small letter, ends nothing.
 const SENTENCE_END =
@@ -51,7 +52,8 @@ export function excerpt(text: string, length: number): string {
   for (const character of splitGraphemes(text)) {
     const next = character.trim() === "" ? " " : character;
     if (next === " " && kept.at(-1) === " ") continue;
-    if (kept.length === length) return `${toWholeWord(kept, next).join("").trimEnd()}…`;
+    if (kept.length === length)
+      return `${toWholeWord(kept, next).join("").replace(LAST_PAUSE, "")}…`;
     const isPile = next.length > LONGEST_CHARACTER;
     kept.push(isPile ? [...next].slice(0, LONGEST_CHARACTER / 2).join("") : next);
   }

@@ -48,7 +48,10 @@ export function previewOf(day: WrittenDay): { line: string; more: string } {
 /** What search reads of a day: its words, and those that its draft has replaced but not yet saved. */
 export function searchedTextsOf(day: Omit<WrittenDay, "date">): string[] {
   // Spelt out, since the first search runs this for every day and `textsOf` would triple its time.
-  const texts = [day.summary, day.body, ...day.gratitude, day.reflection].filter(Boolean);
+  const texts = day.summary === "" ? [] : [day.summary];
+  if (day.body !== "") texts.push(day.body);
+  if (day.gratitude.length > 0) texts.push(...day.gratitude);
+  if (day.reflection !== "") texts.push(day.reflection);
   return day.saved ? [...new Set([...texts, ...searchedTextsOf(day.saved)])] : texts;
 }
 

@@ -1,7 +1,8 @@
 import type { WrittenDay } from "../diary/timeline";
+import { daysGraded, INSIDE_WORD, PRESENT, type Grades } from "./grades";
 import { nearSpellings, SPELT_WORD } from "./near";
 import type { Term } from "./pattern";
-import { PRESENT, type Grades, type SearchIndex } from "./search-index";
+import type { SearchIndex } from "./search-index";
 
 /** Days in the order in which they were given, and what to mark in them. */
 export type Matches = { days: readonly WrittenDay[]; terms: readonly Term[] };
@@ -28,18 +29,15 @@ export function findDays(
   texts: readonly string[],
   mayIndex: boolean,
 ): Found {
-  const documents = index.documentsOf(days);
   const terms = texts.map((text): Term => ({ text, position: "start" }));
   // A longer term rules out more days, which the others then need not be looked for in.
-  const grades = [...terms]
-    .sort((one, other) => other.text.length - one.text.length)
-    .reduce<Grades | undefined>((earlier, term) => index.grade(term, earlier), undefined);
-
-  const exact: WrittenDay[] = [];
-  const inside: WrittenDay[] = [];
-  documents
-    .filter((document) => grades?.[document.number])
-    .forEach(({ day, number }) => (grades?.[number] === PRESENT ? exact : inside).push(day));
+  const grades =
+    [...terms]
+      .sort((one, other) => other.text.length - one.text.length)
+      .reduce<Grades | undefined>((earlier, term) => index.grade(days, term, earlier), undefined) ??
+    new Uint8Array();
+  const exact = daysGraded(days, grades, PRESENT);
+  const inside = daysGraded(days, grades, INSIDE_WORD);
 
   const wantsClose = exact.length <= RARE && texts.some((text) => text.length > 3);
   return {
@@ -56,31 +54,26 @@ function findClose(
   exact: readonly WrittenDay[],
 ): Matches {
   Array.from(index.prepare(days));
-  const documents = index.documentsOf(days);
-  const holders = terms.map((term) => {
-    const grades = index.grade(term);
-    return {
-      term,
-      grades,
-      count: documents.filter((each) => grades[each.number] === PRESENT).length,
-    };
-  });
-  const fewest = Math.min(...holders.map(({ count }) => count));
+  const daysWith = (term: Term) => daysGraded(days, index.grade(days, term), PRESENT);
+  const typed = terms.map((term) => ({ term, holders: daysWith(term) }));
+  const fewest = Math.min(...typed.map(({ holders }) => holders.length));
   if (fewest > RARE) return NO_MATCHES;
 
-  let found = documents;
+  let found = days;
   const marked = [...terms];
-  for (const { term, grades, count } of holders) {
+  for (const { term, holders } of typed) {
     // Only the rarest terms are loosened: one that more days have is spelt as it was meant.
-    const others = (count === fewest ? respellings(index, term.text, count === 0 ? 2 : 1) : [])
-      .filter((text) => terms.every((typed) => typed.text !== text))
+    const others = (
+      holders.length > fewest ? [] : respellings(index, term.text, fewest > 0 ? 1 : 2)
+    )
+      .filter((text) => terms.every((each) => each.text !== text))
       .map((text): Term => ({ text, position: "whole" }));
-    const choices = [grades, ...others.map((other) => index.grade(other))];
-    found = found.filter(({ number }) => choices.some((choice) => choice[number] === PRESENT));
+    const having = new Set([...holders, ...others.flatMap(daysWith)]);
+    found = found.filter((day) => having.has(day));
     if (found.length === 0) return NO_MATCHES;
     marked.push(...others);
   }
-  return { days: found.map(({ day }) => day).filter((day) => !exact.includes(day)), terms: marked };
+  return { days: found.filter((day) => !exact.includes(day)), terms: marked };
 }
 
 /** The term with one of its words spelt otherwise. The rest of it stays, so no word is dropped. */

@@ -1,7 +1,7 @@
 import Fuse from "fuse.js";
 
 import { fold } from "../fold";
-import { LETTERS, patternOf, toHiragana } from "./pattern";
+import { LETTERS, toHiragana } from "./pattern";
 import type { SearchIndex } from "./search-index";
 
 /** What can be misspelt: a run of letters, or of kana. */
@@ -32,7 +32,7 @@ function shortlist(index: SearchIndex, typed: string, slips: number): string[] {
   const words = Array.from({ length: slips + 1 }, (_, piece) => {
     const letters = typed.slice(Math.round(piece * step), Math.round((piece + 1) * step) - 1);
     const position = piece === 0 ? "start" : piece === slips ? "end" : "anywhere";
-    return index.words(patternOf({ text: letters, position }));
+    return index.wordsWith({ text: letters, position });
   });
   const spellings = toHiragana(fold([...new Set(words.flat())].join(" "))).match(SPELT_WORD);
   return [...new Set(spellings)].filter(

@@ -22,21 +22,29 @@ type Position = "anywhere" | "start" | "end" | "whole";
  * Finds a folded term in `decompose`d text, in every spelling that folds to it. Unfolding the
  * term spares the first search from folding the whole diary.
  */
-export function patternOf({ text: term, position }: Term): RegExp {
-  const starts = (position === "start" || position === "whole") && LETTER.test(term.charAt(0));
-  const ends = (position === "end" || position === "whole") && LETTER.test(term.slice(-1));
-  const source = unfold(toHiragana(decompose(term)), !ends);
+export function patternOf(term: Term): RegExp {
+  const [first = "", ...rest] = unfold(toHiragana(decompose(term.text)), !endsWord(term));
   // Looking back only once the first letter is found lets the engine skip ahead to that letter.
-  const [first = "", ...rest] = source;
-  const start = starts ? `(?<![${LETTERS}]${first})` : "";
-  return new RegExp(
-    first + start + rest.join("") + (ends ? `(?![${LETTERS}])` : LETTER_ENDS),
-    "gi",
-  );
+  const start = startsWord(term) ? `(?<![${LETTERS}]${first})` : "";
+  const end = endsWord(term) ? `(?![${LETTERS}])` : LETTER_ENDS;
+  return new RegExp(first + start + rest.join("") + end, "gi");
+}
+
+/** Whether its position rules out any place where the term occurs. */
+export function hasEdges(term: Term): boolean {
+  return startsWord(term) || endsWord(term);
 }
 
 export function toHiragana(text: string): string {
   return text.replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KANA_DISTANCE));
+}
+
+function startsWord({ text, position }: Term): boolean {
+  return (position === "start" || position === "whole") && LETTER.test(text.charAt(0));
+}
+
+function endsWord({ text, position }: Term): boolean {
+  return (position === "end" || position === "whole") && LETTER.test(text.slice(-1));
 }
 
 /** The pattern of each letter, and after it that of the accents which it may carry. */
@@ -45,6 +53,11 @@ function unfold(term: string, mayEndMidway: boolean): string[] {
   for (let at = 0; at < term.length; at++) {
     const letter = term.charAt(at);
     const next = term.charAt(at + 1);
+    if (letter >= "\u3000") {
+      // Kana, Han and emoji have no other spellings, and of the accents only variation selectors.
+      parts.push(spellingsOf(letter, []), String.raw`[\ufe00-\ufe0f]?`);
+      continue;
+    }
     const [ligature] = next === "" ? [] : respelt((spelling) => spelling === letter + next);
     if (ligature) {
       parts.push(`(?:${anyCase(letter)}${accentsOn(letter)}${next}|${anyCase(ligature)})`);
