@@ -14,8 +14,7 @@ export function useOfferUndo(): (
   const toastFailure = useToastFailure();
   return (done, result) => {
     if (!result.ok) return toastFailure(result);
-    const { date, before } = result.value;
-    toast(t(`entry.${done}`), () => diary.restore({ date, ...before }), {
+    toast(t(`entry.${done}`), () => diary.undo(result.value), {
       lasting: done === "deleted",
     });
   };

@@ -93,8 +93,7 @@ test("an entry written in Auckland stays editable in Honolulu, where its day is 
   expect(on("2027-01-01")).toMatchObject({ summary: "New year", mood: 5 });
   expect(await diary.save("2027-01-02", { summary: "No" })).toEqual({ ok: false, error: "future" });
 
-  const { date, before } = (await diary.remove("2027-01-01")).value;
-  await diary.restore({ date, ...before });
+  await diary.undo((await diary.remove("2027-01-01")).value);
   expect(on("2027-01-01").summary).toBe("New year");
 });
 

@@ -7,6 +7,7 @@ import {
   hasFields,
   isBlank,
   isWithinLimits,
+  pickFields,
   type Fields,
 } from "../records/fields";
 import { allEntries, setDay } from "../records/months";
@@ -18,7 +19,7 @@ import type { Drafts } from "./drafts";
 
 export type DiaryError = WriteError | "future" | "tooLong" | "occupied";
 
-/** A day before and after an action. `restore({ date, ...before })` undoes it. */
+/** A day before and after an action. */
 export type DayChange = { date: Day; before: DayContent; after: DayContent };
 
 export type DiaryResult = Result<DayChange, DiaryError>;
@@ -80,14 +81,31 @@ export function createDiary({ store, clock, newId }: Services, drafts: Drafts) {
     });
   }
 
-  /**
-   * Brings back an earlier version, or undoes an action. It sets the parts that `wanted` names, even
-   * to nothing, and takes them off the list of versions.
-   */
-  function restore({ date, ...wanted }: Version): Promise<DiaryResult> {
+  /** Brings back an earlier version, and takes it off the list. */
+  function restore({ date, ...version }: Version): Promise<DiaryResult> {
+    return putBack(date, version, () => version.entry);
+  }
+
+  /** Puts back what an action changed. An emptied day keeps any field that only its new entry has. */
+  function undo({ date, before, after }: DayChange): Promise<DiaryResult> {
+    return putBack(date, before, (current) => {
+      const old = before.entry;
+      if (!old || !current || after.entry) return old;
+      const gained = pickFields(current, (name) => isBlank({ [name]: old[name] }));
+      return revise(old, gained, { date, now: clock.now(), newId });
+    });
+  }
+
+  /** Sets the parts that `wanted` names, even to nothing. */
+  function putBack(
+    date: Day,
+    wanted: DayContent,
+    entryOver: (current: Entry | undefined) => Entry | undefined,
+  ): Promise<DiaryResult> {
     return drafts.update<DayChange, DiaryError>(date, (next, saved, intent) => {
       const before = dayIn(saved, date);
-      const entry = "entry" in wanted ? inPlaceOf(before.entry, wanted.entry, saved) : before.entry;
+      const entry =
+        "entry" in wanted ? inPlaceOf(before.entry, entryOver(before.entry), saved) : before.entry;
       const restored = changedFields(fieldsOf(before.entry), fieldsOf(entry));
       const draft =
         "draft" in wanted ? wanted.draft : draftWhere(before.draft, (name) => !(name in restored));
@@ -115,7 +133,7 @@ export function createDiary({ store, clock, newId }: Services, drafts: Drafts) {
     return dayIn(store.get().data, date).entry !== undefined || hasFields(drafts.unsaved(date));
   }
 
-  return { save, remove, discard, move, restore, isOccupied };
+  return { save, remove, discard, move, restore, undo, isOccupied };
 }
 
 function put(next: Data, saved: Data, date: Day, { entry, draft }: DayContent): void {

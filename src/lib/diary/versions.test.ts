@@ -93,12 +93,21 @@ describe("restoring", () => {
   test("keeps what it displaces, wins a later merge, and can be undone", async () => {
     const { diary, on, earlier, newestVersion } = await openDiary([ENTRY]);
     const { entry: newer } = (await diary.save(TODAY, { body: "New body" })).value.after;
-    const { before } = (await diary.restore(newestVersion())).value;
+    const restored = await diary.restore(newestVersion());
     expect(on(TODAY).updatedAt > newer.updatedAt).toBe(true);
     expect(earlier()).toEqual([["restore", TODAY, "Old line", "New body"]]);
-    await diary.restore({ date: TODAY, ...before });
+    await diary.undo(restored.value);
     expect(on(TODAY).body).toBe("New body");
     expect(earlier()).toEqual([["restore", TODAY, "Old line", "Old body"]]);
+  });
+
+  test("by Undo keeps a sticker placed since, and sets a new line aside", async () => {
+    const { diary, on, earlier } = await openDiary([ENTRY]);
+    const removed = await diary.remove(TODAY);
+    await diary.save(TODAY, { summary: "New", stickerId: "sun" });
+    await diary.undo(removed.value);
+    expect(on(TODAY)).toMatchObject({ summary: "Old line", mood: 2, stickerId: "sun" });
+    expect(earlier()).toEqual([["restore", TODAY, "New"]]);
   });
 
   test("a discarded draft leaves the entry alone", async () => {

@@ -32,9 +32,10 @@ export function createWriting({ store, clock }: Services, diary: Diary, drafts: 
   }
 
   /** Takes back the choice alone, whatever else has been saved with it or since. */
-  function undoChoice({ date, before, after }: DayChange, choice: Choice): Promise<DiaryResult> {
+  function undoChoice(change: DayChange, choice: Choice): Promise<DiaryResult> {
+    const { date, before, after } = change;
     const isGone = !after.entry && !entryOn(store.get().data.entries, date);
-    if (isGone) return diary.restore({ date, ...before });
+    if (isGone) return diary.undo(change);
     const earlier = { stickerId: null, mood: null, ...before.entry };
     return diary.save(
       date,
