@@ -5,7 +5,7 @@ import { allTasks } from "@/lib/records/task-pages";
 
 import { entryOf, sampleEntries } from "../scripts/samples/entries";
 import { taskOf } from "../scripts/samples/tasks";
-import { backupWith } from "../tests/fakes/backups";
+import { fileWith } from "../tests/fakes/backups";
 import { button, expectAccessible, openTab, seed, stored, test } from "./support";
 
 const entries = [
@@ -13,9 +13,13 @@ const entries = [
   entryOf("2027-01-02", { body: "Café 🌧️ 散歩", mood: 4 }),
 ];
 
-async function pick(page: Page, file: Parameters<FileChooser["setFiles"]>[0]) {
+async function pick(
+  page: Page,
+  file: Parameters<FileChooser["setFiles"]>[0],
+  label = "Import JSON",
+) {
   const chooser = page.waitForEvent("filechooser");
-  await button(page, "Import JSON").click();
+  await button(page, label).click();
   await (await chooser).setFiles(file);
 }
 
@@ -40,7 +44,7 @@ test("acceptance 9: a downloaded backup brings everything back after deleting al
     }),
     taskOf({ title: "Water the fern", done: true }),
   ];
-  await seed(page, { entries, tasks });
+  await seed(page, { entries, tasks, drafts: { "2027-01-20": { body: "Half a thought" } } });
   await page.goto("/");
   await expect(page.getByText("Back up your diary")).toBeVisible();
   await expectAccessible(page);
@@ -49,6 +53,7 @@ test("acceptance 9: a downloaded backup brings everything back after deleting al
   await button(page, "Export JSON").click();
   const download = await downloading;
   expect(download.suggestedFilename()).toBe("diary-backup-2027-01-27.json");
+  await button(page, "Yes, it is saved").click();
   await expect(page.getByText("Last export: 27 January 2027")).toBeVisible();
   const before = await stored(page);
 
@@ -64,7 +69,9 @@ test("acceptance 9: a downloaded backup brings everything back after deleting al
   await expectAccessible(page);
   for (const name of ["Replace", "Replace", "Replace everything"]) await button(page, name).click();
   await expect(page.getByText("Rainy but calm")).toBeVisible();
-  await expect.poll(() => stored(page)).toEqual(before);
+  await expect
+    .poll(() => stored(page))
+    .toEqual({ ...before, versions: expect.anything(), device: expect.anything() });
   expect(allEntries(before.entries)).toEqual(entries);
   expect(allTasks(before.tasks).map((task) => task.reminderAt !== null)).toEqual([
     false,
@@ -79,7 +86,7 @@ test("acceptance 10: a file without schemaVersion is refused and nothing changes
   await seed(page, { entries });
   await page.goto("/settings");
   const before = await rawStorage(page);
-  await pick(page, fileOf({ ...backupWith(), schemaVersion: undefined }));
+  await pick(page, fileOf({ ...fileWith(), schemaVersion: undefined }));
   await expect(page.getByText("This file isn't a valid backup")).toBeVisible();
   await expect(page.getByText("schemaVersion is missing")).toBeVisible();
   await expectAccessible(page);
@@ -90,8 +97,39 @@ test("a diary larger than the browser's storage is refused with that cause", asy
   await seed(page, { entries });
   await page.goto("/settings");
   const before = await rawStorage(page);
-  await pick(page, fileOf(backupWith({ entries: sampleEntries({ days: 3000, kind: "full" }) })));
+  await pick(page, fileOf(fileWith({ entries: sampleEntries({ days: 3000, kind: "full" }) })));
   await button(page, "Merge").click();
   await expect(page.getByText(/does not fit in the storage/)).toBeVisible();
   expect(await rawStorage(page)).toEqual(before);
+});
+
+test("in large German text on a small phone, what Replace sets aside shows before its button", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const own = sampleEntries({ days: 40, kind: "lines" });
+  await seed(page, {
+    entries: own,
+    tasks: [taskOf({})],
+    settings: { language: "de", textScale: 1.5 },
+  });
+  await page.goto("/settings");
+  await pick(page, fileOf(fileWith()), "JSON importieren");
+  const cost = page.getByText(/Legt deine Texte für 40 Tage beiseite/);
+  const replace = button(page, "Ersetzen");
+  expect((await cost.boundingBox()).y).toBeLessThan((await replace.boundingBox()).y);
+  await expectAccessible(page);
+
+  await replace.click();
+  await expect(page.getByText("Deine Daten ersetzen?")).toBeVisible();
+  await expect(cost).toBeInViewport({ ratio: 1 });
+  await replace.click();
+  await button(page, "Alles ersetzen").click();
+  await expect(page.getByText("Backup restored")).toBeVisible();
+
+  await page.goto("/versions");
+  await expect(button(page, "Undo the import")).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Undo the import").click();
+  await expect.poll(async () => allEntries((await stored(page)).entries)).toEqual(own);
 });

@@ -1,4 +1,5 @@
 import { deviceFiles } from "@/lib/device/files";
+import { isSystemPromptShowing } from "@/lib/device/system-prompt";
 
 import { files } from "../fakes/files";
 
@@ -46,11 +47,28 @@ test("a second pick while the first is open is ignored", async () => {
 });
 
 test("clearing the cache removes shared and picked files, and no others", async () => {
-  files.contents.set("file:///cache/font.ttf", OLD);
+  files.contents.set("file:///app/cache/font.ttf", OLD).set("file:///app/tmp/other", OLD);
   files.toPick = NEW;
   await deviceFiles.pick();
   await deviceFiles.share(outgoing);
-  expect(files.under("cache")).toHaveLength(3);
+  expect(files.contents.size).toBe(4);
   deviceFiles.clearCache();
-  expect(files.under("cache")).toEqual(["font.ttf"]);
+  expect([...files.under("cache"), ...files.under("tmp")]).toEqual(["font.ttf", "other"]);
+});
+
+test("a picked file leaves no copy once it is discarded", async () => {
+  files.toPick = NEW;
+  const picked = await deviceFiles.pick();
+  expect(await picked.read()).toEqual(NEW);
+  picked.discard();
+  expect(files.contents.size).toBe(0);
+});
+
+test("the lock is told of the share sheet and of each picker", async () => {
+  const told = [];
+  files.whileOpen = () => told.push(isSystemPromptShowing());
+  await deviceFiles.share(outgoing);
+  await deviceFiles.pick();
+  await (deviceFiles.saveToFolder ?? deviceFiles.share)(outgoing);
+  expect([...told, isSystemPromptShowing()]).toEqual([true, true, true, false]);
 });

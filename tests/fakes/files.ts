@@ -1,5 +1,8 @@
-const CACHE = "file:///cache";
-const DOCUMENTS = "file:///documents";
+import { Platform } from "react-native";
+
+const CACHE = "file:///app/cache";
+const DOCUMENTS = "file:///app/documents";
+const INBOX = "file:///app/tmp/diary.organizer-Inbox";
 const CHOSEN_FOLDER = "content://chosen-folder";
 
 function factoryState() {
@@ -11,6 +14,8 @@ function factoryState() {
     /** What the user picks next. Without it they cancel. */
     toPick: undefined as Uint8Array | undefined,
     choosesFolder: true,
+    /** Runs while a share sheet or a picker is open. */
+    whileOpen: () => {},
     failsToShare: false,
     failsToRead: false,
     /** A write stops halfway: with an error, or silently as Android's channel can. */
@@ -25,7 +30,7 @@ export const files = {
   ...factoryState(),
   reset: () => void Object.assign(files, factoryState()),
   /** The names of the files in a folder and below it. */
-  under: (folder: "cache" | "documents" | "chosen-folder") =>
+  under: (folder: "cache" | "documents" | "tmp" | "chosen-folder") =>
     [...files.contents.keys()].flatMap((uri) => uri.split(`/${folder}/`).slice(1)),
 };
 
@@ -42,6 +47,9 @@ class Path {
   uri: string;
   constructor(...parts: (string | Path)[]) {
     this.uri = parts.map((part) => (typeof part === "string" ? part : part.uri)).join("/");
+  }
+  get parentDirectory() {
+    return new Directory(parentOf(this.uri));
   }
   get name() {
     return this.uri.slice(this.uri.lastIndexOf("/") + 1);
@@ -84,6 +92,7 @@ class File extends Path {
 
 class Directory extends Path {
   static async pickDirectoryAsync() {
+    files.whileOpen();
     if (files.choosesFolder) return new Directory(CHOSEN_FOLDER);
     const error = new Error("The file picker was cancelled by the user");
     throw Object.assign(error, { code: "ERR_PICKER_CANCELLED" });
@@ -103,7 +112,8 @@ class Directory extends Path {
   list() {
     if (!this.exists) throw new Error("No such directory");
     const uris = [...files.contents.keys()].filter((uri) => parentOf(uri) === this.uri);
-    return uris.map((uri) => new File(uri));
+    const folders = [...files.folders].filter((uri) => parentOf(uri) === this.uri);
+    return [...uris.map((uri) => new File(uri)), ...folders.map((uri) => new Directory(uri))];
   }
   delete() {
     for (const file of this.list()) file.delete();
@@ -119,6 +129,7 @@ export const fileSystem = {
 
 export const sharing = {
   async shareAsync(uri: string, { mimeType }: { mimeType: string }) {
+    files.whileOpen();
     if (files.failsToShare) throw new Error("Failed to share the file");
     const file = new File(uri);
     files.shared.push({
@@ -132,15 +143,22 @@ export const sharing = {
 let isPicking = false;
 
 export const documentPicker = {
-  async getDocumentAsync() {
+  async getDocumentAsync({ copyToCacheDirectory = true }) {
+    files.whileOpen();
     if (isPicking) throw new Error("Different document picking in progress");
     isPicking = true;
     await Promise.resolve();
     isPicking = false;
     if (!files.toPick) return { canceled: true, assets: null };
-    const uri = `${CACHE}/DocumentPicker/picked`;
-    files.folders.add(parentOf(uri));
-    files.contents.set(uri, files.toPick);
+    // The iOS picker hands the library a copy in the app's temporary folder.
+    let uri = Platform.OS === "ios" ? copyPickedTo(INBOX) : "content://provider/picked";
+    if (copyToCacheDirectory) uri = copyPickedTo(`${CACHE}/DocumentPicker`);
     return { canceled: false, assets: [{ uri, name: "picked" }] };
   },
 };
+
+function copyPickedTo(folder: string) {
+  files.folders.add(folder).add(parentOf(folder));
+  files.contents.set(`${folder}/picked`, files.toPick);
+  return `${folder}/picked`;
+}

@@ -6,11 +6,22 @@ import { isOurs } from "@/lib/storage/keys";
 
 import { entryOf } from "../../scripts/samples/entries";
 import { taskOf } from "../../scripts/samples/tasks";
-import { backupWith, bytesOf } from "../fakes/backups";
+import { bytesOf, fileWith } from "../fakes/backups";
 import { files } from "../fakes/files";
 import { notifications } from "../fakes/notifications";
 import { phone } from "../fakes/phone";
-import { launch, openTab, press, restart, seed, stored, storedEntries, type, wait } from "./app";
+import {
+  field,
+  launch,
+  openTab,
+  press,
+  restart,
+  seed,
+  stored,
+  storedEntries,
+  type,
+  wait,
+} from "./app";
 
 const entries = [
   entryOf("2026-12-01", { summary: "Rainy but calm" }),
@@ -36,11 +47,16 @@ async function share(button = "Export JSON") {
   if (Platform.OS === "android") await answer("Share");
 }
 
+async function exportAndSave() {
+  await share();
+  await answer("Yes, it is saved");
+}
+
 test("acceptance 9: export, delete all data and Replace bring everything back", async () => {
   notifications.permission = "granted";
   await seed({ entries, tasks });
   await launch("/settings");
-  await share();
+  await exportAndSave();
   expect(files.shared).toMatchObject([
     { name: "diary-backup-2027-01-27.json", mimeType: "application/json" },
   ]);
@@ -64,13 +80,13 @@ test("acceptance 9: export, delete all data and Replace bring everything back", 
   expect(await storedEntries()).toEqual(entries);
   expect(allTasks((await stored()).tasks)).toMatchObject(tasks.map(({ id }) => ({ id })));
   expect(notifications.scheduled()).toMatchObject([{ title: "Renew the passport" }]);
-  expect(files.under("cache")).toEqual([]);
+  expect([...files.under("cache"), ...files.under("tmp")]).toEqual([]);
 });
 
 test("acceptance 10: a file without schemaVersion is refused and nothing changes", async () => {
   await seed({ entries });
   await launch("/settings");
-  files.toPick = bytesOf({ ...backupWith(), schemaVersion: undefined });
+  files.toPick = bytesOf({ ...fileWith(), schemaVersion: undefined });
   await answer("Import JSON");
   expect(screen.getByText("This file isn't a valid backup")).toBeOnTheScreen();
   expect(screen.getByText("schemaVersion is missing")).toBeOnTheScreen();
@@ -82,10 +98,13 @@ test("backing out of the picker or of any question changes nothing", async () =>
   await seed({ entries });
   await launch("/settings");
   await answer("Import JSON");
-  files.toPick = bytesOf(backupWith({ entries: [{ ...entries[0], summary: "Theirs" }] }));
+  files.toPick = bytesOf(fileWith({ entries: [{ ...entries[0], summary: "Theirs" }] }));
   await answer("Import JSON");
-  expect(screen.getByText(/Here it overwrites 1 entry, and removes 1 entry/)).toBeOnTheScreen();
-  await answer("Cancel", "Import JSON", "Replace", "Cancel");
+  expect(screen.getByText("Sets aside the file's words for 1 day.")).toBeOnTheScreen();
+  expect(screen.getByText("1 Dec 2026")).toBeOnTheScreen();
+  expect(screen.getByText("Sets aside your words for 2 days.")).toBeOnTheScreen();
+  expect(screen.getByText("2 Jan 2027, 1 Dec 2026")).toBeOnTheScreen();
+  await answer("Close", "Import JSON", "Replace", "Cancel");
   await answer("Import JSON", "Replace", "Replace", "Cancel");
   await answer("Delete all data", "Cancel", "Delete all data", "Delete", "Cancel");
   expect(phone.storage.writes.filter(isOurs)).toEqual([]);
@@ -93,7 +112,7 @@ test("backing out of the picker or of any question changes nothing", async () =>
 
 test("an empty diary imports, and says why when it cannot", async () => {
   await launch("/diary");
-  files.toPick = bytesOf(backupWith({ entries, settings: { language: "es" } }));
+  files.toPick = bytesOf(fileWith({ entries, settings: { language: "es" } }));
   files.failsToRead = true;
   await answer("Import JSON");
   expect(screen.getByText(/could not be opened/)).toBeOnTheScreen();
@@ -111,7 +130,7 @@ test("an empty diary imports, and says why when it cannot", async () => {
 
 test("a slow import shows that it is working", async () => {
   await launch("/settings");
-  files.toPick = bytesOf(backupWith({ entries }));
+  files.toPick = bytesOf(fileWith({ entries }));
   await answer("Import JSON");
   phone.storage.delayMs = 500;
   await answer("Merge");
@@ -124,6 +143,7 @@ test("a slow import shows that it is working", async () => {
 test.each([{ diskFull: "throws" }, { failsToShare: true }])(
   "an export with %j shows an error and is not counted",
   async (fault) => {
+    await seed({ entries });
     await launch("/settings");
     Object.assign(files, fault);
     await share();
@@ -135,6 +155,7 @@ test.each([{ diskFull: "throws" }, { failsToShare: true }])(
 
 if (Platform.OS === "android") {
   test("an export can be saved to a folder, and counts only if one was chosen", async () => {
+    await seed({ entries });
     await launch("/settings");
     files.choosesFolder = false;
     await answer("Export JSON", "Save to a folder");
@@ -152,10 +173,102 @@ test("damaged text can be shared, and an export says what it lacks", async () =>
   await launch("/settings");
   await share("Share the damaged text");
   expect(files.shared[0].text).toContain("Still legible");
-  await answer("Export JSON");
+  await answer("Yes, it is saved", "Export JSON");
   expect(screen.getByText(/is not in it: March 2026/)).toBeOnTheScreen();
   await share("Export anyway");
   expect(files.shared[1].name).toBe("diary-backup-2027-01-27-incomplete.json");
+  expect(screen.getByText(/does not count as a backup/)).toBeOnTheScreen();
+  expect(screen.getByText("Not exported yet")).toBeOnTheScreen();
+
+  await answer("Erase it", "Erase it");
+  expect(screen.queryByText("Damaged text: March 2026")).toBeNull();
+});
+
+test("a share sheet that was closed without saving does not count as a backup", async () => {
+  await seed({ entries });
+  await launch("/settings");
+  await share();
+  await answer("Not yet");
+  expect([files.shared.length, (await stored()).settings.lastExportAt]).toEqual([1, null]);
+});
+
+test("the damage notice offers Import, which heals the month", async () => {
+  phone.storage.values.set("diary:entries/2026-12@0", "[{");
+  await launch();
+  files.toPick = bytesOf(fileWith({ entries }));
+  await answer("Import JSON", "Replace", "Replace", "Replace everything");
+  expect(screen.queryByText("Damaged: December 2026")).toBeNull();
+  await openTab("Settings");
+  await exportAndSave();
+  expect(files.shared[0].name).toBe("diary-backup-2027-01-27.json");
+});
+
+test("a damage notice can be dismissed, for good if its text could be copied aside", async () => {
+  phone.storage.values.set("diary:entries/2026-12@0", "[{").set("diary:versions/x@0", "{}");
+  phone.storage.failsToRead = (key) => key.includes("versions/x");
+  await launch();
+  expect(screen.getByText("Couldn't read: earlier versions")).toBeOnTheScreen();
+  await answer("Dismiss", "Dismiss");
+  expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
+  await restart();
+  expect(screen.queryByText("Damaged: December 2026")).toBeNull();
+  await openTab("Settings");
+  expect(screen.getByText("Damaged text: December 2026")).toBeOnTheScreen();
+});
+
+test("the wrong file can be undone from its toast, and after a restart from Earlier versions", async () => {
+  await seed({ entries, tasks });
+  await launch("/settings");
+  const theirs = entryOf("2027-01-27", { summary: "Theirs" });
+  files.toPick = bytesOf(fileWith({ entries: [theirs], settings: { theme: "dark" } }));
+  const replace = () => answer("Import JSON", "Replace", "Replace", "Replace everything");
+  await replace();
+  await answer("Undo");
+  expect(screen.getByText("Import undone")).toBeOnTheScreen();
+  expect([await storedEntries(), (await stored()).settings.theme]).toEqual([entries, "system"]);
+
+  await replace();
+  await restart();
+  await type("One line", "Mine now");
+  await press("Save");
+  await restart("/versions");
+  expect(screen.getByText("It changed 3 entries and 3 tasks.")).toBeOnTheScreen();
+  await answer("Undo the import");
+  expect(screen.getByText(/What you wrote since stays: 27 Jan 2027/)).toBeOnTheScreen();
+  expect(await storedEntries()).toMatchObject([...entries, { summary: "Mine now" }]);
+  expect(allTasks((await stored()).tasks)).toHaveLength(3);
+});
+
+test("Replace with a file that fits only alone says how, and that way works", async () => {
+  await seed({ entries: [entryOf("2026-05-01", { body: "mine ".repeat(4000).trim() })] });
+  await launch("/settings");
+  const theirs = [entryOf("2026-06-01", { body: "theirs ".repeat(3000).trim() })];
+  files.toPick = bytesOf(fileWith({ entries: theirs }));
+  phone.storage.capacity = 35_000;
+  await answer("Import JSON", "Replace", "Replace", "Replace everything", "Go on without it");
+  expect(screen.getByText(/export your diary, choose Delete all data/)).toBeOnTheScreen();
+  await answer("Close", "Delete all data", "Delete", "Delete everything");
+  await answer("Import JSON", "Replace", "Replace", "Replace everything");
+  expect(await storedEntries()).toEqual(theirs);
+});
+
+test("Delete all data takes pending Undos with it, and the line held over midnight", async () => {
+  jest.setSystemTime(Date.parse("2027-01-27T23:58:00Z"));
+  await launch();
+  await type("One line", "Begun before midnight");
+  await wait(3 * 60_000);
+  await openTab("Settings");
+  files.toPick = bytesOf(fileWith({ entries }));
+  await answer("Import JSON", "Merge");
+  expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
+  await answer("Delete all data", "Delete", "Delete everything");
+  expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+
+  await openTab("Today");
+  expect(field("One line").props.value).toBe("");
+  await type("One line", "A fresh start");
+  await press("Save");
+  expect(await storedEntries()).toMatchObject([{ date: "2027-01-28", summary: "A fresh start" }]);
 });
 
 test("the banner stays dismissed for a week, and goes with an export, whose file is cleared", async () => {
@@ -168,7 +281,7 @@ test("the banner stays dismissed for a week, and goes with an export, whose file
   jest.setSystemTime(Date.parse("2027-02-03T12:01:00Z"));
   await restart();
   expect(screen.getByText("Back up your diary")).toBeOnTheScreen();
-  await share();
+  await exportAndSave();
   expect(screen.queryByText("Back up your diary")).toBeNull();
   expect(files.under("cache")).toHaveLength(1);
   await restart();
@@ -188,6 +301,11 @@ test("the safety copy waits for a pause, and is offered when storage comes up em
   await wait(6000);
   await restart();
   expect(screen.getByText(/kept a safety copy on 27 January 2027/)).toBeOnTheScreen();
+  await openTab("Settings");
+  await answer("Export JSON");
+  expect(screen.getByText(/lacks what the safety copy can bring back/)).toBeOnTheScreen();
+  await answer("Cancel");
+  await openTab("Today");
   await answer("Delete the copy", "Cancel", "Restore");
   expect(screen.queryByText("Some of your data is missing")).toBeNull();
   await openTab("Diary");

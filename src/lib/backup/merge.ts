@@ -19,26 +19,26 @@ export function mergeRecords(local: Records, file: Records): Records {
 function mergeEntries(local: readonly Entry[], file: readonly Entry[]): Entry[] {
   const all = newestFirst([...local, ...file]);
   const writtenIds = new Set(all.filter(hasWords).map(({ id }) => id));
+  const own = new Set(local);
   const days = new Map<Day, Entry>();
   const placedIds = new Set<string>();
 
-  function claim(entry: Entry): void {
-    if (placedIds.has(entry.id) || days.has(entry.date)) return;
-    days.set(entry.date, entry);
-    placedIds.add(entry.id);
-  }
-
-  all.filter(({ id }) => writtenIds.has(id)).forEach(claim);
-  const own = new Set(local);
-  for (const entry of all.filter(({ id }) => !writtenIds.has(id))) {
-    const page = days.get(entry.date);
-    if (!page || !hasWords(page)) claim(entry);
-    else if (!placedIds.has(entry.id)) {
-      const isTie = entry.updatedAt === page.updatedAt;
-      const isNewer = isTie ? own.has(entry) : entry.updatedAt > page.updatedAt;
-      days.set(entry.date, withChoicesOf(entry, page, isNewer));
+  function place(entry: Entry): void {
+    if (placedIds.has(entry.id)) return;
+    const holder = days.get(entry.date);
+    if (!holder) {
+      days.set(entry.date, entry);
+      placedIds.add(entry.id);
+    } else if (hasWords(holder) && !hasWords(entry)) {
+      const isTie = entry.updatedAt === holder.updatedAt;
+      const isNewer = isTie ? own.has(entry) : entry.updatedAt > holder.updatedAt;
+      days.set(entry.date, withChoicesOf(entry, holder, isNewer));
     }
   }
+
+  // An entry that has no words on either side comes last, so that it takes no day from one that has.
+  all.filter(({ id }) => writtenIds.has(id)).forEach(place);
+  all.filter(({ id }) => !writtenIds.has(id)).forEach(place);
   return [...days.values()];
 }
 
