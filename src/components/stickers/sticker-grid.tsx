@@ -14,7 +14,7 @@ import { StickerButton } from "./sticker-button";
 
 // Each divides a sheet of twelve into full rows.
 const COLUMNS = [6, 4, 3];
-const CELL_WIDTH = 84;
+const CELL_WIDTH = 83;
 const STICKER = 60;
 const TEXT_LINE = 19;
 // The least that the picker's title, search field and jumps take of the window.

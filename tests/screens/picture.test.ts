@@ -1,0 +1,81 @@
+import { screen } from "expo-router/testing-library";
+import { PixelRatio, Platform } from "react-native";
+import Svg from "react-native-svg";
+
+import { entryOf } from "../../scripts/samples/entries";
+import { files } from "../fakes/files";
+import { launch, press, seed } from "./app";
+
+const ENTRIES = [
+  entryOf("2026-03-02", { summary: "Secret line", body: "Secret body", stickerId: "rain" }),
+  entryOf("2026-03-03", { summary: "Secret too", mood: 1 }),
+  entryOf("2026-12-31", { stickerId: "emoji:🦔" }),
+  entryOf("2027-01-01", { stickerId: "emoji:🥐" }),
+];
+
+let toDataURL;
+
+async function open(period: string) {
+  await seed({ entries: ENTRIES });
+  await launch(`/picture/${period}`);
+  toDataURL = jest.fn((answer) => answer(btoa("PNG bytes")));
+  screen
+    .UNSAFE_getAllByType(Svg)
+    .find(({ props }) => props.testID === "picture").instance.toDataURL = toDataURL;
+}
+
+function pictured(type: string) {
+  return screen.getByTestId("picture").findAll((node) => node.type === type);
+}
+
+function picturedText() {
+  return pictured("RNSVGTSpan").map(({ props }) => props.content);
+}
+
+test("a month holds its title, dates and stickers, and nothing that was written", async () => {
+  await open("2026-03");
+  const dates = Array.from({ length: 31 }, (_, day) => String(day + 1));
+  expect(picturedText()).toEqual(["March 2026", ..."MTWTFSS", ...dates]);
+  expect(pictured("RNSVGUse")).toHaveLength(1);
+});
+
+test("a year holds its twelve months and their stickers, emoji included", async () => {
+  await open("2026");
+  expect(picturedText()).toHaveLength(14);
+  expect(picturedText()).toEqual(expect.arrayContaining(["2026", "January", "December", "🦔"]));
+  expect(pictured("RNSVGUse")).toHaveLength(2);
+});
+
+test("the share sheet gets a PNG of the same pixels on every phone", async () => {
+  await open("2026");
+  await press("Share");
+  expect(files.shared).toEqual([
+    { name: "stickers-2026.png", mimeType: "image/png", text: "PNG bytes" },
+  ]);
+  const { width, height } = toDataURL.mock.calls[0][1];
+  const pixelsPerUnit = Platform.OS === "ios" ? PixelRatio.get() : 1;
+  expect([width * pixelsPerUnit, height * pixelsPerUnit]).toEqual([1800, 2700]);
+});
+
+test("only Android offers a folder, and says when the picture is in it", async () => {
+  await open("2026-03");
+  if (Platform.OS === "ios") return expect(screen.queryByText("Save to a folder")).toBeNull();
+  await press("Save to a folder");
+  expect(files.under("chosen-folder")).toEqual(["stickers-2026-03.png"]);
+  expect(screen.getByText("Picture saved")).toBeOnTheScreen();
+});
+
+test("a picture that was not drawn or not shared says so, and can be tried again", async () => {
+  await open("2026-03");
+  toDataURL.mockImplementationOnce((answer) => answer());
+  await press("Share");
+  expect(screen.getByText(/could not be made or saved/)).toBeOnTheScreen();
+  files.failsToShare = true;
+  await press("Share");
+  expect(screen.getByText(/could not be made or saved/)).toBeOnTheScreen();
+  expect(files.shared).toEqual([]);
+  files.failsToShare = false;
+  await press("Share");
+  expect(screen.queryByText(/could not be made or saved/)).toBeNull();
+  expect(files.shared).toHaveLength(1);
+});
