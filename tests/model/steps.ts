@@ -1,65 +1,70 @@
 import * as fc from "fast-check";
 
 // Few dates, so that steps meet: across a month's end, a year's end and today.
-const DATES = [
-  "2026-11-30",
-  "2026-12-01",
-  "2026-12-31",
-  "2027-01-01",
-  "2027-01-26",
-  "2027-01-27",
-  "2027-01-28",
-];
+const DATES = ["2026-12-01", "2026-12-31", "2027-01-26", "2027-01-27", "2027-01-28"];
 const ZONES = ["Pacific/Auckland", "Pacific/Honolulu", "Europe/Berlin", "America/New_York"];
 
 const date = fc.constantFrom(...DATES);
-const words = fc.constantFrom("", "Rainy but calm", "散歩 🌧️", '"%{name}"\n<b>', "x");
+const field = fc.constantFrom("summary", "body", "reflection");
 // Two long bodies in a month no longer fit one key.
-const body = fc.oneof(
-  { weight: 4, arbitrary: words },
+const edit = fc.oneof(
+  { weight: 30, arbitrary: fc.constantFrom("add", "replace", "add", "replace", "clear") },
   { weight: 1, arbitrary: fc.constant("long") },
 );
 const instant = fc.integer({
   min: Date.parse("2027-01-25T00:00:00Z"),
   max: Date.parse("2027-01-30T00:00:00Z"),
 });
-const sticker = fc.constantFrom(null, "rain", "tea", "unknown");
-const keyPart = fc.constantFrom("2026-12", "2027-01", "entries", "drafts", "pending", "@", "*");
+const sticker = fc.constantFrom(null, "rain", "tea");
+const keyPart = fc.constantFrom("2026-12", "2027-01", "drafts", "versions", "pending", "@", "*");
 
 function step(weight: number, kind: string, fields = {}) {
   return { weight, arbitrary: fc.record({ kind: fc.constant(kind), ...fields }) };
 }
 
-export const LONG_BODY = "\u0001".repeat(100_000);
-
-/** What a diarist, the clock and a bad phone can do, in any order. */
+/** What a diarist with two phones, the clock and a bad first phone can do, in any order. */
 export const steps = fc.array(
   fc.oneof(
-    step(6, "save", {
-      date,
-      changes: fc.record(
-        { summary: words, body, mood: fc.constantFrom(null, 1, 5) },
-        { requiredKeys: [] },
-      ),
-    }),
+    step(8, "write", { date, field, edit }),
+    step(6, "type", { date, field, edit, isStored: fc.boolean() }),
+    step(3, "typeLine", { edit }),
+    step(2, "saveLine"),
+    step(2, "saveAll", { date }),
+    step(3, "leave"),
     step(3, "sticker", { date, sticker }),
-    step(2, "remove", { date }),
-    step(2, "undo"),
+    step(3, "remove", { date }),
+    step(2, "discard", { date }),
+    step(4, "undo"),
     step(2, "move", { date, to: date }),
-    step(2, "draft", { date }),
-    step(2, "import", {
-      mode: fc.constantFrom("merge", "replace"),
-      records: fc.uniqueArray(fc.record({ date, body, instant }), {
-        selector: (record) => record.date,
-      }),
-    }),
+    step(2, "restore", { index: fc.nat(3) }),
+    step(1, "erase", { index: fc.nat(3) }),
+
+    step(4, "writeElsewhere", { date, field, edit, isSaved: fc.boolean() }),
+    step(1, "stickerElsewhere", { date, sticker }),
+    step(1, "moveElsewhere", { date, to: date }),
+    step(2, "send"),
+    step(4, "receive", { mode: fc.constantFrom("merge", "merge", "replace") }),
+    step(2, "undoImport"),
+
+    step(2, "midnight"),
+    step(1, "month"),
     step(1, "clock", { instant, zone: fc.constantFrom(...ZONES) }),
+
+    step(4, "renewCopy"),
+    step(2, "lose", {
+      isAfterCopy: fc.boolean(),
+      keyPart: fc.constantFrom("entries/2026", "entries/2027", "entries", "diary"),
+      left: fc.constantFrom(undefined, undefined, "null", "[]", "[{"),
+    }),
+    step(4, "answerOffer", { isWanted: fc.constantFrom(true, true, false) }),
+    step(1, "eraseAll", { isMeant: fc.constantFrom(false, false, true) }),
+
     step(1, "failReads", { keyPart }),
     step(1, "failWrites", { keyPart }),
-    step(1, "fillDisk", { room: fc.constantFrom(0, 400, 700_000) }),
-    step(3, "killSoon", { writes: fc.nat(7) }),
-    step(2, "heal"),
+    step(1, "fillDisk", { room: fc.constantFrom(0, 200, 600, 700_000), mayGoOn: fc.boolean() }),
+    step(4, "killSoon", { writes: fc.nat(9) }),
+    step(4, "heal"),
     step(3, "restart"),
   ),
-  { minLength: 5, maxLength: 40, size: "max" },
+  { minLength: 10, maxLength: 50, size: "max" },
 );
