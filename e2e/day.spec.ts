@@ -73,6 +73,7 @@ test("pages turn through a search's results with each match in view", async ({ p
   await button(page, "Previous day").click();
   await expect(page).toHaveURL("/day/2026-03-01");
   await expect(page.getByTestId("page-match")).toBeInViewport();
+  await expect(page.getByText("1 Mar 2026", { exact: true })).toBeInViewport();
   await page.goBack();
   await expect(field(page, "Search")).toHaveValue("kingfisher");
 });

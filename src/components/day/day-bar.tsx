@@ -13,14 +13,14 @@ import { usePageWidth, useTextZoom } from "../ui/measures";
 import { Text } from "../ui/text";
 import { useEscape } from "../ui/use-escape";
 
-// With less room than this at normal text size, Edit is only its icon.
+// With less room than this at normal text size, Edit is only its icon and the date stands alone.
 const WIDTH_FOR_WORD = 280;
 
-type Props = { date: Day; results?: readonly Day[] };
+type Props = { date: Day; results?: readonly Day[]; showsDate: boolean };
 
-/** Back, the day's place among the results if there are any, and Edit. */
-export function DayBar({ date, results = [] }: Props) {
-  const { t } = useI18n();
+/** Back and Edit. Between them are the date once it has scrolled away, and the place among results. */
+export function DayBar({ date, results = [], showsDate }: Props) {
+  const { t, format } = useI18n();
   useEscape(goBack);
   const hasRoom = usePageWidth() / useTextZoom() >= WIDTH_FOR_WORD;
   const edit = { label: t("day.edit"), icon: PenLine, onPress: () => openEntry(date) };
@@ -29,7 +29,8 @@ export function DayBar({ date, results = [] }: Props) {
     <View style={styles.bar}>
       <IconButton label={t("day.back")} icon={ArrowLeft} onPress={goBack} />
       <View style={styles.position}>
-        {results.includes(date) && (
+        {showsDate && <Text variant="strong">{format.day(date, "medium")}</Text>}
+        {results.includes(date) && (hasRoom || !showsDate) && (
           <Text variant="label" tone="muted">
             {t("day.position", { position, count: results.length })}
           </Text>
@@ -48,5 +49,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     paddingVertical: 4,
   },
-  position: { flex: 1 },
+  position: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: 12,
+  },
 });

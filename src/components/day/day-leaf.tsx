@@ -17,7 +17,7 @@ import { Text, useTextStyle } from "../ui/text";
 import { DayHeading } from "./day-heading";
 import { DayScales } from "./day-scales";
 import { DotGrid } from "./dot-grid";
-import { Passage, type Marked } from "./passage";
+import { PageText, type Marked } from "./page-text";
 
 // About 65 letters to a line, however wide the screen.
 const MEASURE = 560;
@@ -52,8 +52,8 @@ export function DayLeaf({ date, fields, isDraft, marks }: Props) {
         )}
         {(line ?? body) && (
           <View style={styles.writing}>
-            {line && <Passage {...line} isTitle variant={isShort(line) ? "headline" : "lede"} />}
-            {body && <Passage {...body} />}
+            {line && <PageText {...line} isTitle variant={isShort(line) ? "headline" : "lede"} />}
+            {body && <PageText {...body} />}
           </View>
         )}
         {gratitude.length > 0 && (
@@ -64,7 +64,7 @@ export function DayLeaf({ date, fields, isDraft, marks }: Props) {
                   <Icon icon={Heart} tone="accent" size={16} />
                 </View>
                 <View style={styles.words}>
-                  <Passage {...item} />
+                  <PageText {...item} />
                 </View>
               </View>
             ))}
@@ -73,7 +73,7 @@ export function DayLeaf({ date, fields, isDraft, marks }: Props) {
         {reflection && (
           <Section title={t("entry.reflection")}>
             <View style={styles.reflection}>
-              <Passage {...reflection} />
+              <PageText {...reflection} />
             </View>
           </Section>
         )}

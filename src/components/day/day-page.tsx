@@ -29,6 +29,7 @@ export function DayPage({ date }: { date: Day }) {
   // They are this page's alone: one that a link opens later has none.
   useEffect(() => openedFrom.set({}), []);
   const [areYearsOpen, setYearsOpen] = useState(false);
+  const [isPastDate, setPastDate] = useState(false);
   useAnnouncement(format.day(date, "full"));
 
   const entry = entryOn(months, date);
@@ -44,8 +45,8 @@ export function DayPage({ date }: { date: Day }) {
 
   return (
     <Page footer={<TurnBar {...neighbours} onTurn={turnTo} />}>
-      <DayBar date={date} results={results} />
-      <PageTurner date={date} {...neighbours} onTurn={turnTo}>
+      <DayBar date={date} results={results} showsDate={isPastDate} />
+      <PageTurner date={date} {...neighbours} onTurn={turnTo} onScroll={setPastDate}>
         <DamageNotice />
         <DayLeaf
           key={date}

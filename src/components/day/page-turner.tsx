@@ -18,16 +18,23 @@ import { isSelecting } from "./is-selecting";
 
 // The strip in which a phone's own swipe leads back.
 const BACK_EDGE = 24;
+const DATE_DEPTH = 110;
 const ARRIVES_FROM = 32;
 const SETTLE = { duration: 180, easing: Easing.out(Easing.cubic) };
 
 /** Scrolls the lower edge of a view on the page into sight. */
 export const RevealContext = createContext<(view: View) => void>(() => {});
 
-type Props = Neighbours & { date: Day; onTurn: (date: Day) => void; children: ReactNode };
+type Props = Neighbours & {
+  date: Day;
+  onTurn: (date: Day) => void;
+  /** Says whether the day's date has scrolled out of view. */
+  onScroll: (isPastDate: boolean) => void;
+  children: ReactNode;
+};
 
 /** Scrolls a day, starts each new one at its top, and turns with a swipe. */
-export function PageTurner({ date, previous, next, onTurn, children }: Props) {
+export function PageTurner({ date, previous, next, onTurn, onScroll, children }: Props) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const { height } = useWindowDimensions();
@@ -69,7 +76,12 @@ export function PageTurner({ date, previous, next, onTurn, children }: Props) {
   }
 
   return (
-    <ScrollView ref={scroller} contentContainerStyle={styles.fill}>
+    <ScrollView
+      ref={scroller}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y > DATE_DEPTH)}
+      contentContainerStyle={styles.fill}
+    >
       <GestureDetector gesture={swipe} touchAction="pan-y" userSelect="auto" enableContextMenu>
         <View collapsable={false} style={styles.fill}>
           <Animated.View style={[styles.fill, slide]}>

@@ -22,8 +22,8 @@ const ROOMY_HEIGHT = 500;
 const ROOMY_WIDTH = 280;
 
 // More toasts than fit in these heights scroll. At the top they stay within a page's header.
-const TOP_HEIGHT = 2.5 * TOUCH;
-const BOTTOM_HEIGHT = 3.5 * TOUCH;
+const TOP_HEIGHT = 2.25 * TOUCH;
+const BOTTOM_HEIGHT = 3.25 * TOUCH;
 
 const isBottomInUse = createCell(false);
 
@@ -36,6 +36,7 @@ export function ToastHost() {
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const isAsked = useCell(isBottomInUse, (inUse) => inUse);
   const isAtTop = isAsked || isTyping || height / zoom < ROOMY_HEIGHT;
+  const maxHeight = isAtTop ? TOP_HEIGHT : BOTTOM_HEIGHT * zoom;
   const slab = useRef<ScrollView>(null);
 
   return (
@@ -50,7 +51,7 @@ export function ToastHost() {
           bounces={false}
           keyboardShouldPersistTaps="always"
           onContentSizeChange={() => isAtTop || slab.current?.scrollToEnd({ animated: false })}
-          style={[styles.slab, { maxHeight: isAtTop ? TOP_HEIGHT : BOTTOM_HEIGHT * zoom }]}
+          style={[styles.slab, shown.length > 1 && { maxHeight }]}
           contentContainerStyle={pick(styles, "rows", { latestFirst: isAtTop })}
         >
           {shown.map((current) => (

@@ -15,7 +15,7 @@ export type Marked = { text: string; spans: readonly Span[]; hasFirstMatch: bool
 type Props = Marked & { variant?: Variant; isTitle?: boolean };
 
 /** Text to read and select. The page scrolls to its first match, if that is the day's first. */
-export function Passage({ text, spans, hasFirstMatch, variant = "prose", isTitle }: Props) {
+export function PageText({ text, spans, hasFirstMatch, variant = "prose", isTitle }: Props) {
   const styles = useStyles();
   const runs: ReactNode[] = [];
   let at = 0;
@@ -25,7 +25,7 @@ export function Passage({ text, spans, hasFirstMatch, variant = "prose", isTitle
       <Text
         key={start}
         testID="page-match"
-        variant={variant === "prose" ? "strong" : variant}
+        variant={variant === "headline" ? variant : "strong"}
         tone="accentInk"
         style={styles.match}
       >
