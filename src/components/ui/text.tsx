@@ -10,7 +10,7 @@ const VARIANTS = {
   title: { size: 32, leading: 1.2, weight: "800", growth: 0.3 },
   headline: { size: 25, leading: 1.28, weight: "800", growth: 0.5 },
   heading: { size: 20, leading: 1.3, weight: "800", growth: 0.6 },
-  lede: { size: 19, leading: 1.55, weight: "600", growth: 0.8 },
+  lede: { size: 20, leading: 1.55, weight: "400", growth: 0.9 },
   prose: { size: 17, leading: 1.55, weight: "400", growth: 1 },
   body: { size: 16, leading: 1.4, weight: "400", growth: 1 },
   strong: { size: 16, leading: 1.3, weight: "600", growth: 1 },
