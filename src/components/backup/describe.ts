@@ -4,6 +4,7 @@ import type { Translate } from "@/lib/i18n/translate";
 import type { I18n } from "@/lib/live/i18n";
 
 const NAMED_DAYS = 10;
+const NO_BREAK_SPACE = "\u00a0";
 
 /** A sentence for each thing that an import would displace, with the days that it is about. */
 export function describeCost(cost: ImportCost, t: Translate): { text: string; days?: Day[] }[] {
@@ -27,7 +28,7 @@ export function describeDays(
 ): string {
   const named = days
     .slice(0, NAMED_DAYS)
-    .map((date) => format.day(date, "medium"))
+    .map((date) => format.day(date, "medium").replaceAll(" ", NO_BREAK_SPACE))
     .join(t("common.comma"));
   const more = days.length - NAMED_DAYS;
   return more > 0 ? t("backup.moreDays", { days: named, more }) : named;

@@ -58,8 +58,10 @@ export async function runImport({ backup, costs }: Preview, mode: Mode, tools: F
 
 /** Says what became of the days written since. The caller reports a failure. */
 export async function runUndo(setId: string, { format }: Pick<I18n, "format">) {
+  // A toast can outlive its import's undo.
+  const wasUndoable = store.get().data.versions[setId]?.undo !== undefined;
   const result = await undoImport(backupServices, setId);
-  if (!result.ok) return result;
+  if (!result.ok || !wasUndoable) return result;
   const t = presentTranslator();
   const days = describeDays(result.value, { t, format });
   if (result.value.length === 0) toast(t("backup.undone"));

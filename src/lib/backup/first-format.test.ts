@@ -32,3 +32,11 @@ test("a backup written by the first release imports whole", async () => {
     settings: { ...settings, lastExportAt: exportedAt },
   });
 });
+
+test("a backup with drafts imports whole", async () => {
+  const file = readFileSync("tests/fixtures/backup-v1-drafts.json");
+  const [{ date, ...draft }] = JSON.parse(file.toString()).drafts;
+  const app = await openServices();
+  await importBackup(app, (await readBackup(file)).value, "merge");
+  expect(app.store.get().data.drafts).toEqual({ [date]: draft });
+});

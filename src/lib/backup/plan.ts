@@ -4,7 +4,7 @@ import { textsOfDay, type Version } from "../records/version";
 import { losesWords } from "../records/words";
 import type { Data } from "../store/data";
 import { mergeRecords } from "./merge";
-import { byDate, byId, recordsOf, withDistinctIds, type Records } from "./records";
+import { byDate, byId, hasWords, recordsOf, withDistinctIds, type Records } from "./records";
 import { replaceRecords } from "./replace";
 
 export type Mode = "merge" | "replace";
@@ -68,7 +68,9 @@ export function leftOut(side: Records, result: Records): Version[] {
     const [entry, draft] = [entries.get(date), side.drafts[date]];
     const endsOn = (entry && withId.get(entry.id)?.date) ?? date;
     const kept = { entry: onDate.get(endsOn), draft: result.drafts[endsOn] };
-    const isLost = (fields: Partial<Fields>) => losesWords(textsOf(fields), textsOfDay(kept));
+    // Splitting a whole replaced diary into words would take seconds.
+    const isLost = (fields: Partial<Fields>) =>
+      kept.entry || kept.draft ? losesWords(textsOf(fields), textsOfDay(kept)) : hasWords(fields);
     const version: Version = { date };
     if (entry && entry !== kept.entry && isLost(entry)) version.entry = entry;
     if (draft && isLost(draft.fields)) version.draft = draft;

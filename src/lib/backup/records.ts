@@ -41,7 +41,7 @@ export function unsavedPart(entry: Entry | undefined, draft: Draft | undefined):
   return draftWhere(draft, (name) => name in unsaved);
 }
 
-export function hasWords(fields: Fields): boolean {
+export function hasWords(fields: Partial<Fields>): boolean {
   return textsOf(fields).some(hasText);
 }
 

@@ -24,6 +24,7 @@ export function listVersions(sets: VersionSets, date?: Day): ListedVersion[] {
     .flatMap(([setId, set]) =>
       set.versions
         .filter((version) => date === undefined || version.date === date)
+        .sort((one, other) => (one.date < other.date ? 1 : one.date > other.date ? -1 : 0))
         .map((version, index) => ({
           key: `${setId}/${version.date}/${index}`,
           set,
