@@ -2,7 +2,8 @@ import { act, screen } from "expo-router/testing-library";
 
 import { widgetLink } from "@/lib/widgets/kinds";
 
-import { field, launch, press, type, wait } from "./app";
+import { taskOf } from "../../scripts/samples/tasks";
+import { field, launch, press, seed, type, wait } from "./app";
 
 const listen = jest.spyOn(jest.requireMock("expo-linking"), "addEventListener");
 
@@ -26,7 +27,9 @@ test("a widget's link opens its tab, but asks before it closes an editor with un
 });
 
 test("the task widget opens today's list, whichever was looked at last", async () => {
+  await seed({ tasks: [taskOf({ title: "Buy stamps", list: "today" })] });
   await launch("/tasks?list=future");
+  expect(screen.queryByText("Buy stamps")).toBeNull();
   await tapWidget("tasks");
-  expect(screen).toHaveSearchParams({ list: "today" });
+  expect(screen.getByText("Buy stamps")).toBeOnTheScreen();
 });

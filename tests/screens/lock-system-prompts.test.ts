@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 
 import { entryOf } from "../../scripts/samples/entries";
-import { backupWith, bytesOf } from "../fakes/backups";
+import { fileWith, bytesOf } from "../fakes/backups";
 import { androidCalendar } from "../fakes/calendar-android";
 import { iosCalendar } from "../fakes/calendar-ios";
 import { documentPicker, files, fileSystem, sharing } from "../fakes/files";
@@ -65,7 +65,7 @@ test.each([true, false])("a backup holds no lock, and Replace leaves it at %s", 
   await pressEach("Export JSON", ...(isAndroid ? ["Share"] : []));
   expect(files.shared[0].text).not.toMatch(/lock/i);
 
-  const backup = backupWith({ entries: [entryOf("2026-05-01", { summary: "From the file" })] });
+  const backup = fileWith({ entries: [entryOf("2026-05-01", { summary: "From the file" })] });
   files.toPick = bytesOf({ ...backup, "diary-lock": isOn ? null : "on" });
   await pressEach("Import JSON", "Replace", "Replace", "Replace everything");
   expect(await storedEntries()).toMatchObject([{ summary: "From the file" }]);
