@@ -16,16 +16,16 @@ import {
 /** What kind of day the words tell of. */
 export type DayKind = "loss" | "distress" | "bad" | "unclear" | "good";
 
-// Cheer on a bad day hurts more than its absence on a good one.
-const GLOOM_BIAS = 1.2;
+// When cheer and trouble are about even, the one that is told last decides.
+const LAST_WORD = 1.2;
 // Being tired or bored is milder than this, and does not make a bad day.
 const TROUBLING = -0.5;
 const LEAST_CHEER = 1;
 // What a further mention adds: of the sticker itself, of another on its theme, and all together.
 const REPEAT = 0.6;
 const RELATED = 0.5;
-const MOST_SUPPORT = 1.5;
-const EMPHASIS = { mourning: 10, gloom: 1.25, lesserGloom: 0.85 };
+const MOST_SUPPORT = 3;
+const EMPHASIS = { mourning: 10, gloom: 1.15, lesserGloom: 0.85 };
 const LEAST_SCORE = 0.4;
 
 /** The stickers that a day's cues call for, the best first, with nothing tactless among them. */
@@ -40,7 +40,7 @@ export function suggest(cues: Cue[], habits: Habit[]): { kind: DayKind; ids: str
       if (tone === 0) return !taught.has(cue.source);
       if (tone > 0) return !isTroubled || cue.weight > WEIGHT.hint;
       // "A rough morning, but a lovely evening" is not a day for Sad.
-      return !GLOOMY.includes(cue.id) || isDark(kind) || !isAside(cue, cues);
+      return !GLOOMY.includes(cue.id) || isDark(kind) || !isOutweighed(cue, cues);
     }),
     kind,
   );
@@ -69,13 +69,15 @@ function kindOfDay(cues: Cue[]): DayKind {
   if (cues.some(isLoss)) return "loss";
 
   // A nice lunch does not make up for a dismissal, but passing makes up for the fear of failing.
-  const isRelieved =
-    cheer.some(isDecisive) && good >= strengthOf(troubles.filter(({ id }) => GLOOMY.includes(id)));
+  const gloom = strengthOf(troubles.filter(({ id }) => GLOOMY.includes(id)));
+  const isRelieved = cheer.some(isDecisive) ? good >= gloom : good >= 2 * bad;
   if (troubles.some(isDecisive)) return isRelieved ? "unclear" : "distress";
 
   // Nor does one hint, such as a missed bus, make a bad day.
   const isTroubled = troubles.length > 1 || troubles.some(({ weight }) => weight > WEIGHT.hint);
-  if (isTroubled && bad * GLOOM_BIAS >= good) return "bad";
+  const last = cues.findLast((cue) => cue.weight > WEIGHT.hint && Math.abs(toneOf(cue.id)) === 1);
+  const endsWell = last !== undefined && toneOf(last.id) > 0;
+  if (isTroubled && (endsWell ? bad > good * LAST_WORD : bad * LAST_WORD >= good)) return "bad";
   return good >= LEAST_CHEER && troubles.length === 0 ? "good" : "unclear";
 }
 
@@ -118,10 +120,12 @@ function isDark(kind: DayKind): boolean {
   return kind !== "good" && kind !== "unclear";
 }
 
-function isAside(gloom: Cue, cues: Cue[]): boolean {
-  const isOutweighed = (cue: Cue) =>
-    toneOf(cue.id) > 0 && cue.weight * cue.share >= Math.min(2 * gloom.weight * gloom.share, 2);
-  return !emojiOf(gloom.source) && cues.some(isOutweighed);
+/** Whether gloom on a day that is not bad is too slight to offer, beside some cheer. */
+function isOutweighed({ weight, share, source }: Cue, cues: Cue[]): boolean {
+  const least = weight === WEIGHT.hint ? 0 : Math.min(2 * weight * share, WEIGHT.decisive);
+  return (
+    !emojiOf(source) && cues.some((cue) => toneOf(cue.id) > 0 && cue.weight * cue.share >= least)
+  );
 }
 
 function isTrouble({ id }: Pick<Cue, "id">): boolean {

@@ -1,6 +1,9 @@
 const JAPANESE = "々〆\\u3041-\\u30fa\\u30fc\\u4e00-\\u9fff";
 // A Latin word, a number, a run of Japanese, or a mark that ends a clause or a sentence.
-const TOKEN = new RegExp(`[a-zß-öø-ž&]+|\\d+|[${JAPANESE}]+|[.!?。\\n,;:、()—–]`, "g");
+const TOKEN = new RegExp(
+  `[a-zß-öø-ž&]+|\\d+(?:st|nd|rd|th)?|[${JAPANESE}]+|[.!?。\\n,;:、()—–]`,
+  "g",
+);
 const NOT =
   /\b(do|does|did|is|was|are|were|has|have|had|could|would|can?|wo|ai)(?: ?not|n['’]?t)\b/g;
 const SENTENCE_END = /^[.!?。\n]$/;

@@ -25,6 +25,11 @@ const TONES: Partial<Record<string, number>> = {
 /** How much a mention says about the day. The weather and the hour are mostly its backdrop. */
 const PROMINENCE: Partial<Record<string, number>> = {
   moon: 0.7,
+  study: 0.9,
+  restaurant: 0.9,
+  plane: 0.9,
+  plant: 0.9,
+  tired: 0.9,
   idea: 0.8,
   shopping: 0.9,
   chat: 0.9,

@@ -95,8 +95,8 @@ export const de = (): Vocabulary => ({
       !job|stelle|arbeit|wohnung|alles ~ verloren, !job los|weg, !nicht bestanden,
       !bin ~ am ende $, !schaffe|schaff|packe ~ nicht mehr $, ?schlecht, ?verloren, ?problem,
       ?schwierig, ?schwer, ?leider, ?schade, ?kaputt, ?ausgefallen, ?verpasst, ?fehler, ?schulden,
-      ?krise, ?blöd|doof, ?pech, ?schief*, ?unfair, ?nicht mehr, ?leer, ?seufz, ?rückschlag,
-      ?unangenehm, ?nicht geschafft`,
+      ?krise, ?blöd|doof, ?pech, ?schief*, ?unfair, ?leer, ?seufz, ?rückschlag, ?unangenehm,
+      ?nicht geschafft`,
     anxious: `
       ängstlich, angst, ängste, sorge, besorgt, nervös, gestresst, stressig, panik, unruhig,
       überfordert, *angst, *stress, sorgen, beunruhigt, angespannt, albtraum|alptraum|albträume,

@@ -97,8 +97,8 @@ export const es = (): Vocabulary => ({
       !@dear ~ escapó|escapado, !no me quiere, !finiquito, !no ~ buenas noticias,
       !resultados ~ malos, !metástasis, !me ~ echaron|echado|botaron $|del|de|hoy, !un ere, ?mal,
       ?malo, ?perdí|perdido|perdimos, ?problema, ?difícil, ?duro, ?rompió, ?error, ?lástima,
-      ?nostalgia, ?deuda, ?crisis, ?adiós, ?por desgracia, ?injusto, ?peor, ?roto, ?ya no, ?pobre,
-      ?uf, ?mala suerte, ?contratiempo`,
+      ?nostalgia, ?deuda, ?crisis, ?adiós, ?por desgracia, ?injusto, ?peor, ?roto, ?pobre, ?uf,
+      ?mala suerte, ?contratiempo`,
     anxious: `
       ansiedad, ansioso, ansiosa, nervios, nervioso, nerviosa, estrés, miedo, pánico, preocup*,
       agobi*, estres*, angusti*, asust*, aterr*, inquiet*, abrumad*, temor, susto, pesadilla,

@@ -30,6 +30,7 @@ export const fr = (): Vocabulary => ({
     proud: `
       fierté, fier, fière, gagné, victoire, succès, réuss*, augmentation,
       nouveau travail|boulot|poste, médaille, record, félicité, productif|productive, bonne note,
+      réussi|fait ~ tout|toute seul,
       !eu|obtenu|décroché ~ permis|bac|diplôme|poste|job|concours|examen|cdi|stage|promotion,
       !admis, !embauché, !promu, !je suis pris|prise|reçu, !cartonné|assuré|déchiré,
       !perdu ~ kilo|kg|poids, ?ai terminé|fini`,
@@ -218,11 +219,12 @@ export const fr = (): Vocabulary => ({
       fête, fêter, dansé, danser, réveillon, nouvel an, feu d'artifice, fêté, dans|danse,
       carnaval, !enterrement de vie de, ?soirée`,
     lonely: `
-      seul, isolé, abandonné, délaissé, exclu, ignoré, posé un lapin, mal du pays, n ai personne,
+      isolé, abandonné, délaissé, exclu, ignoré, posé un lapin, mal du pays, n ai personne,
       parlé à personne, vu personne, pas été invité, pas invité, sans toi, maison|appart ~ vide,
       anniversaire|noël|soirée|dîné|mangé|passé ~ seul|seule, toute seule,
       pas de nouvelles|réponse, répond pas|plus, ghosté, tout le monde sauf, personne ne|n,
-      !solitude, !sens|sentais|senti|sentie ~ seul, !si|tellement|trop seul, !pas d amis`,
+      suis|étais|reste|resté|encore|toujours|vis seul, seul $, !solitude,
+      !sens|sentais|senti|sentie ~ seul, !si|tellement|trop seul, !pas d amis, ?seul`,
     hopeful: `
       espoir, optimiste, confiant, croise les doigts, nouveau départ, va|vais|sens mieux, guéri,
       réconcili*, rassuré, !bénin|bénigne, !tumeur ~ bénigne, !rémission, !pas ~ cancer,
@@ -268,7 +270,7 @@ export const fr = (): Vocabulary => ({
       déménag*, emménag*, cartons, crémaillère, nouvel appart*, nouvelle maison, état des lieux`,
     repair: `
       répar*, bricol*, plombier, électricien, garagiste, fuite, chaudière, travaux, rénov*,
-      ?en panne`,
+      réparé|monté ~ tout|toute seul, ?en panne`,
     run: "couru, courir, footing, jogging, course à pied, marathon, trail, ?course",
     swim: "nagé, nager, natation, piscine, baignade, baigné, plongée, ?longueurs",
     yoga: "yoga, pilates, étirements",
