@@ -1,7 +1,7 @@
 import { dayOfMonth } from "../dates";
 import type { Entry, Scale, Step } from "../records/entry";
 
-export type Reading = { day: number; step: Step };
+type Reading = { day: number; step: Step };
 
 export type Trend = {
   /** Unbroken stretches of recorded days. A day without a value ends one. */
