@@ -23,6 +23,7 @@ const ASIDE = 0.5;
 // 😭 is also typed for joy, so a word outweighs an emoji.
 const EMOJI_SHARE = 0.8;
 const NEGATOR_REACH = 3;
+const EMOTICON = /:['-]?[()](?!\w)/g;
 
 /** What a text says, with its negations, its "but" and its emoji taken into account. */
 export function readCues(text: string, language: Language): Cue[] {
@@ -160,10 +161,12 @@ function isAlone({ start, end }: Pick<Match, "start" | "end">, tokens: string[])
 
 /** An emoji speaks for the drawing that it means or, if there is none, for itself. */
 function emojiCues(text: string): Cue[] {
-  return emojiStickersIn(text).map((source) => ({
-    id: stickerMeantBy(source) ?? source,
-    weight: WEIGHT.plain,
-    share: EMOJI_SHARE,
-    source,
-  }));
+  const meanings = [
+    ...emojiStickersIn(text).map((source) => ({ id: stickerMeantBy(source) ?? source, source })),
+    ...(text.match(EMOTICON) ?? []).map((source) => ({
+      id: source.endsWith("(") ? "sad" : "happy",
+      source,
+    })),
+  ];
+  return meanings.map((meaning) => ({ ...meaning, weight: WEIGHT.plain, share: EMOJI_SHARE }));
 }

@@ -1,8 +1,10 @@
 import type { Language } from "../i18n/languages";
 import { DEAR, GAP, lexiconFor, NOT, STOP, WEIGHT, type Lexicon, type Term } from "./lexicon";
 import { endsClause, tokenise } from "./tokens";
+import { MOURNING } from "./tone";
 
 const LONGEST_GAP = 3;
+const LOAN_PENALTY = 100_000;
 
 export type Match = {
   term: Term;
@@ -14,7 +16,7 @@ export type Match = {
 };
 
 type Step = { place: number; key: string };
-type Candidate = Match & { steps: Step[]; rank: number };
+type Candidate = Match & { steps: Step[]; fit: number };
 
 /**
  * The terms in a text, in order. Where two overlap the longer wins, so "died laughing" hides "died".
@@ -43,7 +45,8 @@ function loanwordsIn(tokens: string[], own: Lexicon, english: Lexicon): Candidat
     isOwn(token) ? [] : english.keysOf(token).filter((key) => key === token || /^[@#$]/.test(key));
   return candidatesIn(tokens, english, keysOf)
     .filter(({ term }) => term.weight > WEIGHT.hint)
-    .map((candidate) => ({ ...candidate, rank: -1 / candidate.rank }));
+    // In the same order among themselves, but after all of the language's own terms.
+    .map((candidate) => ({ ...candidate, fit: candidate.fit - LOAN_PENALTY }));
 }
 
 function candidatesIn(tokens: string[], lexicon: Lexicon, keysOf: Lexicon["keysOf"]): Candidate[] {
@@ -73,28 +76,36 @@ function candidatesIn(tokens: string[], lexicon: Lexicon, keysOf: Lexicon["keysO
       const holdsNot = steps.some(({ place }) => keys[place]?.includes(NOT));
       // More words first, then fewer words skipped, then the spelling closest to the written one.
       const distance = steps.reduce((sum, { place, key }) => sum + distanceOf(key, keys[place]), 0);
-      const rank = steps.length * 1000 - (end - start) * 50 - distance;
-      candidates.push({ term, start, end, holdsNot, steps, rank });
+      const fit = steps.length * 1000 - (end - start) * 50 - distance;
+      candidates.push({ term, start, end, holdsNot, steps, fit });
     }
   });
   return candidates;
+}
+
+function isWeighty(term: Term): boolean {
+  const isLoss = term.role === "sticker" && MOURNING.includes(term.id);
+  return term.weight > (isLoss ? WEIGHT.hint : WEIGHT.plain);
 }
 
 function distanceOf(key: string, keys: string[] = []): number {
   return key === DEAR || key === NOT ? 0 : keys.indexOf(key);
 }
 
-// Terms of equal rank on the same words all count: "cancer" is both Hospital and Sad.
+// Terms that fit the same words equally all count: "cancer" is both Hospital and Sad.
 function withoutOverlaps(candidates: Candidate[]): Match[] {
   const owners = new Map<number, Candidate>();
+  // Worth more than a few skipped words, so that "my job" cannot hide "lost my job".
+  const rankOf = ({ fit, term, steps }: Candidate) =>
+    steps.length > 1 && isWeighty(term) ? fit + 400 : fit;
   return candidates
-    .sort((one, other) => other.rank - one.rank)
+    .sort((one, other) => rankOf(other) - rankOf(one))
     .filter((candidate) => {
       // "Lost my dog" is still about the dog.
       const places = candidate.steps.filter(({ key }) => key !== DEAR).map(({ place }) => place);
       const isFree = places.every((place) => {
-        const { rank, start, end } = owners.get(place) ?? candidate;
-        return rank === candidate.rank && start === candidate.start && end === candidate.end;
+        const { fit, start, end } = owners.get(place) ?? candidate;
+        return fit === candidate.fit && start === candidate.start && end === candidate.end;
       });
       if (isFree) for (const place of places) owners.set(place, candidate);
       return isFree;

@@ -47,7 +47,10 @@ describe("what the words suggest", () => {
     ["en", "lluvia"],
     ["es", "Te dije que son las once, sea como sea, y no hay planes para el que bebe"],
     ["de", "Das war die Art Gift, die er plant. Ich heiße ja schon fast wie der Hut"],
-    ["fr", "Il a été en train de dire que ça marche, car son frigo est plus sale, parce que the"],
+    [
+      "fr",
+      "Il a été en train de dire que ça marche, car son frigo est plus sale dans le coin, parce que the",
+    ],
     ["ja", "日本の山田さんは本当に大丈夫。パンダ。3本ある。来月の予定"],
   ])("in %s, %p suggests nothing", (language, line) => {
     expect(offers(line, language).suggested).toEqual([]);
@@ -63,6 +66,8 @@ describe("tact", () => {
     ["en", "Lost my dad in the night", "grief"],
     ["en", "Got the phone call that Mum died", "grief"],
     ["en", "Thrilled to work on Sunday. Not.", "sad"],
+    ["en", "Lost my job. Happy birthday to me.", "sad"],
+    ["en", "Sunny :(", "sad"],
     ["en", "Wasn't a good day", "sad"],
     ["en", "I am not happy", "sad"],
     ["en", "Got fired, then a nice birthday lunch", "sad"],
@@ -87,6 +92,8 @@ describe("tact", () => {
     ["en", "Killed it in the interview", "proud"],
     ["en", "Never been so happy", "happy"],
     ["en", "Not unhappy", "calm"],
+    ["en", "Our son was born at the hospital", "baby"],
+    ["es", "Ya no estoy triste", "calm"],
     ["en", "An awful morning, but a wonderful evening", "happy"],
     ["en", "My phone died at the beach", "beach"],
     ["es", "Me muero de risa", "happy"],

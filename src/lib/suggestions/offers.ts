@@ -1,10 +1,11 @@
 import type { Language } from "../i18n/languages";
 import { emojiOf } from "../stickers/emoji";
 import { readCues, type Cue } from "./cues";
+import { kindOfDay, type DayKind } from "./day-kind";
 import { stickerMeantBy } from "./emoji-meaning";
 import type { Habit } from "./habits";
 import { WEIGHT } from "./lexicon";
-import { suggest, type DayKind } from "./suggest";
+import { suggest } from "./suggest";
 import { CHEERFUL, GLOOMY, MOURNING } from "./tone";
 
 export type Offers = {
@@ -28,7 +29,8 @@ const CLOSE = 2000;
 
 /** The stickers to offer for a day's cues. `favourites` pad them as far as tact allows. */
 export function offersFor(cues: Cue[], habits: Habit[], favourites: string[]): Offers {
-  const { kind, ids } = suggest(cues, habits);
+  const kind = kindOfDay(cues);
+  const ids = suggest(cues, habits, kind);
   return {
     suggested: ids,
     padding: paddingFor(kind, favourites).filter((id) => !ids.includes(id)),

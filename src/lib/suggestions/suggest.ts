@@ -1,5 +1,6 @@
 import { emojiOf } from "../stickers/emoji";
 import type { Cue } from "./cues";
+import { isDark, type DayKind } from "./day-kind";
 import type { Habit } from "./habits";
 import { WEIGHT } from "./lexicon";
 import {
@@ -7,20 +8,13 @@ import {
   FIT_FOR_DISTRESS,
   FIT_FOR_LOSS,
   GLOOMY,
+  isTrouble,
   MOURNING,
   prominenceOf,
   themeOf,
   toneOf,
 } from "./tone";
 
-/** What kind of day the words tell of. */
-export type DayKind = "loss" | "distress" | "bad" | "unclear" | "good";
-
-// When cheer and trouble are about even, the one that is told last decides.
-const LAST_WORD = 1.2;
-// Being tired or bored is milder than this, and does not make a bad day.
-const TROUBLING = -0.5;
-const LEAST_CHEER = 1;
 // What a further mention adds: of the sticker itself, of another on its theme, and all together.
 const REPEAT = 0.6;
 const RELATED = 0.5;
@@ -29,15 +23,15 @@ const EMPHASIS = { mourning: 10, gloom: 1.15, lesserGloom: 0.85 };
 const LEAST_SCORE = 0.4;
 
 /** The stickers that a day's cues call for, the best first, with nothing tactless among them. */
-export function suggest(cues: Cue[], habits: Habit[]): { kind: DayKind; ids: string[] } {
-  const kind = kindOfDay(cues);
-  const isTroubled = cues.some(isTrouble);
+export function suggest(cues: Cue[], habits: Habit[], kind: DayKind): string[] {
+  const isTroubled = cues.some(({ id }) => isTrouble(id));
   const taught = new Set(habits.map(({ word }) => word));
   const ranked = rank(
     cues.filter((cue) => {
       const tone = toneOf(cue.id);
       // For someone whose dog is called Biscuit, the word is not about baking.
       if (tone === 0) return !taught.has(cue.source);
+      // A faint "nice" beside any trouble is too little to offer cheer on.
       if (tone > 0) return !isTroubled || cue.weight > WEIGHT.hint;
       // "A rough morning, but a lovely evening" is not a day for Sad.
       return !GLOOMY.includes(cue.id) || isDark(kind) || !isOutweighed(cue, cues);
@@ -47,7 +41,7 @@ export function suggest(cues: Cue[], habits: Habit[]): { kind: DayKind; ids: str
 
   // The gentle sticker comes before a habit, and on the worst days before everything.
   const leaders = kind === "bad" ? ranked.slice(0, 1) : isDark(kind) ? ranked : [];
-  const gentle = leaders.filter((id) => isTrouble({ id })).slice(0, 1);
+  const gentle = leaders.filter(isTrouble).slice(0, 1);
   const [first, ...rest] = [...new Set([...gentle, ...habits.map(({ id }) => id), ...ranked])]
     .map((id) => [...(isFitting(id, kind) ? [id] : []), ...emojiFor(id, cues, kind)])
     .filter((group) => group.length > 0);
@@ -55,30 +49,7 @@ export function suggest(cues: Cue[], habits: Habit[]): { kind: DayKind; ids: str
   const isTyped = (group: string[]) =>
     cues.some(({ source }) => group.includes(source) && emojiOf(source));
   const groups = [first ?? [], ...rest.filter(isTyped), ...rest.filter((group) => !isTyped(group))];
-  return { kind, ids: [...new Set(groups.flat())] };
-}
-
-function kindOfDay(cues: Cue[]): DayKind {
-  const cheer = cues.filter(({ id }) => toneOf(id) > 0);
-  const troubles = cues.filter(isTrouble);
-  const [good, bad] = [strengthOf(cheer), strengthOf(cues.filter(({ id }) => toneOf(id) < 0))];
-
-  // A bare "dead" on a glad day is a figure of speech.
-  const isLoss = ({ id, weight }: Cue) =>
-    MOURNING.includes(id) && (weight > WEIGHT.hint || good < LEAST_CHEER);
-  if (cues.some(isLoss)) return "loss";
-
-  // A nice lunch does not make up for a dismissal, but passing makes up for the fear of failing.
-  const gloom = strengthOf(troubles.filter(({ id }) => GLOOMY.includes(id)));
-  const isRelieved = cheer.some(isDecisive) ? good >= gloom : good >= 2 * bad;
-  if (troubles.some(isDecisive)) return isRelieved ? "unclear" : "distress";
-
-  // Nor does one hint, such as a missed bus, make a bad day.
-  const isTroubled = troubles.length > 1 || troubles.some(({ weight }) => weight > WEIGHT.hint);
-  const last = cues.findLast((cue) => cue.weight > WEIGHT.hint && Math.abs(toneOf(cue.id)) === 1);
-  const endsWell = last !== undefined && toneOf(last.id) > 0;
-  if (isTroubled && (endsWell ? bad > good * LAST_WORD : bad * LAST_WORD >= good)) return "bad";
-  return good >= LEAST_CHEER && troubles.length === 0 ? "good" : "unclear";
+  return [...new Set(groups.flat())];
 }
 
 /** A sticker scores its strongest mention, and some of all else that is said on its theme. */
@@ -106,7 +77,7 @@ function rank(cues: Cue[], kind: DayKind): string[] {
 // On a bad day the feeling comes before what happened.
 function emphasisOf(id: string, kind: DayKind): number {
   if (MOURNING.includes(id)) return kind === "loss" ? EMPHASIS.mourning : 0;
-  if (isDark(kind)) return isTrouble({ id }) ? EMPHASIS.gloom : 1;
+  if (isDark(kind)) return isTrouble(id) ? EMPHASIS.gloom : 1;
   return GLOOMY.includes(id) ? EMPHASIS.lesserGloom : 1;
 }
 
@@ -116,30 +87,11 @@ function isFitting(id: string, kind: DayKind): boolean {
   return kind !== "bad" || !CHEERFUL.includes(id);
 }
 
-function isDark(kind: DayKind): boolean {
-  return kind !== "good" && kind !== "unclear";
-}
-
 /** Whether gloom on a day that is not bad is too slight to offer, beside some cheer. */
 function isOutweighed({ weight, share, source }: Cue, cues: Cue[]): boolean {
   const least = weight === WEIGHT.hint ? 0 : Math.min(2 * weight * share, WEIGHT.decisive);
   return (
     !emojiOf(source) && cues.some((cue) => toneOf(cue.id) > 0 && cue.weight * cue.share >= least)
-  );
-}
-
-function isTrouble({ id }: Pick<Cue, "id">): boolean {
-  return toneOf(id) <= TROUBLING;
-}
-
-function isDecisive({ weight }: Cue): boolean {
-  return weight === WEIGHT.decisive;
-}
-
-function strengthOf(cues: Cue[]): number {
-  return cues.reduce(
-    (sum, { id, weight, share }) => sum + Math.abs(toneOf(id)) * weight * share,
-    0,
   );
 }
 

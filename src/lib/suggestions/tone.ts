@@ -25,21 +25,17 @@ const TONES: Partial<Record<string, number>> = {
 /** How much a mention says about the day. The weather and the hour are mostly its backdrop. */
 const PROMINENCE: Partial<Record<string, number>> = {
   moon: 0.7,
+  idea: 0.8,
+  home: 0.8,
+  train: 0.8,
+  car: 0.8,
   study: 0.9,
   restaurant: 0.9,
   plane: 0.9,
   plant: 0.9,
   tired: 0.9,
-  idea: 0.8,
   shopping: 0.9,
   chat: 0.9,
-  love: 0.95,
-  happy: 1.05,
-  proud: 1.05,
-  faith: 1.1,
-  home: 0.8,
-  train: 0.8,
-  car: 0.8,
   sun: 0.9,
   cloud: 0.9,
   wind: 0.9,
@@ -48,6 +44,10 @@ const PROMINENCE: Partial<Record<string, number>> = {
   tea: 0.9,
   coffee: 0.9,
   breakfast: 0.9,
+  love: 0.95,
+  happy: 1.05,
+  proud: 1.05,
+  faith: 1.1,
   dog: 1.1,
   cat: 1.1,
   camping: 1.2,
@@ -56,8 +56,8 @@ const PROMINENCE: Partial<Record<string, number>> = {
   hospital: 1.2,
   period: 1.2,
   theatre: 1.2,
-  moving: 1.4,
   birthday: 1.3,
+  moving: 1.4,
   christmas: 1.5,
   halloween: 1.5,
   wedding: 1.6,
@@ -130,6 +130,11 @@ export function themeOf(id: string): string {
 
 export function toneOf(id: string): number {
   return TONES[id] ?? 0;
+}
+
+/** Being tired or bored is too mild to count. */
+export function isTrouble(id: string): boolean {
+  return toneOf(id) <= -0.5;
 }
 
 export function prominenceOf(id: string): number {

@@ -18,8 +18,8 @@ export const de = (): Vocabulary => ({
       !vor lachen|freude|glück ~ gestorben|geweint|geheult|weinen|heulen, !tränen gelacht,
       !freudentränen, !könnte nicht|kaum glücklicher|besser|schöner,
       !nie ~ so glücklich|froh|gelacht, !nie glücklicher, !wolke sieben, !besser geht ~ nicht,
-      ?schön, ?gut, ?toll, ?super, ?prima, ?klasse, ?perfekt, ?nett, ?lecker, ?genial, ?cool,
-      ?beste, ?glück, ?gefallen, ?haha*, ?nicht ~ schlecht|übel, ?süß, ?angenehm`,
+      !nie ~ glücklicher, ?schön, ?gut, ?toll, ?super, ?prima, ?klasse, ?perfekt, ?nett, ?lecker,
+      ?genial, ?cool, ?beste, ?glück, ?gefallen, ?haha*, ?nicht ~ schlecht|übel, ?süß, ?angenehm`,
     calm: `
       gelassen, ruhig, ruhe, friedlich, meditiert, erholt, erholsam, entspann*, erleichter*,
       ausgeruht, ausgeglichen, gechillt|chillen, abgeschaltet, meditation|meditieren, freier tag,
@@ -30,7 +30,7 @@ export const de = (): Vocabulary => ({
       ?liebe, ?schatz, ?ehemann|ehefrau, ?mein mann, ?meine frau`,
     excited: `
       begeistert, aufregend, vorfreude, gespannt, freue mich, freue mich ~ auf,
-      kaum erwarten|abwarten, juhu|hurra, ?aufgeregt, ?endlich`,
+      kaum erwarten|abwarten, juhu|hurra, geboren, baby ist da, ?aufgeregt, ?endlich`,
     proud: `
       stolz, geschafft, gewonnen, erfolg, erfolgreich, befördert, beförderung, neuer|neuen job,
       gehaltserhöhung, sieg, medaille, bestzeit, gelobt, produktiv, gute|guten note, !bestanden,
@@ -49,7 +49,7 @@ export const de = (): Vocabulary => ({
       müde, müdigkeit, anstrengend, schlapp, ausgelaugt, übermüdet, schlaflos, todmüde, *müde,
       erschöpf*, kaputt und, bin ~ kaputt|platt|fertig|erledigt, gerädert, fix und fertig|alle,
       nicht|kaum|schlecht|wenig ~ geschlafen|schlafen, keine energie|kraft, schlafmangel,
-      langer tag, burnout, ausgebrannt, kein auge zu|zugetan|zugemacht`,
+      langer tag, burnout, ausgebrannt, kein auge zu|zugetan|zugemacht, hundemüde`,
     sad: `
       traurig, traurigkeit, geweint, weinen, weine, weinte, tränen, niedergeschlagen, deprimiert,
       unglücklich, *traurig, geheult|heulen|heule, enttäusch*, hilflos, nutzlos, bedrückt,
@@ -79,7 +79,7 @@ export const de = (): Vocabulary => ({
       qual, gelitten|leide, schluchz*, geflennt, kotz*, mistig|misttag,
       hat eine|einen andere|anderen|neue|neuen $|frau|freundin|mann,
       nicht ~ verlängert|übernommen, fünf|sechs in mathe|deutsch|englisch, @dear ~ verschwunden,
-      !verzweif*, !depress*, !hoffnungslos, !wertlos, !tragisch, !am ende meiner,
+      hundeelend, !verzweif*, !depress*, !hoffnungslos, !wertlos, !tragisch, !am ende meiner,
       !halte ~ nicht mehr aus, !will|möchte ~ sterben|verschwinden, !nicht mehr leben,
       !hasse mich, !hasse mein leben, !*zusammenbruch, !zusammengebrochen, !rückfall, !gekündigt,
       !kündigung, !entlassen, !gefeuert, !rausgeworfen|rausgeschmissen|rausgeflogen, !arbeitslos,
@@ -142,7 +142,7 @@ export const de = (): Vocabulary => ({
     cloud: "bewölkt, wolke, wolkig, grau, trüb, nebel, neblig",
     rain: `
       regnet, regnete, regnen, geregnet, regnerisch, verregnet, dauerregen, nieselregen, schauer,
-      regen*, *regen, nieselt, geschüttet`,
+      regen*, *regen, nieselt, geschüttet, sauwetter|mistwetter|schmuddelwetter`,
     storm: "gewitter, gewittert, sturm, unwetter, blitz, donner, hagel",
     snow: "schneit, geschneit, verschneit, schlitten, rodeln, skifahren, schnee*",
     wind: "windig, wind, stürmisch, brise, böen",
@@ -152,7 +152,8 @@ export const de = (): Vocabulary => ({
     heat: "hitze, hitzewelle, schwül, so heiß, affenhitze, ?heiß, ?sommer",
     autumn: "herbst, herbstlich, laub, blätter, kastanie, kürbis",
     cold: `
-      kälte, kalt, eiskalt, eisig, frostig, gefroren, friere, glatteis, handschuh, schal, *kalt`,
+      kälte, kalt, eiskalt, eisig, frostig, gefroren, friere, glatteis, handschuh, schal, *kalt,
+      hundekalt|hundekälte`,
     family: `
       familie, mama, papa, mutter, vater, eltern, schwester, bruder, sohn, tochter, oma, opa,
       großeltern, tante, onkel, familien*, mutti, vati, omi, opi, großmutter, großvater,

@@ -50,7 +50,7 @@ export const en = (): Vocabulary => ({
     excited: `
       excited, exciting, excitement, thrilled, buzzing, yay, can't wait, looking forward, stoked,
       pumped, psyched, hyped, woohoo, hooray, cant wait, dying to, look forward,
-      is|s|was|are|am|m dying to|for, ?finally, ?adventure`,
+      is|s|was|are|am|m dying to|for, gave|give|giving birth, was|is born, ?finally, ?adventure`,
     proud: `
       proud, won, achieved, achievement, promoted, promotion, award, prize, nailed it,
       personal best, aced,
@@ -60,7 +60,8 @@ export const en = (): Vocabulary => ({
       new job, first place|prize, paid off, days|months|year|years sober, quit smoking,
       lost ~ weight, satisfying|satisfaction, satisfied, fulfil*, got ~ done,
       reached|hit|met ~ goal|target, did|doing well, knocked ~ out of the park, first time ever,
-      !passed ~ exam|test|viva|course|interview|examination|driving, !i|we passed,
+      piece of cake $, !passed ~ exam|test|viva|course|interview|examination|driving,
+      !i|we passed,
       !got|landed|offered ~ job|offer|role|promotion|raise|scholarship|licence|license,
       !got accepted|hired|in at, !was|been|am|being accepted|admitted|selected|chosen,
       !killed|smashed|crushed|nailed|aced|slayed it, !killing|smashing|crushing it,
@@ -74,10 +75,10 @@ export const en = (): Vocabulary => ({
       ?luckily, ?thankfully, ?helped me, ?supportive`,
     meh: `
       meh, nothing much, nothing special, nothing happened, bored, boring, dull, ordinary,
-      uneventful, blah, so so, same old, numb, boredom, tedious, monotonous, did nothing,
+      uneventful, blah, same old, numb, boredom, tedious, monotonous, did nothing,
       nothing to report, just another day, same as usual|always, unmotivated, procrastinat*,
-      bored to death|tears, die|died|dying of boredom, dead|deadly boring, ?average, ?routine,
-      ?okay, ?ok, ?whatever`,
+      bored to death|tears, die|died|dying of boredom, dead|deadly boring, so so $, ?average,
+      ?routine, ?okay, ?ok, ?whatever`,
     tired: `
       tired, tiring, exhausted, exhausting, sleepy, drained, weary, knackered, worn out,
       burnt out, burned out, burnout, fatigue, insomnia, long day, couldn't sleep, exhaustion,
@@ -86,7 +87,7 @@ export const en = (): Vocabulary => ({
       running on empty|fumes, long week|shift, overworked, long hard|tough day, bad|rough night,
       groggy, sluggish, lethargic, tossing|tossed and turning|turned, restless night,
       lack of sleep, little|enough sleep, is|was|s|am|m|are dead tired,
-      was|been|stayed up all night, awake all night, ?yawn`,
+      was|been|stayed up all night, awake all night, dog tired, ?yawn`,
     sad: `
       sad, sadness, unhappy, cry, cried, crying, tears, upset, miserable, bad day, feeling down,
       felt down, feeling low, sadly, sadder, saddest, sadden*, sorrow*, wept, weep*,
@@ -145,11 +146,12 @@ export const en = (): Vocabulary => ({
       say|said|saying goodbye to ~ @dear, custody, @not go|going|do|doing well,
       was|is|like|through hell, barely held|holding|kept|keeping it together,
       say|said|saying good bye, @not turn|show|turned|showed up, @not ~ raise|increase|promotion,
-      with another man|woman, leaving ~ friends|behind, the worst, worst ~ ever|life, !devastat*,
-      !despair*, !hopeless*, !worthless, !tragic, !tragedy, !trauma*, !worst day|week|news,
-      !cant|couldnt ~ anymore|cope, !cant go on, !cant|couldnt get out of bed,
-      !fall|fell|falling apart, !broke down crying|in, !breakdown, !rock bottom, !hate myself,
-      !hate my life, !want|wanted|wish ~ die|dead|disappear, !dont want to live|exist|wake,
+      with another man|woman, leaving ~ friends|behind, the worst, worst ~ ever|life,
+      nothing went|goes|is going right, fell off|over|down, !devastat*, !despair*, !hopeless*,
+      !worthless, !tragic, !tragedy, !trauma*, !worst day|week|news, !cant|couldnt ~ anymore|cope,
+      !cant go on, !cant|couldnt get out of bed, !fall|fell|falling apart, !broke down crying|in,
+      !breakdown, !rock bottom, !hate myself, !hate my life,
+      !want|wanted|wish ~ die|dead|disappear, !dont want to live|exist|wake,
       !dont want to be here|alive, !kill|hurt|harm|cut myself, !suicidal, !self harm, !end it all,
       !relapse*, !fired, !sacked, !laid off, !layoff, !redundant, !redundancy,
       !lost|lose|losing ~ job|home|house|everything|business|savings|custody, !unemploy*, !evict*,
@@ -184,8 +186,9 @@ export const en = (): Vocabulary => ({
       scared|worried to death, waiting for ~ results|news, cant afford, stress, jittery,
       terrifying, heart racing|pounding, uncertainty, cant|couldnt breathe|relax|switch,
       pit of|in my stomach, knot|knots in my stomach, jitters, what if, sick with worry,
-      spiralling|spiraling, drowning, !panic|anxiety attack, !found a lump, !diagnosed with,
-      !@dear|he|she nearly|almost died, ?pressure, ?concerned, ?uncertain, ?confused, ?tense`,
+      spiralling|spiraling, drowning, cold feet, !panic|anxiety attack, !found a lump,
+      !diagnosed with, !@dear|he|she nearly|almost died, ?pressure, ?concerned, ?uncertain,
+      ?confused, ?tense`,
     angry: `
       angry, anger, furious, rage, argued, argument, grumpy, fed up, livid, fuming, seething,
       outraged, irritat*, frustrat*, annoy*, infuriat*, pissed, resent*, hate, disgust*,
@@ -253,11 +256,12 @@ export const en = (): Vocabulary => ({
       he|she|i|we ended it|things, he|she|husband|wife|partner is|s moving out,
       lost his|her ~ battle|fight, break|breaking|broken up, @dear|he|she is|s gone $|and|now,
       had|decided|wants|going to leave me, ?die|dying, ?dead, ?death, ?killed`,
-    sun: "sun, sunny, sunshine, sunlight, sunrise, sunset, blue sky, clear sky, sunbath*",
+    sun: `
+      sun, sunny, sunshine, sunlight, sunrise, sunset, blue sky, clear sky, sunbath*, not a cloud`,
     cloud: "cloud, cloudy, overcast, grey, gray, gloomy, fog, foggy, mist, misty",
     rain: `
       rain, rainy, rained, raining, drizzle, drizzly, drizzling, downpour, pouring, umbrella,
-      soaked, puddle`,
+      soaked, puddle, raining|rained cats and dogs`,
     storm: "storm, stormy, thunder, thunderstorm, lightning, hail, hurricane, typhoon",
     snow: `
       snow, snowy, snowed, snowing, snowman, snowfall, blizzard, sleet, ski, skiing, sledging,
@@ -307,7 +311,7 @@ export const en = (): Vocabulary => ({
       @not feel|feeling well, a|bad|stinking cold, flare up,
       back|head|knee|feet|legs|stomach ~ hurt|hurts|killing, runny nose, sneez*, arthritis,
       sinus*, congest*, chronic, feel|feeling|felt like death, death warmed up, everything aches,
-      sick as a dog, ?hurting, ?weak, ?ailment`,
+      sick as a dog, fell off ~ bike|horse|ladder, ?hurting, ?weak, ?ailment`,
     doctor: `
       doctor, gp, clinic, checkup, check up, blood test, physio, vaccine, vaccination,
       cardiologist|dermatologist|specialist, x ray, mri, blood pressure, flu shot|jab, diagnos*,
@@ -545,7 +549,7 @@ export const en = (): Vocabulary => ({
       journaling|journalling, blog, manuscript, postcard, ?letter, ?poem`,
     theatre: `
       theatre|theater, musical, opera, ballet, a|the play, broadway, pantomime, matinee,
-      stand up comedy, comedy show|club, audition`,
+      stand up comedy, comedy show|club, audition, hamlet|shakespeare`,
     craft: `
       craft, knit|knitting|knitted, crochet*, sew|sewed|sewing, embroider*, quilt*, pottery,
       woodwork*, scrapbook*, origami, yarn, cross stitch`,
@@ -657,7 +661,7 @@ export const en = (): Vocabulary => ({
     left me a|an|some|with, buried treasure|my, rip off, war film|movie|novel, tug of war,
     broke up the|a, person|girl|boy|man|woman|guy|one ~ i loved|liked|love|like, doctor who,
     what s not to, neck of the woods, dont|doesnt matter, when he|she is|s gone,
-    walk|walked in|into`,
+    walk|walked in|into, good riddance, good grief`,
   dear: `
     mum, mom, mummy, mommy, mother, dad, daddy, father, parent, parents, sister, brother, son,
     daughter, child, baby, twins, grandma, grandpa, granny, gran, nan, nana, grandad, granddad,

@@ -18,8 +18,8 @@ export const es = (): Vocabulary => ({
       !llor*|lágrima de ~ risa|alegría|felicidad|emoción, !no podría|puedo ~ más feliz|contento,
       !nunca|jamás ~ tan feliz|contento, !no podría ~ mejor, !mejor imposible, ?increíble,
       ?precioso, ?bonito, ?lindo, ?hermoso, ?bien, ?bueno, ?buen, ?perfecto, ?mejor, ?rico,
-      ?delicioso, ?guay, ?chévere, ?agradable, ?gustó|gusta|gustado, ?jaja*, ?súper|super,
-      ?gracioso`,
+      ?delicioso, ?guay, ?chévere, ?agradable, ?gustó|gusta|gustado, ?jaja*, ?gracioso,
+      ?súper|super $`,
     calm: `
       calma, calmado, calmada, paz, meditar, medité, meditación, tranqui*, relaj*, relax, sereno,
       alivi*, descans*, desconect*, a gusto, día libre`,
@@ -29,7 +29,8 @@ export const es = (): Vocabulary => ({
       ?esposa, ?esposo, ?pareja`,
     excited: `
       ilusión, emocionante, qué ganas, ilusion*, emocionad*, entusiasm*, muchas ganas,
-      mor*|muer* de ganas, deseando, no veo la hora, ?por fin, ?emoción`,
+      mor*|muer* de ganas, deseando, no veo la hora, nació|nacido|nacimiento, dio|di|dado a luz,
+      ?por fin, ?emoción`,
     proud: `
       orgullo, orgulloso, orgullosa, logro, conseguí, gané, ganamos, éxito, premio, ascenso,
       logré|logrado|logramos, conseguido|conseguimos, ganado|ganó, victoria, medalla,
@@ -45,7 +46,7 @@ export const es = (): Vocabulary => ({
     meh: `
       nada especial, sin más, sin novedad, rutina, ni fu, día normal, aburr*, monótono,
       nada nuevo, nada de especial, no hice|pasó nada, lo de siempre, un día más, pereza,
-      mor*|muer* de aburrimiento, ?normal, ?regular`,
+      mor*|muer* de aburrimiento, no me apetece, ?normal, ?regular`,
     tired: `
       cansancio, exhausto, exhausta, insomnio, tengo sueño, sin energía, cansad*, agot*,
       reventado, rendido, molido, sin dormir|fuerzas, no ~ dormí|dormir|dormido,
@@ -82,8 +83,8 @@ export const es = (): Vocabulary => ({
       avergonz*, ridículo, impotencia, despreci*, menospreci*, rechazado, agonía, tortura,
       solloz*, lloriq*, disgusto|disgustado, chungo, de pena, qué|un palo, despedimos a|al|de,
       dijimos|decir|dije adiós a, tiene otra|otro $, @dear se cayó, @dear se perdió|escapó,
-      no me ~ renov*, !depre*, !destrozado, !hundido, !devastado, !desesper*, !tragedia,
-      !no puedo|aguanto más, !quiero|quisiera|ganas ~ morir|morirme|desaparecer,
+      no me ~ renov*, día de perros, !depre*, !destrozado, !hundido, !devastado, !desesper*,
+      !tragedia, !no puedo|aguanto más, !quiero|quisiera|ganas ~ morir|morirme|desaparecer,
       !no quiero ~ vivir|existir|despertar, !me odio, !odio mi vida, !toqué|tocado fondo,
       !me derrumbé, !vine|venido abajo, !recaí|recaída, !despidieron|despedido|despido,
       !sin trabajo|empleo, !perdí|perdido|perdió ~ trabajo|empleo|casa|todo, !en|al paro,
@@ -146,8 +147,8 @@ export const es = (): Vocabulary => ({
     sun: "sol, soleado, soleada, solazo, despejado, amanecer, atardecer, buen tiempo",
     cloud: "nublado, nublada, nuboso, nube, gris, niebla, neblina",
     rain: `
-      lluvia, lluvioso, lluviosa, llueve, llover, llovió, llovía, llovido, lloviendo, llovizna,
-      chubasco, paraguas, aguacero`,
+      lluvia, lluvioso, lluviosa, llueve, llover, llovió, llovía, llovido, lloviendo, chubasco,
+      paraguas, aguacero, llovizn*, chispe*`,
     storm: "tormenta, trueno, rayo, relámpago, granizo, huracán",
     snow: "nieve, nieva, nevó, nevar, nevado, nevada, nevando, esquí, esquiar",
     wind: "viento, ventoso, brisa, vendaval, ventolera",
@@ -181,7 +182,7 @@ export const es = (): Vocabulary => ({
       dolió|dolía|duelen, infección, virus, alergia, lesión|lesioné, esguince, me torcí,
       rompí ~ brazo|pierna|pie|muñeca|tobillo, estoy malo|malito, encuentro mal,
       no me encuentro|siento bien, mocos, gastroenteritis, covid, me duele, pachucho, trancazo,
-      estoy fatal de`,
+      estoy fatal de, está|anda malito|malo`,
     doctor: `
       médico, médica, doctora, clínica, análisis de sangre, vacuna, fisio, doctor, enfermera,
       enfermero, revisión, analítica, diagn*, pediatra, ginecólogo,
@@ -252,7 +253,9 @@ export const es = (): Vocabulary => ({
     train: "tren, trenes, estación, cercanías, tranvía, autobús",
     car: "coche, carro, auto, conducir, conduje, manejar, carretera, tráfico, atasco",
     plane: "vuelo, avión, aeropuerto, vacaciones, maleta, viaj*",
-    shopping: "compra, comprar, compré, tienda, supermercado, mercado, rebajas, recados",
+    shopping: `
+      compra, comprar, compré, tienda, supermercado, mercado, rebajas, recados,
+      al|el|del súper|super`,
     birthday: "cumpleaños, cumple, cumplí # años, !tarta|fiesta de cumpleaños",
     gift: "sorpresa, paquete, regal*",
     party: `
@@ -301,7 +304,8 @@ export const es = (): Vocabulary => ({
       !ictus, !en coma, !derrame, !cáncer, !tumor, !leucemia`,
     period: `
       la regla, mi periodo|período, menstru*, cólico, tampón|tampones, en mis días,
-      !bajó|vino|bajado|venido la regla, !dolor de regla|ovarios, ?bolsa de agua caliente`,
+      duelen ~ ovarios, !bajó|vino|bajado|venido la regla, !dolor de regla|ovarios,
+      ?bolsa de agua caliente`,
     haircut: `
       peluquer*, barber*, corte de pelo|cabello, cort*|teñí|teñido el pelo|cabello, flequillo,
       mechas, manicura`,
@@ -396,7 +400,7 @@ export const es = (): Vocabulary => ({
     móvil|teléfono|celular|batería|ordenador|coche|portátil|planta murió|muerto,
     móvil|teléfono|celular|batería|ordenador|coche|portátil|planta se|está|ha murió|muerto,
     perdí|perdimos contra ~ @dear, perdí ~ paciencia|nervios con ~ @dear, santa, salón|salon,
-    cook, pala, me ~ echado una|la siesta`,
+    cook, pala, me ~ echado una|la siesta, caso, case, mudo, cana`,
   dear: `
     mamá, madre, papá, padre, hermano, hermana, hijo, hija, bebé, abuelo, abuela, abuelito,
     abuelita, yaya, yayo, tío, tía, primo, prima, marido, esposo, esposa, mujer, novio, novia,
@@ -410,7 +414,9 @@ export const es = (): Vocabulary => ({
   contrasts: "pero, sin embargo, sino, al final, aun así, hasta que, luego",
   concessions: "aunque, a pesar de, pese a, después de, tras, pensaba, creía",
   joins: "y, e, porque, cuando, mientras, que, o",
-  endings: "s, es, a>o, as>o, ísimo>o, ísima>o, ísimo>e, ísima>e, ito>o, ita>o",
+  endings: `
+    s, es, a>o, as>o, ísimo>o, ísima>o, ísimo>e, ísima>e, ito>o, ita>o, amos>ar, aba>ar, ando>ar,
+    amos>é, imos>í, ó>é`,
   common: `
     a, ahora, al, algo, algún, algunos, allí, año, años, antes, aquí, así, aún, aunque, ayer,
     bastante, bien, buen, buena, bueno, cada, casa, casi, como, cómo, con, cosa, cosas, cual,

@@ -26,7 +26,7 @@ export const fr = (): Vocabulary => ({
       coup de foudre, rencard, saint valentin, en amoureux, ?mon mari, ?ma femme, ?chéri`,
     excited: `
       enthousiasme, enthousiaste, hâte, surexcité, trop hâte, excité, vivement, youpi,
-      meurs d envie, ?impatient, ?enfin`,
+      meurs d envie, est né, ?impatient, ?enfin`,
     proud: `
       fierté, fier, fière, gagné, victoire, succès, réuss*, augmentation,
       nouveau travail|boulot|poste, médaille, record, félicité, productif|productive, bonne note,
@@ -129,7 +129,8 @@ export const fr = (): Vocabulary => ({
     sun: "soleil, ensoleillé, beau temps, ciel bleu, fait beau",
     cloud: "nuageux, nuage, gris, grisaille, brouillard, brume, ciel couvert",
     rain: `
-      pluie, pluvieux, pluvieuse, pleut, pleuvait, pleuvoir, il a plu, averse, bruine, parapluie`,
+      pluie, pluvieux, pluvieuse, pleut, pleuvait, pleuvoir, il a plu, averse, bruine, parapluie,
+      temps de chien, pleut des cordes, sale temps`,
     storm: "orage, orageux, tempête, tonnerre, foudre, grêle",
     snow: "neige, neigeait, neiger, enneigé, flocon, luge",
     wind: "vent, venteux, rafale, mistral, bourrasque",
@@ -156,7 +157,7 @@ export const fr = (): Vocabulary => ({
       allergi*, vertige, entorse, cassé le|la bras|jambe|pied|poignet|cheville,
       mal au|aux|à ~ dos|tête|gorge|ventre|genou|cœur|pieds|jambes, gueule de bois, patraque,
       la crève, covid, cloué au lit, douloureux, tousse, mal partout, ai mal, barbouillé,
-      fiévreux`,
+      fiévreux, chat dans la gorge`,
     doctor: `
       médecin, docteur, infirmière, vaccin, kiné, prise de sang, toubib, généraliste, pédiatre,
       gynéco*, ostéo*, diagnosti*, irm, consultation, dermato*|ophtalmo*|cardiologue|spécialiste,
@@ -206,7 +207,7 @@ export const fr = (): Vocabulary => ({
     exercise: "exercice, muscu, musculation, entraînement, salle de sport",
     walk: "marcher, balad*, promen*, marché #, ai|a|avons marché, ?marche, ?parc",
     bike: "vélo, bicyclette, vtt, cyclisme, pédalé",
-    hike: "montagne, randonnée, rando, sommet, forêt, campagne, escalade",
+    hike: "montagne, rando, sommet, forêt, campagne, escalade, randonn*",
     beach: "plage, mer, océan, lac",
     sport: "sport, foot, match, basket, stade, tournoi",
     train: "train, gare, tgv, rer, métro, tramway",
@@ -216,8 +217,8 @@ export const fr = (): Vocabulary => ({
     birthday: "anniversaire, anniv, bougies",
     gift: "cadeau, cadeaux, colis, ?offert",
     party: `
-      fête, fêter, dansé, danser, réveillon, nouvel an, feu d'artifice, fêté, dans|danse,
-      carnaval, !enterrement de vie de, ?soirée`,
+      fête, fêter, dansé, danser, réveillon, nouvel an, feu d'artifice, fêté, carnaval, danse,
+      !enterrement de vie de, ?soirée`,
     lonely: `
       isolé, abandonné, délaissé, exclu, ignoré, posé un lapin, mal du pays, n ai personne,
       parlé à personne, vu personne, pas été invité, pas invité, sans toi, maison|appart ~ vide,
@@ -344,7 +345,7 @@ export const fr = (): Vocabulary => ({
     licence, # pas, ris, batterie|téléphone|portable|ordi|pile|plante mort,
     batterie|téléphone|portable|ordi|voiture|pile|plante est|était mort, perdu contre ~ @dear,
     perdu patience avec ~ @dear, fait piquer par, craqué pour|sur, vacances de la toussaint,
-    à mort, salon, santa, employer, station, choir, coffin, cook, casserole`,
+    à mort, salon, santa, employer, station, choir, coffin, cook, casserole, meme`,
   dear: `
     maman, mère, papa, père, parents, sœur, frère, fils, fille, enfant, bébé, mamie, mémé, papi,
     papy, pépé, tante, tata, oncle, tonton, mari, femme, copain, copine, ami, amie, chien,
