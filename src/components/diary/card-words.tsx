@@ -1,7 +1,6 @@
-import { stepWord } from "@/lib/diary/labels";
+import { scalesInWords } from "@/lib/diary/labels";
 import { previewOf, type WrittenDay } from "@/lib/diary/timeline";
 import { useI18n } from "@/lib/live/i18n";
-import { SCALES } from "@/lib/records/fields";
 import type { Passage } from "@/lib/search/passages";
 
 import { themedStyles } from "../ui/styles";
@@ -28,11 +27,7 @@ export function CardWords({ day, stickerName, passages }: Props) {
     );
   }
   // A day without words is told by its sticker and its scales.
-  const scales = SCALES.flatMap((scale) => {
-    const step = day[scale];
-    return step === null ? [] : `${t(`scales.${scale}`)}: ${stepWord(t, scale, step)}`;
-  });
-  return <Text tone="muted">{stickerName || scales.join(" · ")}</Text>;
+  return <Text tone="muted">{stickerName || scalesInWords(t, day)}</Text>;
 }
 
 function Passages({ passages }: { passages: Passage[] }) {

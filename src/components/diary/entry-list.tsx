@@ -62,6 +62,8 @@ export function EntryList({ days, terms, filter, header }: Props) {
   }
 
   function keepPlace({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    // A browser reports the end of a scroll late, even of a list that has gone since.
+    if (contentSize.height === 0) return;
     if (contentOffset.y <= 0) return place.set(null);
     // The oldest months cannot come to the top, so at the end a month that was asked for stands.
     const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
