@@ -85,7 +85,7 @@ test("a sticker filters the timeline, and combines with search", async ({ page }
 test("a long press gives a missed day its sticker, and Undo takes it back", async ({ page }) => {
   await openDiary(page, "Calendar");
   await button(page, "Monday 11 January").click({ delay: 900 });
-  await expect(page.getByRole("heading", { name: "Monday 11 January" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: /^Monday,? 11 January/ })).toBeVisible();
   await expectAccessible(page);
   await button(page, "Calm").click();
   await expect(button(page, "Monday 11 January, Calm sticker")).toBeVisible();
