@@ -2,7 +2,7 @@ import type { Language } from "../i18n/languages";
 import { emojiStickersIn } from "../stickers/emoji";
 import { stickerMeantBy } from "./emoji-meaning";
 import { WEIGHT } from "./lexicon";
-import { findMatches, type Match } from "./matches";
+import { findMatches, type Match, type Reading } from "./matches";
 import { endsClause, endsSentence } from "./tokens";
 import { GLOOMY, MOURNING, toneOf } from "./tone";
 
@@ -17,7 +17,8 @@ export type Cue = {
   source: string;
 };
 
-type Mention = Cue & Match & { clause: number; sentence: number; isDenied: boolean };
+type Place = { clause: number; sentence: number };
+type Mention = Cue & Match & Place & { isDenied: boolean };
 
 const ASIDE = 0.5;
 // 😭 is also typed for joy, so a word outweighs an emoji.
@@ -27,7 +28,8 @@ const EMOTICON = /:['-]?[()](?!\w)/g;
 
 /** What a text says, with its negations, its "but" and its emoji taken into account. */
 export function readCues(text: string, language: Language): Cue[] {
-  const { tokens, matches, negatorReach } = findMatches(text, language);
+  const reading = findMatches(text, language);
+  const { tokens, matches } = reading;
   const placeOf = placesIn(tokens, matches);
   const mentions = withoutEchoes(
     matches.flatMap((match): Mention[] => {
@@ -38,6 +40,22 @@ export function readCues(text: string, language: Language): Cue[] {
     }),
   );
 
+  applyGrammar(mentions, reading, placeOf);
+
+  const sarcasm = sarcasmIn(mentions, tokens);
+  const cues = mentions.flatMap((mention) => {
+    if (mention === sarcasm) return { ...mention, id: "angry", weight: WEIGHT.plain };
+    return mention.isDenied ? opposite(mention) : mention;
+  });
+  return [...cues, ...emojiCues(text)];
+}
+
+/** Marks the mentions that a "not" denies, and those that a "but" or an "although" sets aside. */
+function applyGrammar(
+  mentions: Mention[],
+  { tokens, matches, negatorReach }: Reading,
+  placeOf: (index: number) => Place,
+): void {
   for (const { term, start, end } of matches) {
     if (term.role === "sticker" || term.role === "ignored" || term.role === "join") continue;
     const near = mentions.filter(({ clause }) => clause === placeOf(end).clause);
@@ -61,22 +79,11 @@ export function readCues(text: string, language: Language): Cue[] {
     } else {
       // A sentence that opens with "But" turns on the one before it.
       const { sentence } = placeOf(start - 1);
-      for (const one of mentions)
+      for (const one of mentions) {
         if (one.sentence === sentence && one.end < start) one.share = ASIDE;
+      }
     }
   }
-
-  const sarcasm = sarcasmIn(mentions, tokens);
-  return [
-    ...mentions.flatMap((mention) =>
-      mention.isDenied
-        ? opposite(mention)
-        : mention === sarcasm
-          ? { ...mention, id: "angry", weight: WEIGHT.plain }
-          : mention,
-    ),
-    ...emojiCues(text),
-  ];
 }
 
 /** The heaviest match of each word for each sticker, without the "awful" of "awful good". */

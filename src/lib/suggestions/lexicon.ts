@@ -13,7 +13,7 @@ const SHORTEST_STEM = 4;
 const SHORTEST_PART = 3;
 const HIRAGANA = /^[ぁ-ゖ]+$/;
 
-export type Grammar = "ignored" | "negator" | "negatorAfter" | "contrast" | "concession" | "join";
+type Grammar = "ignored" | "negator" | "negatorAfter" | "contrast" | "concession" | "join";
 
 export type Term = {
   /** What may stand at each place. */

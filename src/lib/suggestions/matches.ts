@@ -4,6 +4,7 @@ import { endsClause, tokenise } from "./tokens";
 import { MOURNING } from "./tone";
 
 const LONGEST_GAP = 3;
+// Puts an English loanword after every term of the language's own.
 const LOAN_PENALTY = 100_000;
 
 export type Match = {
@@ -15,14 +16,17 @@ export type Match = {
   holdsNot: boolean;
 };
 
-type Step = { place: number; key: string };
-type Candidate = Match & { steps: Step[]; fit: number };
+export type Reading = { tokens: string[]; matches: Match[]; negatorReach: number };
+
+/** A token that a term has taken, and the key under which it did. */
+type Hit = { place: number; key: string };
+type Candidate = Match & { hits: Hit[]; fit: number };
 
 /**
  * The terms in a text, in order. Where two overlap the longer wins, so "died laughing" hides "died".
  * English is read in every language: a whole text in it, or single words among the language's own.
  */
-export function findMatches(text: string, language: Language) {
+export function findMatches(text: string, language: Language): Reading {
   const own = lexiconFor(language);
   const english = lexiconFor("en");
   const tokens = tokenise(`${text}.`, own.dictionary);
@@ -45,14 +49,13 @@ function loanwordsIn(tokens: string[], own: Lexicon, english: Lexicon): Candidat
     isOwn(token) ? [] : english.keysOf(token).filter((key) => key === token || /^[@#$]/.test(key));
   return candidatesIn(tokens, english, keysOf)
     .filter(({ term }) => term.weight > WEIGHT.hint)
-    // In the same order among themselves, but after all of the language's own terms.
     .map((candidate) => ({ ...candidate, fit: candidate.fit - LOAN_PENALTY }));
 }
 
 function candidatesIn(tokens: string[], lexicon: Lexicon, keysOf: Lexicon["keysOf"]): Candidate[] {
   const keys = tokens.map(keysOf);
 
-  function follow(slots: string[][], index: number, place: number): Step[] | undefined {
+  function follow(slots: string[][], index: number, place: number): Hit[] | undefined {
     const slot = slots[index];
     if (!slot) return [];
     if (slot[0] === GAP) {
@@ -70,14 +73,14 @@ function candidatesIn(tokens: string[], lexicon: Lexicon, keysOf: Lexicon["keysO
   const candidates: Candidate[] = [];
   keys.forEach((tokenKeys, start) => {
     for (const term of new Set(tokenKeys.flatMap((key) => lexicon.terms.get(key) ?? []))) {
-      const steps = follow(term.slots, 0, start)?.filter(({ key }) => key !== STOP);
-      if (!steps) continue;
-      const end = steps.at(-1)?.place ?? start;
-      const holdsNot = steps.some(({ place }) => keys[place]?.includes(NOT));
+      const hits = follow(term.slots, 0, start)?.filter(({ key }) => key !== STOP);
+      if (!hits) continue;
+      const end = hits.at(-1)?.place ?? start;
+      const holdsNot = hits.some(({ place }) => keys[place]?.includes(NOT));
       // More words first, then fewer words skipped, then the spelling closest to the written one.
-      const distance = steps.reduce((sum, { place, key }) => sum + distanceOf(key, keys[place]), 0);
-      const fit = steps.length * 1000 - (end - start) * 50 - distance;
-      candidates.push({ term, start, end, holdsNot, steps, fit });
+      const distance = hits.reduce((sum, { place, key }) => sum + distanceOf(key, keys[place]), 0);
+      const fit = hits.length * 1000 - (end - start) * 50 - distance;
+      candidates.push({ term, start, end, holdsNot, hits, fit });
     }
   });
   return candidates;
@@ -96,13 +99,13 @@ function distanceOf(key: string, keys: string[] = []): number {
 function withoutOverlaps(candidates: Candidate[]): Match[] {
   const owners = new Map<number, Candidate>();
   // Worth more than a few skipped words, so that "my job" cannot hide "lost my job".
-  const rankOf = ({ fit, term, steps }: Candidate) =>
-    steps.length > 1 && isWeighty(term) ? fit + 400 : fit;
+  const rankOf = ({ fit, term, hits }: Candidate) =>
+    hits.length > 1 && isWeighty(term) ? fit + 400 : fit;
   return candidates
     .sort((one, other) => rankOf(other) - rankOf(one))
     .filter((candidate) => {
       // "Lost my dog" is still about the dog.
-      const places = candidate.steps.filter(({ key }) => key !== DEAR).map(({ place }) => place);
+      const places = candidate.hits.filter(({ key }) => key !== DEAR).map(({ place }) => place);
       const isFree = places.every((place) => {
         const { fit, start, end } = owners.get(place) ?? candidate;
         return fit === candidate.fit && start === candidate.start && end === candidate.end;
