@@ -2,7 +2,6 @@ import { act, screen } from "expo-router/testing-library";
 import { Linking, Platform, TextInput } from "react-native";
 
 import { addDays } from "@/lib/dates";
-import { eraseAllData } from "@/lib/live/backup";
 
 import { entryOf } from "../../scripts/samples/entries";
 import { taskOf } from "../../scripts/samples/tasks";
@@ -98,8 +97,9 @@ describe("the switch", () => {
 
   test("goes off when all data is deleted", async () => {
     await turnOn();
-    await act(async () => void eraseAllData());
+    for (const step of ["Delete all data", "Delete", "Delete everything"]) await press(step);
     await wait(500);
+    expect(screen.getByRole("checkbox", { name: SWITCH })).not.toBeChecked();
     expect(notifications.scheduled()).toEqual([]);
   });
 });
