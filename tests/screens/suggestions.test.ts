@@ -51,10 +51,10 @@ test("a name from two earlier days puts their sticker first", async () => {
   expect(fromWords()).toEqual(["Cat", "Snow"]);
 });
 
-test("the editor reads the body once typing pauses", async () => {
+test("the editor reads the body once it is stored", async () => {
   await launch(`/entry/${TODAY}`);
   await type("Body", "We went camping");
-  await wait(400);
+  await wait(600);
   expect(fromWords()).toEqual(["Camping"]);
 });
 

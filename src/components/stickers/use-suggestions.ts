@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 
 import type { Day } from "@/lib/dates";
 import { useData } from "@/lib/live/hooks";
@@ -16,16 +16,12 @@ import {
   type Offers,
 } from "@/lib/suggestions/offers";
 
-// A body can be long, so it is read when typing pauses and not at every key.
-const PAUSE_MS = 300;
-
 type Writing = { date: Day; line: string; body: string };
 
-/** The stickers to offer for what is written on a day. */
-export function useSuggestions({ date, line, body: typedBody }: Writing): Offers {
+/** The stickers to offer for a day. A body is read at each change, so pass the stored one. */
+export function useSuggestions({ date, line, body }: Writing): Offers {
   const { language } = useI18n();
   const months = useData((data) => data.entries);
-  const body = useAfterPause(typedBody);
   const hasText = /\S/.test(line) || /\S/.test(body);
   const canRead = useCanRead(language, hasText);
 
@@ -44,13 +40,4 @@ export function useSuggestions({ date, line, body: typedBody }: Writing): Offers
   }
   const cues = [...readLine(line, language), ...bodyCues, ...moodCues];
   return offersFor(cues, habitsIn(line, body), favourites);
-}
-
-function useAfterPause(text: string): string {
-  const [paused, setPaused] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setPaused(text), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return paused;
 }
