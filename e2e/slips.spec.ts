@@ -4,7 +4,7 @@ import { allTasks } from "@/lib/records/task-pages";
 
 import { entryOf, sampleEntries } from "../scripts/samples/entries";
 import { taskOf } from "../scripts/samples/tasks";
-import { button, field, seed, stored, test, TODAY } from "./support";
+import { button, field, fillStorage, seed, stored, test, TODAY } from "./support";
 
 /** One tap on `first`, and the second half of a double tap on what has taken its place. */
 async function slip(first: Locator, second: Locator) {
@@ -59,7 +59,9 @@ test("the timeline keeps its place while an entry is open", async ({ page }) => 
   await card.scrollIntoViewIfNeeded();
   const before = await card.boundingBox();
   await card.click();
+  await button(page, "Edit").click();
   await button(page, "Close").click();
+  await button(page, "Back").click();
   await expect.poll(() => card.boundingBox()).toEqual(before);
 });
 
@@ -77,13 +79,7 @@ test("a question goes with its screen when the browser goes back", async ({ page
 test("a draft that did not fit in storage says so on Today", async ({ page }) => {
   await page.goto("/entry/2027-01-20");
   await field(page, "Body").waitFor();
-  await page.evaluate(() => {
-    for (let size = 2 ** 22; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem(`filler-${size}`, "x".repeat(size));
-      } catch {}
-    }
-  });
+  await fillStorage(page, 0);
   await field(page, "Body").fill("Nowhere to go");
   await button(page, "Save").click();
   await expect(page.getByRole("alert")).toContainText("storage is full");

@@ -29,6 +29,19 @@ export async function stored(page: Page) {
   return (await openStore(memoryStorage(values))).get().data;
 }
 
+/** Fills the browser's storage with other keys, all but `room` characters. */
+export function fillStorage(page: Page, room: number) {
+  return page.evaluate((spare) => {
+    localStorage.setItem("spare", "x".repeat(spare));
+    for (let size = 2 ** 22; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem(`filler-${size}`, "x".repeat(size));
+      } catch {}
+    }
+    localStorage.removeItem("spare");
+  }, room);
+}
+
 export function openTab(page: Page, name: string) {
   return tab(page, name).click();
 }

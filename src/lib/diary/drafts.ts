@@ -54,7 +54,9 @@ export function createDrafts({ store, clock }: Pick<Services, "store" | "clock">
     const fields = changedFields(shown(date), typed);
     if (!hasFields(fields)) return;
     const { pending } = typing.get();
-    const edit = { fields, typedOn: todayOn(clock), updatedAt: stampOf(clock.now()) };
+    // Once for a run of keys, since reading the zone is a native call.
+    const typedOn = pending[date]?.typedOn ?? todayOn(clock);
+    const edit = { fields, typedOn, updatedAt: stampOf(clock.now()) };
     setPending({ ...pending, [date]: layerDrafts(pending[date], edit) ?? edit });
     timer ??= setTimeout(flush, STORE_WITHIN_MS);
   }
