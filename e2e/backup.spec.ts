@@ -99,6 +99,7 @@ test("a diary larger than the browser's storage is refused with that cause", asy
   const before = await rawStorage(page);
   await pick(page, fileOf(fileWith({ entries: sampleEntries({ days: 3000, kind: "full" }) })));
   await button(page, "Merge").click();
+  await button(page, "Go on without it").click();
   await expect(page.getByText(/does not fit in the storage/)).toBeVisible();
   expect(await rawStorage(page)).toEqual(before);
 });

@@ -28,7 +28,7 @@ export function indexOf(backup: Backup): CopyIndex {
 }
 
 export function idsOf({ entries, drafts, tasks }: Records): string[] {
-  const draftIds = Object.entries(drafts).map(([date, draft]) => draftId(date, draft));
+  const draftIds = Object.keys(drafts).map(draftId);
   return [...entries, ...tasks].map(({ id }) => id).concat(draftIds);
 }
 

@@ -1,6 +1,7 @@
 import type { Day } from "../dates";
 import type { Entry } from "../records/entry";
 import { groupByMonth } from "../records/months";
+import type { Task } from "../records/task";
 import { groupByPage } from "../records/task-pages";
 import { incompleteIn, type Loaded } from "../store/damage";
 import type { Data } from "../store/data";
@@ -8,7 +9,7 @@ import { draftId } from "../store/removed-ids";
 import { idsOf } from "./copy-file";
 import { mergeDrafts, withChoicesOf } from "./merge";
 import { leftOut } from "./plan";
-import { byDate, hasWords, recordsOf, type Records } from "./records";
+import { byDate, byId, hasWords, recordsOf, type Records } from "./records";
 
 /** Those of a copy's ids that storage lacks. */
 export function missingIds(ids: readonly string[], data: Data): string[] {
@@ -16,10 +17,26 @@ export function missingIds(ids: readonly string[], data: Data): string[] {
   return ids.filter((id) => !stored.has(id));
 }
 
-/** Those that storage lacks and that the user did not remove. */
-export function lostIds(ids: readonly string[], data: Data): string[] {
-  const removed = new Set(data.removedIds);
-  return missingIds(ids, data).filter((id) => !removed.has(id));
+/** Those that storage lacks and the user did not remove, and those that were found so before. */
+export function suspectIds(ids: readonly string[], data: Data): string[] {
+  const [unexplained, found] = [unexplainedIds(ids, data), new Set(data.device.lostIds)];
+  return ids.filter((id) => unexplained.has(id) || found.has(id));
+}
+
+/** The copy's records that are lost. An older or other record under the same id ends no loss. */
+export function lostRecords(copy: Records, data: Data): Records {
+  const local = recordsOf(data);
+  const suspects = withIds(copy, new Set(suspectIds(idsOf(copy), data)));
+  const lost = unexplainedIds(idsOf(suspects), data);
+  const twins = byId<Entry | Task>([...local.entries, ...local.tasks]);
+  for (const { id, updatedAt } of [...suspects.entries, ...suspects.tasks]) {
+    if (updatedAt > (twins.get(id)?.updatedAt ?? "")) lost.add(id);
+  }
+  for (const { date, entry, draft } of leftOut(suspects, local)) {
+    if (entry) lost.add(entry.id);
+    if (draft) lost.add(draftId(date));
+  }
+  return withIds(suspects, lost);
 }
 
 /**
@@ -55,23 +72,19 @@ export function presumedRemovals(copy: Records, state: Loaded): string[] {
  */
 export function withLossRestored(data: Data, copy: Records) {
   const local = recordsOf(data);
-  const ids = new Set(lostIds(idsOf(copy), data));
-  const drafts = Object.entries(copy.drafts).filter(([date, draft]) =>
-    ids.has(draftId(date, draft)),
+  const lost = lostRecords(copy, data);
+  const [days, twins] = [byDate(local.entries), byId(local.entries)];
+  const returning = lost.entries.filter(
+    ({ id, updatedAt }) => updatedAt >= (twins.get(id)?.updatedAt ?? ""),
   );
-  const lost: Records = {
-    entries: copy.entries.filter(({ id }) => ids.has(id)),
-    drafts: Object.fromEntries(drafts),
-    tasks: copy.tasks.filter(({ id }) => ids.has(id)),
-  };
+  for (const { id } of returning) days.delete(twins.get(id)?.date ?? "");
+  for (const entry of returning) days.set(entry.date, onItsDay(entry, days.get(entry.date)));
 
-  const days = byDate(local.entries);
-  for (const entry of lost.entries) days.set(entry.date, onItsDay(entry, days.get(entry.date)));
   const entries = [...days.values()];
   const records = {
     entries,
     drafts: mergeDrafts(local, { ...copy, drafts: lost.drafts }, entries),
-    tasks: local.tasks.concat(lost.tasks),
+    tasks: [...byId([...local.tasks, ...lost.tasks]).values()],
   };
   const setAside = leftOut(lost, records);
   const twiceWritten: Day[] = [...leftOut(local, records), ...setAside].map(({ date }) => date);
@@ -82,4 +95,17 @@ function onItsDay(lost: Entry, since: Entry | undefined): Entry {
   if (!since) return lost;
   if (!hasWords(since)) return withChoicesOf(since, lost, true);
   return hasWords(lost) ? lost : withChoicesOf(lost, since, false);
+}
+
+function unexplainedIds(ids: readonly string[], data: Data): Set<string> {
+  const removed = new Set(data.removedIds);
+  return new Set(missingIds(ids, data).filter((id) => !removed.has(id)));
+}
+
+function withIds({ entries, drafts, tasks }: Records, ids: ReadonlySet<string>): Records {
+  return {
+    entries: entries.filter(({ id }) => ids.has(id)),
+    drafts: Object.fromEntries(Object.entries(drafts).filter(([date]) => ids.has(draftId(date)))),
+    tasks: tasks.filter(({ id }) => ids.has(id)),
+  };
 }

@@ -314,6 +314,39 @@ test("an import that brings the lost records ends the offer", async () => {
   expect(app.copy.get().kind).toBe("sound");
 });
 
+test("a loss outlasts the import of an older backup, and an edit of what that brought", async () => {
+  const { storage, clock, folder, start } = await phoneWithCopy();
+  const old = { updatedAt: "2020-01-01T00:00:00.000Z" };
+  const older = backupWith({
+    entries: entries.map((entry) => ({ ...entry, ...old, summary: "Stale" })),
+    tasks: tasks.map((task) => ({ ...task, ...old, title: "Stale" })),
+  });
+  storage.values.clear();
+  clock.set(TOMORROW);
+  const first = await start();
+  await importBackup(first, older, "replace");
+  await first.diary.save(TODAY, { summary: "Stale, then edited" });
+
+  const app = await start();
+  expect([app.copy.get().lost, folder.writes]).toEqual([5, 1]);
+  await app.copy.restore();
+  expect(allEntries(app.data().entries)).toMatchObject([
+    entries[0],
+    entries[1],
+    { summary: "Stale, then edited" },
+  ]);
+  expect([allTasks(app.data().tasks), app.copy.get().kind]).toEqual([tasks, "sound"]);
+  expect(app.earlier()).toContainEqual(["restore", TODAY, "Morning line"]);
+});
+
+test("a restore keeps no version of an entry that it only adds to", async () => {
+  const { app } = await phoneWithCopy();
+  await app.diary.remove("2026-12-29");
+  await app.diary.save("2026-12-29", { summary: "Snow" });
+  await app.diary.restore(app.newestVersion());
+  expect(app.earlier()).toEqual([]);
+});
+
 test("declining removes the copy, and new writing gets a copy of its own", async () => {
   const { storage, folder, start, verdict } = await phoneWithCopy();
   storage.values.clear();

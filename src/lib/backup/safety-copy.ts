@@ -8,8 +8,8 @@ import type { WriteError } from "../store/store";
 import { idsOf, indexOf, readCopy, readIndex, writeCopy, type CopyIndex } from "./copy-file";
 import { heal } from "./damaged-text";
 import type { CopyFolder } from "./files";
-import { backupOf } from "./format";
-import { lostIds, missingIds, presumedRemovals, withLossRestored } from "./loss";
+import { backupOf, type Backup } from "./format";
+import { lostRecords, missingIds, presumedRemovals, suspectIds, withLossRestored } from "./loss";
 import type { OnProgress } from "./progress";
 import { isEmpty, putRecords } from "./records";
 import { isSame } from "./replace";
@@ -33,7 +33,8 @@ export function createSafetyCopy(services: BackupServices, folder: CopyFolder | 
   const state = createCell<CopyState>({ kind: "unknown" });
   // One job at a time, so that no copy is written behind the back of a restore or an erase.
   const enqueue = createQueue();
-  let known: { day: Day; index: CopyIndex } | undefined;
+  // The whole copy is read, and held, only while its index does not settle the matter.
+  let known: { day: Day; index: CopyIndex; copy?: Backup } | undefined;
 
   async function compare(onProgress?: OnProgress): Promise<CopyState> {
     const day = folder?.day();
@@ -41,22 +42,23 @@ export function createSafetyCopy(services: BackupServices, folder: CopyFolder | 
     const { status, damage } = store.get();
     if (status !== "ready" || hasUnreadableRecords(damage)) return { kind: "unknown" };
 
-    const isFirstLook = known?.day !== day;
-    const index = isFirstLook ? await readIndex(folder, day, onProgress) : known?.index;
+    const held = known?.day === day ? known : undefined;
+    const index = held?.index ?? (await readIndex(folder, day, onProgress));
     if (!index) return remove();
     known = { day, index };
-    if (!store.get().data.removedIds) {
-      const copy = await readCopy(folder, day, onProgress);
-      if (!copy) return remove();
-      await noteRemovals((data) => data.removedIds ?? presumedRemovals(copy, store.get()));
-    }
-    // A kill just after this copy was written leaves the removals of the one before.
-    if (isFirstLook)
-      await noteRemovals((data) => data.removedIds && only(index.ids, data.removedIds));
-    const lost = lostIds(index.ids, store.get().data).length;
-    return lost > 0
-      ? { kind: "offered", day, lost }
-      : { kind: "sound", day, fingerprint: index.fingerprint };
+    const sound = { kind: "sound", day, fingerprint: index.fingerprint } as const;
+    const { data } = store.get();
+    if (data.removedIds && suspectIds(index.ids, data).length === 0) return sound;
+
+    const copy = held?.copy ?? (await readCopy(folder, day, onProgress));
+    if (!copy) return remove();
+    known = { day, index, copy };
+    const removedIds = store.get().data.removedIds ?? presumedRemovals(copy, store.get());
+    const lostIds = idsOf(lostRecords(copy, { ...store.get().data, removedIds }));
+    await store.update((next, saved) =>
+      ok(note(next, saved, saved.removedIds ?? removedIds, lostIds)),
+    );
+    return lostIds.length > 0 ? { kind: "offered", day, lost: lostIds.length } : sound;
   }
 
   async function check(onProgress?: OnProgress) {
@@ -81,15 +83,7 @@ export function createSafetyCopy(services: BackupServices, folder: CopyFolder | 
     known = { day: today, index };
     state.set({ kind: "sound", day: today, fingerprint: index.fingerprint });
     // Whatever the new copy holds and storage lacks, the user removed while it was being written.
-    return noteRemovals((latest) => missingIds(index.ids, latest));
-  }
-
-  function noteRemovals(idsFor: (data: Data) => Data["removedIds"]) {
-    return store.update((next, saved) => {
-      const ids = idsFor(saved);
-      if (!isSame(ids, saved.removedIds)) next.removedIds = ids;
-      return ok(undefined);
-    });
+    return store.update((next, saved) => ok(note(next, saved, missingIds(index.ids, saved), [])));
   }
 
   async function restore(
@@ -107,7 +101,12 @@ export function createSafetyCopy(services: BackupServices, folder: CopyFolder | 
       if (!store.isStored("calendarPrefs")) next.calendarPrefs = copy.calendarPrefs;
       // A lost record that has joined another, or become a version, is not to be offered again.
       const restored = new Set(idsOf(records));
-      next.removedIds = idsOf(copy).filter((id) => !restored.has(id));
+      note(
+        next,
+        saved,
+        idsOf(copy).filter((id) => !restored.has(id)),
+        [],
+      );
       return { saved, twiceWritten };
     });
     if (!written.ok) return written;
@@ -147,7 +146,9 @@ export function createSafetyCopy(services: BackupServices, folder: CopyFolder | 
   };
 }
 
-function only(held: readonly string[], ids: readonly string[]): string[] {
-  const wanted = new Set(held);
-  return ids.filter((id) => wanted.has(id));
+function note(next: Data, saved: Data, removedIds: string[], lostIds: string[]): undefined {
+  if (!isSame(removedIds, saved.removedIds)) next.removedIds = removedIds;
+  if (isSame(lostIds, saved.device.lostIds ?? [])) return;
+  if (lostIds.length > 0) next.device.lostIds = lostIds;
+  else delete next.device.lostIds;
 }

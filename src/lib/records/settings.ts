@@ -51,6 +51,8 @@ export const DeviceNotesSchema = v.object({
   writingReminderTime: v.optional(TimeSchema),
   wasWritingReminderOffered: v.optional(v.boolean()),
   settledRescues: v.optional(SettledRescuesSchema),
+  /** Records that the safety copy found lost. Others may take their ids before the offer is answered. */
+  lostIds: v.optional(v.array(v.string())),
 });
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;

@@ -54,8 +54,9 @@ export function displacedVersions(saved: Data, next: Data, intent: Intent): Vers
   const isEdit = intent.cause === "save" || intent.cause === "typing";
 
   function isEntryDisplaced(entry: Entry): boolean {
-    if (!isEdit) return true;
     const successor = successors.get(entry.id) ?? entryOn(next.entries, entry.date);
+    if (intent.cause === "restore") return !isBlank(changedFields(fieldsOf(successor), entry));
+    if (!isEdit) return true;
     return losesWords(textsOf(entry), textsOf(fieldsOf(successor)));
   }
 

@@ -1,5 +1,4 @@
 import type { Day } from "../dates";
-import type { Draft } from "../records/draft";
 import { changedKeys, changedRecords, type Data } from "./data";
 
 type Identified = { id: string };
@@ -14,21 +13,14 @@ export function withRemovalsNoted(saved: Data, next: Data): Data {
   );
   for (const { id } of changes.flatMap(({ out }) => out)) ids.add(id);
   for (const { id } of changes.flatMap(({ into }) => into)) ids.delete(id);
+  // A draft comes and goes with every save, so its note stays until the next copy.
   for (const date of changedKeys(saved.drafts, next.drafts)) {
-    const draft = saved.drafts[date];
-    // Only a day's first change can remove the draft that the copy holds.
-    const isFirst = !removedIds.some((id) => id.startsWith(draftPrefix(date)));
-    if (draft && isFirst) ids.add(draftId(date, draft));
+    if (!next.drafts[date]) ids.add(draftId(date));
   }
   const isSame = ids.size === removedIds.length && removedIds.every((id) => ids.has(id));
   return isSame ? next : { ...next, removedIds: [...ids] };
 }
 
-/** A draft has no id of its own. Its size tells it from one begun after it was lost. */
-export function draftId(date: Day, { fields }: Draft): string {
-  return `${draftPrefix(date)}${JSON.stringify(fields).length}`;
-}
-
-function draftPrefix(date: Day): string {
-  return `draft/${date}/`;
+export function draftId(date: Day): string {
+  return `draft/${date}`;
 }
