@@ -174,6 +174,7 @@ test("only the misspelt word of a query is loosened", () => {
   const diary = diaryOf("rain at the dentist", "pain at the dentist", "rain");
   expect(search(diary, "rain dentsit")).toEqual({ close: [0] });
   expect(search(diary, "rain pain")).toEqual({});
+  expect(search(diary, '"rain at the dentsit"')).toEqual({ close: [0] });
 });
 
 test("a first search answers without the index, and only close matches wait for it", () => {

@@ -1,6 +1,6 @@
 import type { WrittenDay } from "../diary/timeline";
 import { daysGraded, INSIDE_WORD, PRESENT, type Grades } from "./grades";
-import { nearSpellings, SPELT_WORD } from "./near";
+import { nearSpellings, SHORTEST, SPELT_WORD } from "./near";
 import type { Term } from "./pattern";
 import type { SearchIndex } from "./search-index";
 
@@ -39,7 +39,7 @@ export function findDays(
   const exact = daysGraded(days, grades, PRESENT);
   const inside = daysGraded(days, grades, INSIDE_WORD);
 
-  const wantsClose = exact.length <= RARE && texts.some((text) => text.length > 3);
+  const wantsClose = exact.length <= RARE && texts.some((text) => text.length >= SHORTEST);
   return {
     exact: { days: exact, terms },
     inside: { days: inside, terms: texts.map((text) => ({ text, position: "anywhere" })) },
@@ -76,11 +76,17 @@ function findClose(
   return { days: found.filter((day) => !exact.includes(day)), terms: marked };
 }
 
-/** The term with one of its words spelt otherwise. The rest of it stays, so no word is dropped. */
+/** The term with one word spelt otherwise: in a phrase, the one that the diary does not have. */
 function respellings(index: SearchIndex, term: string, mostSlips: 1 | 2): string[] {
-  return [...term.matchAll(SPELT_WORD)].flatMap(({ 0: word, index: at }) =>
-    nearSpellings(index, word, mostSlips).map(
-      (near) => term.slice(0, at) + near + term.slice(at + word.length),
-    ),
+  const words = [...term.matchAll(SPELT_WORD)];
+  const [misspelt, another] = words.filter(
+    ([text]) =>
+      text.length >= SHORTEST &&
+      (words.length === 1 || index.wordsWith({ text, position: "start" }).length === 0),
+  );
+  if (!misspelt || another) return [];
+  const { 0: word, index: at } = misspelt;
+  return nearSpellings(index, word, mostSlips).map(
+    (near) => term.slice(0, at) + near + term.slice(at + word.length),
   );
 }

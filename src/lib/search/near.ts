@@ -7,7 +7,8 @@ import type { SearchIndex } from "./search-index";
 /** What can be misspelt: a run of letters, or of kana. */
 export const SPELT_WORD = new RegExp(`[${LETTERS}]+|[\\u3041-\\u3096\\u30a1-\\u30fa\\u30fc]+`, "g");
 
-const SHORTEST = 4;
+/** A shorter word is one slip from too many others. */
+export const SHORTEST = 4;
 const TWO_SLIPS_FROM = 6;
 // With its padding, this is the longest pattern that Fuse takes in one piece.
 const LONGEST = 28;
