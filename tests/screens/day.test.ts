@@ -106,7 +106,7 @@ describe("the day's page", () => {
     await press("Save");
     expect(screen).toHavePathname("/day/2027-01-07");
     expect(screen.getByRole("heading", { name: "Quite a lot" })).toBeOnTheScreen();
-    expect(screen.queryByText("Draft, not saved yet")).toBeNull();
+    expect(screen.queryByText("Unsaved draft")).toBeNull();
     await press(/earlier version/i);
     expect(screen.getByText("Nothing much")).toBeOnTheScreen();
 
@@ -116,7 +116,7 @@ describe("the day's page", () => {
     await press("Keep as draft");
     await wait(600);
     expect(screen.getByText("Half a thought")).toBeOnTheScreen();
-    expect(screen.getByText("Draft, not saved yet")).toBeOnTheScreen();
+    expect(screen.getByText("Unsaved draft")).toBeOnTheScreen();
   });
 
   test("a tap on the sticker changes it and nothing else", async () => {

@@ -40,7 +40,7 @@ test("a deleted day is listed in Settings after a restart, and can be restored",
   expect(screen.getByText("Every word")).toBeOnTheScreen();
   await press("Restore");
   expect(await storedEntries()).toEqual([ENTRY]);
-  expect(screen.getByText("Nothing has been set aside")).toBeOnTheScreen();
+  expect(screen.getByText("No earlier versions")).toBeOnTheScreen();
   await press("Undo");
   expect(await storedEntries()).toEqual([]);
   expect(screen.getByText("Every word")).toBeOnTheScreen();

@@ -46,7 +46,7 @@ export function DayLeaf({ date, fields, isDraft, marks }: Props) {
           <View style={styles.draft}>
             <Icon icon={PencilLine} tone="accent" size={16} />
             <Text variant="label" tone="accentInk" style={styles.words}>
-              {t("day.unsaved")}
+              {t("today.unsavedDraft")}
             </Text>
           </View>
         )}

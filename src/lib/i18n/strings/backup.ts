@@ -186,7 +186,7 @@ export const backup = defineStrings({
       "Lo que escribiste después se conserva: %{days}. Lo que esos días tenían antes está en Versiones anteriores.",
     keepImport: "Conservarla",
     keepImportTitle: "¿Conservar esta importación?",
-    keepImportMessage: "Ya no se podrá deshacer y se borrarán las tareas que haya sustituido.",
+    keepImportMessage: "Ya no se podrá deshacer y se borrarán las tareas que haya reemplazado.",
     notImported: "No se ha importado",
     cannotOpen:
       "No se ha podido abrir el archivo. Si está en la nube, descárgalo primero. No ha cambiado nada.",
@@ -270,7 +270,8 @@ export const backup = defineStrings({
       "Die Datei ließ sich nicht schreiben oder weitergeben. Prüfe den freien Speicher und versuche es erneut.",
     incompleteTitle: "Dieser Export ist unvollständig",
     incomplete: "Es fehlen Daten, die nicht lesbar waren: %{parts}. Behalte deine älteren Backups.",
-    lacksLoss: "Es fehlt, was die Notfallkopie zurückholen kann. Lade sie zuerst unter „Heute“.",
+    lacksLoss:
+      "Es fehlt, was die Notfallkopie noch enthält. Stelle sie zuerst unter „Heute“ wieder her.",
     exportAnyway: "Trotzdem exportieren",
     inPartsTitle: "Zu groß für eine Datei",
     inParts:
@@ -300,17 +301,17 @@ export const backup = defineStrings({
     noUndo: "Das lässt sich nicht rückgängig machen.",
     replaceForGood: "Alles ersetzen",
     done_merge: "Backup zusammengeführt",
-    done_replace: "Backup geladen",
+    done_replace: "Backup wiederhergestellt",
     changed: "Geändert: %{records}.",
     undoImport: "Import rückgängig machen",
-    undoing: "Import wird zurückgenommen …",
-    undone: "Import zurückgenommen",
+    undoing: "Import wird rückgängig gemacht …",
+    undone: "Import rückgängig gemacht",
     keptSince:
       "Was du seitdem geschrieben hast, bleibt: %{days}. Die Texte von vorher stehen unter „Frühere Fassungen“.",
     keepImport: "Behalten",
     keepImportTitle: "Diesen Import endgültig behalten?",
     keepImportMessage:
-      "Er lässt sich dann nicht mehr zurücknehmen, und ersetzte Aufgaben werden entfernt.",
+      "Er lässt sich dann nicht mehr rückgängig machen, und ersetzte Aufgaben werden entfernt.",
     notImported: "Nicht importiert",
     cannotOpen:
       "Die Datei ließ sich nicht öffnen. Liegt sie in der Cloud, lade sie zuerst herunter. Es wurde nichts geändert.",
@@ -325,16 +326,16 @@ export const backup = defineStrings({
     newerData: "Dieses Tagebuch stammt aus einer neueren App-Version. Es wurde nichts geändert.",
     offerTitle: "Ein Teil deiner Daten fehlt",
     offer: {
-      one: "Die Notfallkopie vom %{date} enthält %{count} Eintrag, Entwurf oder Aufgabe, die jetzt fehlt. Wenn du sie lädst, bleibt erhalten, was du seitdem geschrieben hast.",
+      one: "Die Notfallkopie vom %{date} enthält %{count} Eintrag, Entwurf oder Aufgabe, die jetzt fehlt. Wenn du sie wiederherstellst, bleibt erhalten, was du seitdem geschrieben hast.",
       other:
-        "Die Notfallkopie vom %{date} enthält %{count} Einträge, Entwürfe oder Aufgaben, die jetzt fehlen. Wenn du sie lädst, bleibt erhalten, was du seitdem geschrieben hast.",
+        "Die Notfallkopie vom %{date} enthält %{count} Einträge, Entwürfe oder Aufgaben, die jetzt fehlen. Wenn du sie wiederherstellst, bleibt erhalten, was du seitdem geschrieben hast.",
     },
-    restore: "Kopie laden",
-    restoring: "Kopie wird geladen …",
-    restored: "Notfallkopie geladen",
+    restore: "Wiederherstellen",
+    restoring: "Wird wiederhergestellt …",
+    restored: "Notfallkopie wiederhergestellt",
     twiceWritten:
       "Du hattest neu geschrieben: %{days}. Beide Texte bleiben: einer an seinem Tag, der andere 30 Tage lang unter „Frühere Fassungen“.",
-    notRestored: "Nicht geladen",
+    notRestored: "Nicht wiederhergestellt",
     fileFailed:
       "Die Notfallkopie ließ sich nicht lesen. Es wurde nichts geändert. Versuche es erneut oder importiere ein exportiertes Backup.",
     decline: "Kopie löschen",

@@ -18,7 +18,7 @@ export const errors = defineStrings({
     occupied: "Ese día ya tiene una entrada.",
     writeFailed: "No se ha guardado: el dispositivo no ha podido almacenarlo. Vuelve a intentarlo.",
     unreadable:
-      "No se ha guardado: sustituiría datos que ahora no se pueden leer. Inténtalo más tarde.",
+      "No se ha guardado: reemplazaría datos que ahora no se pueden leer. Inténtalo más tarde.",
     newerData: "No se ha guardado: este diario es de una versión más reciente de la app.",
     storageFull:
       "No se ha guardado: el almacenamiento está lleno. Libera espacio, o exporta una copia y elimina algunas entradas largas de otro mes.",
@@ -32,7 +32,7 @@ export const errors = defineStrings({
       "Nicht gespeichert: Es würde Daten ersetzen, die gerade nicht lesbar sind. Bitte versuche es später.",
     newerData: "Nicht gespeichert: Dieses Tagebuch stammt aus einer neueren App-Version.",
     storageFull:
-      "Nicht gespeichert: Der Speicher ist voll. Schaffe Platz auf dem Gerät, oder exportiere eine Sicherung und lösche ein paar lange Einträge aus einem anderen Monat.",
+      "Nicht gespeichert: Der Speicher ist voll. Schaffe Platz auf dem Gerät, oder exportiere ein Backup und lösche ein paar lange Einträge aus einem anderen Monat.",
   },
   fr: {
     future: "On ne peut pas écrire l’avenir",

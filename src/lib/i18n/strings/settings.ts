@@ -47,7 +47,7 @@ export const settings = defineStrings({
     deleteAll: "Delete all data",
     deleteAllTitle: "Delete all data?",
     deleteAllMeans:
-      "Every entry, draft, task, reminder and setting on this device goes, and so does the safety copy. Your calendar events and exported files stay.",
+      "Every entry, draft, earlier version, task, reminder and setting on this device goes, and so does the safety copy. Your calendar events and exported files stay.",
     deleteForGood: "Delete everything",
     deleting: "Deleting…",
     deleted: "All data deleted",
@@ -100,7 +100,7 @@ export const settings = defineStrings({
     deleteAll: "Eliminar todos los datos",
     deleteAllTitle: "¿Eliminar todos los datos?",
     deleteAllMeans:
-      "Se eliminan todas las entradas, borradores, tareas, recordatorios y ajustes de este dispositivo, y también la copia de emergencia. Tus eventos y los archivos exportados se conservan.",
+      "Se eliminan todas las entradas, borradores, versiones anteriores, tareas, recordatorios y ajustes de este dispositivo, y también la copia de emergencia. Tus eventos y los archivos exportados se conservan.",
     deleteForGood: "Eliminar todo",
     deleting: "Eliminando…",
     deleted: "Se han eliminado todos los datos",
@@ -153,7 +153,7 @@ export const settings = defineStrings({
     deleteAll: "Alle Daten löschen",
     deleteAllTitle: "Alle Daten löschen?",
     deleteAllMeans:
-      "Alle Einträge, Entwürfe, Aufgaben, Erinnerungen und Optionen auf diesem Gerät werden gelöscht, auch die Notfallkopie. Deine Termine und exportierten Dateien bleiben.",
+      "Alle Einträge, Entwürfe, früheren Fassungen, Aufgaben, Erinnerungen und Optionen auf diesem Gerät werden gelöscht, auch die Notfallkopie. Deine Termine und exportierten Dateien bleiben.",
     deleteForGood: "Alles löschen",
     deleting: "Wird gelöscht …",
     deleted: "Alle Daten gelöscht",
@@ -207,7 +207,7 @@ export const settings = defineStrings({
     deleteAll: "Supprimer toutes les données",
     deleteAllTitle: "Supprimer toutes les données ?",
     deleteAllMeans:
-      "Les entrées, brouillons, tâches, rappels et réglages de cet appareil seront supprimés, ainsi que la copie de secours. Vos événements et vos fichiers exportés sont conservés.",
+      "Les entrées, brouillons, versions antérieures, tâches, rappels et réglages de cet appareil seront supprimés, ainsi que la copie de secours. Vos événements et vos fichiers exportés sont conservés.",
     deleteForGood: "Tout supprimer",
     deleting: "Suppression…",
     deleted: "Toutes les données ont été supprimées",
@@ -260,7 +260,7 @@ export const settings = defineStrings({
     deleteAll: "すべてのデータを削除",
     deleteAllTitle: "すべてのデータを削除しますか？",
     deleteAllMeans:
-      "この端末の日記、下書き、タスク、リマインダー、設定、予備コピーをすべて削除します。カレンダーの予定と書き出したファイルは残ります。",
+      "この端末の日記、下書き、以前のバージョン、タスク、リマインダー、設定、予備コピーをすべて削除します。カレンダーの予定と書き出したファイルは残ります。",
     deleteForGood: "すべて削除する",
     deleting: "削除中…",
     deleted: "すべてのデータを削除しました",

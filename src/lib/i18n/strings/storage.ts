@@ -40,7 +40,7 @@ export const storage = defineStrings({
     unreadable: "Die Daten sind noch gespeichert und werden nicht überschrieben.",
     corruptTitle: "Beschädigt: %{parts}",
     corrupt:
-      "Alles Lesbare wird angezeigt. Ein Backup kann den Rest zurückholen. Der beschädigte Text bleibt erhalten und lässt sich in den Optionen teilen.",
+      "Alles Lesbare wird angezeigt. Ein Backup kann den Rest wiederherstellen. Der beschädigte Text bleibt erhalten und lässt sich in den Optionen teilen.",
     keptTitle: "Beschädigter Text: %{parts}",
     erase: "Entfernen",
     eraseTitle: "Beschädigten Text entfernen?",

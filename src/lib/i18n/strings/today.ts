@@ -28,7 +28,7 @@ export const today = defineStrings({
     writingFor: "Du hast diese Zeile am %{date} begonnen, daher gehört sie zu diesem Tag.",
     switchToToday: "Zu heute wechseln",
     writeForYesterday: "Für gestern schreiben",
-    unsavedDraft: "Offener Entwurf",
+    unsavedDraft: "Ungespeicherter Entwurf",
     onThisDay: "An diesem Tag",
   },
   fr: {
@@ -45,7 +45,7 @@ export const today = defineStrings({
     prompt: "今日はどんな日？",
     nothingYet: "今日はまだ何もありません",
     writeMore: "もっと書く",
-    writingFor: "この一行は%{date}に書き始めたので、その日に保存されます。",
+    writingFor: "このひとことは%{date}に書き始めたので、その日に保存されます。",
     switchToToday: "今日に切り替える",
     writeForYesterday: "昨日の分を書く",
     unsavedDraft: "未保存の下書き",

@@ -75,7 +75,7 @@ export const widgets = defineStrings({
   },
   ja: {
     diary: "日記",
-    diaryAbout: "今日のシールと一行",
+    diaryAbout: "今日のシールとひとこと",
     diaryEmpty: "今日はまだ何もありません",
     diaryWordless: "今日の記録があります",
     diaryLocked: "ロック中",
