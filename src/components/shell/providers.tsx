@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { DialogHost } from "../ui/dialog";
+import { KeyboardProvider } from "../ui/keyboard";
 import { AppearanceProvider } from "./appearance-provider";
 
 export function Providers({ children }: { children: ReactNode }) {

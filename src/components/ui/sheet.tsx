@@ -1,13 +1,13 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useI18n } from "@/lib/live/i18n";
 import { GUTTER, PAGE_WIDTH } from "@/lib/theme";
 
 import { IconButton } from "./icon-button";
+import { KeyboardAvoidingView } from "./keyboard";
 import { Layer } from "./layer";
 import { pick, themedStyles } from "./styles";
 import { Text } from "./text";

@@ -1,9 +1,10 @@
 import { useEffect, useRef, type RefObject } from "react";
 import { Platform, type TextInput } from "react-native";
-import { KeyboardController } from "react-native-keyboard-controller";
 
 import { useCell } from "@/lib/live/hooks";
 import { isDiaryInView } from "@/lib/live/in-view";
+
+import { KeyboardController } from "./keyboard";
 
 // The splash fades for 400 ms after it is told to hide.
 const SPLASH_FADE_MS = 450;
