@@ -94,6 +94,13 @@ async function live(sequence, tally) {
     owed.release(old);
   }
 
+  /** Stored drafts' words that pending typing replaces. Any later step may store that typing. */
+  function typedOver() {
+    return Object.entries(before.drafts).flatMap(([date, draft]) =>
+      wordsIn(draft).filter((word) => !wordsIn(phone.shown(date)).includes(word)),
+    );
+  }
+
   const isFull = () => storage.capacity < Infinity;
   const isKilled = () => storage.writesLeft < 0;
   const copyText = () => new TextDecoder().decode(phone.folder.file?.bytes);
@@ -203,6 +210,7 @@ async function live(sequence, tally) {
   };
 
   for (const step of [...sequence, { kind: "heal" }, { kind: "restart" }]) {
+    if (isFull()) owed.release(typedOver());
     await actions[step.kind](step);
     if (isKilled()) {
       tally.kills++;
