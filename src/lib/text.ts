@@ -6,7 +6,7 @@ export const NOTE_LIMIT = 20_000;
 
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
-/** For a character class, the scripts that put no spaces between words: Thai, Lao, Burmese, Khmer, kana and Han. */
+/** For a character class, the scripts without spaces: Thai, Lao, Burmese, Khmer, kana and Han. */
 export const UNSPACED = String.raw`\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u3007\u3040-\u30ff\u3400-\u9fff\uf900-\ufaff\uff66-\uff9f`;
 
 const BETWEEN_WORDS = new RegExp(`[ 、。${UNSPACED}]`);

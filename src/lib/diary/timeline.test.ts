@@ -42,7 +42,7 @@ test("a day that its draft has cleared still shows its saved words", () => {
 });
 
 test.each([
-  [{ summary: "A walk" }, "A walk", ""],
+  [{ summary: "雨\u3000のち  晴れ" }, "雨\u3000のち  晴れ", ""],
   [{ summary: "A walk", body: "Far.\n\nAnd wide." }, "A walk", "Far. And wide."],
   [{ summary: "A walk", gratitude: ["Boots"] }, "A walk", "Boots"],
   [{ body: "word ".repeat(30) }, `${"word ".repeat(24).trim()}…`, ""],

@@ -3,7 +3,7 @@ import { unsavedFields, withDraft, type Draft } from "../records/draft";
 import { headline } from "../records/entry";
 import { BLANK, hasFields, hasText, isBlank, type Fields } from "../records/fields";
 import { allEntries, entryOn, type Months } from "../records/months";
-import { excerpt, LINE_LIMIT } from "../text";
+import { excerpt, excess, LINE_LIMIT } from "../text";
 
 /** An entry, or a day as its draft has it. */
 export type WrittenDay = Fields & {
@@ -38,9 +38,10 @@ export function writtenDays(months: Months, drafts: Record<Day, Draft>): Written
 /** What a card shows: the line or else the first writing, and the start of whatever comes next. */
 export function previewOf(day: WrittenDay): { line: string; more: string } {
   const first = (["summary", "body", "reflection"] as const).find((name) => hasText(day[name]));
+  // A draft's line has no limit.
+  const isTooLong = excess(day.summary, LINE_LIMIT) > 0;
   return {
-    // A draft's line has no limit.
-    line: excerpt(headline(day).trim(), LINE_LIMIT),
+    line: (isTooLong ? excerpt(day.summary, LINE_LIMIT) : headline(day)).trim(),
     more: first ? headline({ ...day, [first]: "" }) : "",
   };
 }
