@@ -23,8 +23,8 @@ import { LineField } from "./line-field";
 import { LineStatus } from "./line-status";
 
 /** A day's line, sticker and mood: all that most days need. */
-export function LineCard({ date }: { date: Day }) {
-  const { t } = useI18n();
+export function LineCard({ date, isToday }: { date: Day; isToday: boolean }) {
+  const { t, format } = useI18n();
   const entry = useEntry(date);
   const typed = useDrafts(() => drafts.unsaved(date).summary);
   const placeSticker = usePlaceSticker({ withLine: true });
@@ -59,7 +59,7 @@ export function LineCard({ date }: { date: Day }) {
   return (
     <>
       <Card>
-        <LineStatus date={date} isSaved={entry !== undefined} isDraft={isDraft} />
+        <LineStatus date={date} isToday={isToday} isSaved={entry !== undefined} isDraft={isDraft} />
         <View style={styles.line}>
           <StickerSlot id={sticker} date={date} onPress={pick} />
           <View style={styles.field}>
@@ -108,6 +108,12 @@ export function LineCard({ date }: { date: Day }) {
           />
         )}
       </Card>
+      {/* Below the card, so that midnight does not move the line under its writer. */}
+      {!isToday && (
+        <Notice message={t("today.writingFor", { date: format.day(date, "long") })}>
+          <Button kind="quiet" label={t("today.switchToToday")} onPress={writing.day.turnOver} />
+        </Notice>
+      )}
       <Section title={t("scales.mood")}>
         <MoodRow
           value={entry?.mood ?? null}
@@ -121,6 +127,7 @@ export function LineCard({ date }: { date: Day }) {
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: 8, marginTop: -4, marginStart: -4 },
   field: { flex: 1 },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  // Where the two do not fit side by side, Save is the one that stays above the keyboard.
+  actions: { flexDirection: "row", flexWrap: "wrap-reverse", gap: 8 },
   action: { flexGrow: 1, minWidth: "45%" },
 });

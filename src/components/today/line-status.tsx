@@ -13,19 +13,23 @@ import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
 import { useAnnouncement } from "../ui/use-announcement";
 
-type Props = { date: Day; isSaved: boolean; isDraft: boolean };
+type Props = { date: Day; isToday: boolean; isSaved: boolean; isDraft: boolean };
 
 /** Always one line high, so that nothing below it moves. "Saved" means that storage has it. */
-export function LineStatus({ date, isSaved, isDraft }: Props) {
-  const { t } = useI18n();
+export function LineStatus({ date, isToday, isSaved, isDraft }: Props) {
+  const { t, format } = useI18n();
   const offerUndo = useOfferUndo();
   useAnnouncement(isSaved && !isDraft ? t("common.saved") : undefined);
   return (
     <View style={styles.row}>
       <View aria-live="polite" style={styles.status}>
-        {isDraft ? (
-          <DraftMark />
-        ) : (
+        {!isToday && (
+          <Text variant="label" tone="accentInk" style={styles.day}>
+            {format.title(date, "weekdayShort")}
+          </Text>
+        )}
+        {isDraft && <DraftMark />}
+        {!isDraft && (isSaved || isToday) && (
           <>
             {isSaved && <Icon icon={Check} tone="muted" size={16} />}
             <Text variant="label" tone="muted" style={styles.words}>
@@ -51,6 +55,7 @@ export function LineStatus({ date, isSaved, isDraft }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   status: { flex: 1, flexDirection: "row", alignItems: "center", gap: 4 },
+  day: { marginEnd: 4 },
   words: { flexShrink: 1 },
   // A full target that reaches into the card's padding, and adds no height.
   discard: {

@@ -2,32 +2,24 @@ import Moon from "lucide-react-native/icons/moon";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 
 import { addDays, NIGHT_ENDS, type Day } from "@/lib/dates";
-import { drafts, useDrafts, useEntry, useWritingDay, writing } from "@/lib/live/diary";
+import { drafts, useDrafts, useEntry, useWritingDay } from "@/lib/live/diary";
 import { useCell } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
 import { now, useToday } from "@/lib/live/now";
 
 import { openEntry } from "../diary/open-entry";
-import { Button } from "../ui/button";
 import { RowCard } from "../ui/card";
 import { Icon } from "../ui/icon";
-import { Notice } from "../ui/notice";
 import { Row } from "../ui/row";
 import { LineCard } from "./line-card";
 
 /** The line card, and the ways back to writing that is not finished. */
 export function WritingDesk() {
-  const { t, format } = useI18n();
   const today = useToday();
   const date = useWritingDay();
   return (
     <>
-      {date !== today && (
-        <Notice message={t("today.writingFor", { date: format.day(date, "long") })}>
-          <Button kind="quiet" label={t("today.switchToToday")} onPress={writing.day.turnOver} />
-        </Notice>
-      )}
-      <LineCard key={date} date={date} />
+      <LineCard key={date} date={date} isToday={date === today} />
       <LooseEnds today={today} shown={date} />
     </>
   );

@@ -5,7 +5,7 @@ export const today = defineStrings({
     prompt: "How was today?",
     nothingYet: "Nothing yet today",
     writeMore: "Write more",
-    writingFor: "You began this line on %{date}, so it is saved to that day.",
+    writingFor: "You began this line on %{date}, so it belongs to that day.",
     switchToToday: "Switch to today",
     writeForYesterday: "Write for yesterday",
     unsavedDraft: "Unsaved draft",
