@@ -46,6 +46,16 @@ test("they go after a while, or all at once", async () => {
   expect(undos()).toEqual([]);
 });
 
+test("a tap on its words clears a toast, unless it is the way back from a delete", () => {
+  act(() => {
+    toast("First deleted", () => {}, LASTING);
+    toast("One ticked", () => {});
+  });
+  fireEvent.press(screen.getByText("First deleted"));
+  fireEvent.press(screen.getByText("One ticked"));
+  expect(undos().map((undo) => undo.props.accessibilityHint)).toEqual(["First deleted"]);
+});
+
 test("an Undo that fails names the cause and is offered again", async () => {
   const undo = jest
     .fn()

@@ -36,16 +36,20 @@ export function DayPage({ date }: { date: Day }) {
   const isDraft = Object.keys(unsavedFields(entry, drafts[date])).length > 0;
   const hasPage = entry !== undefined || isDraft;
   const [shown, setShown] = useState<{ date: Day; id?: string }>();
-  if (hasPage && (shown?.date !== date || shown.id !== entry?.id))
+  if (hasPage && (shown?.date !== date || shown.id !== entry?.id)) {
     setShown({ date, id: entry?.id });
+    if (shown?.date !== date) setPastDate(false);
+  }
 
   const results = among?.filter((day) => entryOn(months, day) ?? drafts[day]);
   const neighbours = results ? neighboursAmong(results, date) : writtenNeighbours(months, date);
   if (!hasPage) return <EmptyDay date={date} was={shown?.date === date ? shown : undefined} />;
 
   return (
-    <Page footer={<TurnBar {...neighbours} onTurn={turnTo} />}>
-      <DayBar date={date} results={results} showsDate={isPastDate} />
+    <Page
+      header={<DayBar date={date} results={results} showsDate={isPastDate} />}
+      footer={<TurnBar {...neighbours} onTurn={turnTo} />}
+    >
       <PageTurner date={date} {...neighbours} onTurn={turnTo} onScroll={setPastDate}>
         <DamageNotice />
         <DayLeaf

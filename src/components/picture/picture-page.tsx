@@ -18,6 +18,7 @@ import { Page, PageScroll } from "../ui/page";
 import { themedStyles } from "../ui/styles";
 import { Text } from "../ui/text";
 import { toast } from "../ui/toast";
+import { useEscape } from "../ui/use-escape";
 import { capturePng } from "./capture";
 import { MONTH_HEIGHT, MonthPicture } from "./month-picture";
 import { PICTURE_WIDTH } from "./paper";
@@ -75,14 +76,17 @@ export function PicturePage({ period }: { period: Period }) {
     </View>
   );
 
+  useEscape(goBack);
+  const header = (
+    <View style={styles.bar}>
+      <IconButton label={t("common.close")} icon={X} onPress={goBack} />
+      <Text role="heading" variant="label" tone="muted" style={styles.title}>
+        {t(isMonth ? "stickers.shareMonth" : "stickers.shareYear")}
+      </Text>
+    </View>
+  );
   return (
-    <Page footer={footer}>
-      <View style={styles.bar}>
-        <IconButton label={t("common.close")} icon={X} onPress={goBack} />
-        <Text role="heading" variant="label" tone="muted" style={styles.title}>
-          {t(isMonth ? "stickers.shareMonth" : "stickers.shareYear")}
-        </Text>
-      </View>
+    <Page header={header} footer={footer}>
       <PageScroll>
         <View
           accessible

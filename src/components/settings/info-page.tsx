@@ -9,6 +9,7 @@ import { Card } from "../ui/card";
 import { IconButton } from "../ui/icon-button";
 import { Page, PageScroll } from "../ui/page";
 import { Text } from "../ui/text";
+import { useEscape } from "../ui/use-escape";
 
 /** A page to read, opened from Settings. */
 export function InfoPage({ title, children }: { title: string; children: ReactNode }) {
@@ -27,18 +28,17 @@ export function InfoPage({ title, children }: { title: string; children: ReactNo
 /** The frame of a page below Settings, with the way back. */
 export function SettingsPage({ children }: { children: ReactNode }) {
   const { t } = useI18n();
-  return (
-    <Page>
-      <View style={styles.bar}>
-        <IconButton
-          label={t("settings.back")}
-          icon={ArrowLeft}
-          onPress={() => router.dismissTo("/settings")}
-        />
-      </View>
-      {children}
-    </Page>
+  useEscape(backToSettings);
+  const header = (
+    <View style={styles.bar}>
+      <IconButton label={t("settings.back")} icon={ArrowLeft} onPress={backToSettings} />
+    </View>
   );
+  return <Page header={header}>{children}</Page>;
+}
+
+function backToSettings(): void {
+  router.dismissTo("/settings");
 }
 
 export function InfoCard({ title, text }: { title: string; text: string }) {

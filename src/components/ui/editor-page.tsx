@@ -56,8 +56,8 @@ export function EditorPage({ title, onSave, error, busy, keepsLastingToasts, chi
       {busy ?? title}
     </Text>
   );
-  return (
-    <Page modal>
+  const header = (
+    <>
       <View style={styles.bar}>
         <IconButton label={t("common.close")} icon={X} disabled={isBusy} onPress={goBack} />
         <View style={styles.title}>{!isTight && heading}</View>
@@ -69,6 +69,10 @@ export function EditorPage({ title, onSave, error, busy, keepsLastingToasts, chi
           <Notice kind="error" message={error} />
         </View>
       )}
+    </>
+  );
+  return (
+    <Page modal header={header}>
       <View
         aria-hidden={isBusy}
         pointerEvents={isBusy ? "none" : "auto"}

@@ -1,11 +1,11 @@
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GUTTER, PAGE_WIDTH } from "@/lib/theme";
 
+import { KeyboardAwareScrollView } from "./keyboard";
 import { hiddenUnless, themedStyles } from "./styles";
 import { ToastHost } from "./toast-host";
 import { usePageFocus } from "./use-page-focus";
@@ -13,13 +13,15 @@ import { usePageFocus } from "./use-page-focus";
 type Props = {
   /** An editor over the tabs, which has no tab bar below it. */
   modal?: boolean;
+  /** A bar along the top, with the way back and the main action. Toasts stay below it. */
+  header?: ReactNode;
   /** A bar along the bottom of a page that has no tab bar. Toasts stay above it. */
   footer?: ReactNode;
   children: ReactNode;
 };
 
 /** The frame of every route. Put a `PageScroll` or a virtualised list inside. */
-export function Page({ modal = false, footer, children }: Props) {
+export function Page({ modal = false, header, footer, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -37,8 +39,11 @@ export function Page({ modal = false, footer, children }: Props) {
       ]}
     >
       <View style={styles.column}>
-        {children}
-        {isFocused && <ToastHost />}
+        {header}
+        <View style={styles.body}>
+          {children}
+          {isFocused && <ToastHost isUnderBar={header !== undefined} />}
+        </View>
       </View>
       {footer}
     </View>
@@ -72,4 +77,5 @@ const scroll = StyleSheet.create({
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page, outlineWidth: 0 },
   column: { flex: 1, width: "100%", maxWidth: PAGE_WIDTH, alignSelf: "center" },
+  body: { flex: 1 },
 }));

@@ -1,8 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useCallback, useRef } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
+import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
 
 import { createCell } from "@/lib/cell";
 import { useCell } from "@/lib/live/hooks";
@@ -10,13 +9,14 @@ import { useI18n } from "@/lib/live/i18n";
 import { GUTTER, RADIUS, TOUCH } from "@/lib/theme";
 
 import { Icon } from "./icon";
+import { useKeyboardState } from "./keyboard";
 import { usePageWidth, useTextZoom } from "./measures";
 import { pick, themedStyles } from "./styles";
 import { Text } from "./text";
 import { removeToast, toast, toasts, type Toast } from "./toast";
 import { Touchable } from "./touchable";
 
-// With less room than these at normal text size, a toast at the bottom would cover Save,
+// With less room than these at normal text size, a toast at the bottom would cover Today's Save,
 // and the word Undo would leave the message no room.
 const ROOMY_HEIGHT = 500;
 const ROOMY_WIDTH = 280;
@@ -28,14 +28,14 @@ const BOTTOM_HEIGHT = 3.25 * TOUCH;
 const isBottomInUse = createCell(false);
 
 /** The toasts as one slab, with the latest nearest the screen's edge. */
-export function ToastHost() {
+export function ToastHost({ isUnderBar }: { isUnderBar: boolean }) {
   const styles = useStyles();
   const shown = useCell(toasts, (all) => all);
   const { height } = useWindowDimensions();
   const zoom = useTextZoom();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const isAsked = useCell(isBottomInUse, (inUse) => inUse);
-  const isAtTop = isAsked || isTyping || height / zoom < ROOMY_HEIGHT;
+  const isAtTop = isAsked || isTyping || (!isUnderBar && height / zoom < ROOMY_HEIGHT);
   const maxHeight = isAtTop ? TOP_HEIGHT : BOTTOM_HEIGHT * zoom;
   const slab = useRef<ScrollView>(null);
 
@@ -87,9 +87,17 @@ function ToastRow({ current }: { current: Toast }) {
 
   return (
     <View style={styles.row}>
-      <Text variant="label" tone="page" style={styles.message}>
-        {message}
-      </Text>
+      {/* A tap clears it from what it covers. A near miss must not cost a delete its Undo. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => lasting || removeToast(current)}
+        style={styles.message}
+      >
+        <Text variant="label" tone="page">
+          {message}
+        </Text>
+      </Pressable>
       {undo && (
         <Touchable
           aria-label={t("common.undo")}
