@@ -145,7 +145,8 @@ test("a month of writing, with a flight and a new language, arrives whole on a n
   await button(moved, "Replace").click();
   await button(moved, "Replace everything").click();
   await field(moved, "Buscar").fill("socks");
-  await expect(moved.getByTestId("entry-card")).toHaveText([/1 de febrero.*Dry socks/]);
+  await expect(moved.getByTestId("entry-card")).toHaveCount(1);
+  await expect(moved.getByTestId("entry-card")).toHaveAccessibleName(/1 de febrero.*Dry socks/);
 
   const [before, after] = await Promise.all([stored(page), stored(moved)]);
   expect(before.drafts).toEqual({});

@@ -56,7 +56,8 @@ test("the timeline keeps its place while an entry is open", async ({ page }) => 
   await page.getByTestId("entry-card").first().hover();
   await page.mouse.wheel(0, 2400);
   const card = button(page, /27 December 2026/);
-  await card.scrollIntoViewIfNeeded();
+  // Unlike a scroll into view, this also brings it out from under the pinned month.
+  await card.hover();
   const before = await card.boundingBox();
   await card.click();
   await button(page, "Edit").click();
