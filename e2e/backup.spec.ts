@@ -116,7 +116,7 @@ test("in large German text on a small phone, what Replace sets aside shows befor
   });
   await page.goto("/settings");
   await pick(page, fileOf(fileWith()), "JSON importieren");
-  const cost = page.getByText(/Legt deine Texte für 40 Tage beiseite/);
+  const cost = page.getByText(/Legt Texte beiseite: 40 Tage/);
   const replace = button(page, "Ersetzen");
   expect((await cost.boundingBox()).y).toBeLessThan((await replace.boundingBox()).y);
   await expectAccessible(page);

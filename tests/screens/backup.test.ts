@@ -100,9 +100,9 @@ test("backing out of the picker or of any question changes nothing", async () =>
   await answer("Import JSON");
   files.toPick = bytesOf(fileWith({ entries: [{ ...entries[0], summary: "Theirs" }] }));
   await answer("Import JSON");
-  expect(screen.getByText("Sets aside the file's words for 1 day.")).toBeOnTheScreen();
+  expect(screen.getByText("Sets aside the file's words from 1 day.")).toBeOnTheScreen();
   expect(screen.getByText("1 Dec 2026")).toBeOnTheScreen();
-  expect(screen.getByText("Sets aside your words for 2 days.")).toBeOnTheScreen();
+  expect(screen.getByText("Sets aside your words from 2 days.")).toBeOnTheScreen();
   expect(screen.getByText("2 Jan 2027, 1 Dec 2026")).toBeOnTheScreen();
   await answer("Close", "Import JSON", "Replace", "Cancel");
   await answer("Import JSON", "Replace", "Replace", "Cancel");

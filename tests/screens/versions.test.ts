@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { entryOf } from "../../scripts/samples/entries";
 import { phone } from "../fakes/phone";
-import { field, launch, press, restart, seed, stored, storedEntries, type } from "./app";
+import { field, launch, openTab, press, restart, seed, stored, storedEntries, type } from "./app";
 
 const TODAY = "2027-01-27";
 const ENTRY = entryOf("2027-01-20", { summary: "Precious", body: "Every word" });
@@ -36,7 +36,8 @@ test("a deleted day is listed in Settings after a restart, and can be restored",
   await restart("/settings");
   await press(/^Earlier versions/);
   expect(screen.getByText(/Wednesday,? 20 January 2027/)).toBeOnTheScreen();
-  expect(screen.getByText(/^Deleted · 27 Jan 2027/)).toBeOnTheScreen();
+  expect(screen.getByText("Deleted")).toBeOnTheScreen();
+  expect(screen.getByText(/^27 Jan 2027/)).toBeOnTheScreen();
   expect(screen.getByText("Every word")).toBeOnTheScreen();
   await press("Restore");
   expect(await storedEntries()).toEqual([ENTRY]);
@@ -44,6 +45,14 @@ test("a deleted day is listed in Settings after a restart, and can be restored",
   await press("Undo");
   expect(await storedEntries()).toEqual([]);
   expect(screen.getByText("Every word")).toBeOnTheScreen();
+});
+
+test("a delete's toast names its day, and gives way to the list that can restore it", async () => {
+  await deleteEntry();
+  await openTab("Settings");
+  expect(screen.getByText("Entry for 20 January deleted")).toBeOnTheScreen();
+  await press(/^Earlier versions/);
+  expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
 });
 
 test("a version is erased for good only after a question", async () => {

@@ -14,7 +14,7 @@ import { presentTranslator } from "@/lib/live/settings";
 import { hasUnreadableRecords } from "@/lib/store/damage";
 
 import { tell } from "../ui/tell";
-import { toast } from "../ui/toast";
+import { dismissToast, toast } from "../ui/toast";
 import { confirmTwice } from "./confirm-twice";
 import { describeCost, describeDays } from "./describe";
 import type { FlowTools } from "./use-progress";
@@ -51,6 +51,8 @@ export async function runImport({ backup, costs }: Preview, mode: Mode, tools: F
       t(`backup.${isCrowded ? "noRoomBeside" : result.error}`),
     );
   }
+  // An earlier Undo would put its day or task back over what has just been imported.
+  dismissToast();
   const { setId } = result.value;
   const undo = setId === undefined ? undefined : () => runUndo(setId, tools);
   toast(presentTranslator()(`backup.done_${mode}`), undo, { lasting: undo !== undefined });

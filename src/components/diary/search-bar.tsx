@@ -1,7 +1,8 @@
 import Search from "lucide-react-native/icons/search";
 import StickerIcon from "lucide-react-native/icons/sticker";
 import X from "lucide-react-native/icons/x";
-import { StyleSheet, View } from "react-native";
+import { useRef } from "react";
+import { StyleSheet, View, type TextInput } from "react-native";
 
 import { useI18n } from "@/lib/live/i18n";
 import { GUTTER, TOUCH } from "@/lib/theme";
@@ -20,11 +21,19 @@ type Props = {
 
 export function SearchBar({ query, isFiltered, onChange, onFocus, onFilter }: Props) {
   const { t } = useI18n();
+  const input = useRef<TextInput>(null);
+
+  function clear() {
+    onChange("");
+    input.current?.focus();
+  }
+
   return (
     <View style={styles.bar}>
       <View style={styles.search}>
         <Field
           bare
+          ref={input}
           label={t("diary.search")}
           placeholder={t("diary.searchPrompt")}
           value={query}
@@ -44,7 +53,7 @@ export function SearchBar({ query, isFiltered, onChange, onFocus, onFilter }: Pr
               label={t("common.clear", { label: t("diary.search") })}
               icon={X}
               tone="muted"
-              onPress={() => onChange("")}
+              onPress={clear}
             />
           </View>
         )}

@@ -1,6 +1,7 @@
 import type { DiaryResult } from "@/lib/diary/actions";
 import { diary } from "@/lib/live/diary";
 import { useI18n } from "@/lib/live/i18n";
+import { now } from "@/lib/live/now";
 
 import { toast } from "../ui/toast";
 import { useToastFailure } from "../ui/use-toast-failure";
@@ -10,12 +11,17 @@ export function useOfferUndo(): (
   done: "deleted" | "discarded" | "restored",
   result: DiaryResult,
 ) => void {
-  const { t } = useI18n();
+  const { t, format } = useI18n();
   const toastFailure = useToastFailure();
   return (done, result) => {
     if (!result.ok) return toastFailure(result);
-    toast(t(`entry.${done}`), () => diary.undo(result.value), {
-      lasting: done === "deleted",
-    });
+    const { date } = result.value;
+    const lasting = done === "deleted";
+    // It lasts long enough to be read on another day's page.
+    const message =
+      lasting && date !== now.get().date
+        ? t("entry.deletedDay", { date: format.day(date, "dayMonth") })
+        : t(`entry.${done}`);
+    toast(message, () => diary.undo(result.value), { lasting });
   };
 }

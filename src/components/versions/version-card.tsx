@@ -52,7 +52,10 @@ export function VersionCard({ listed: { set, version }, showsDate = true }: Prop
         <View style={styles.words}>
           {showsDate && <Text variant="strong">{format.title(version.date, "full")}</Text>}
           <Text variant="caption" tone="muted">
-            {`${cause} · ${format.day(made.date, "medium")} ${format.time(made.time)}`}
+            {cause}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {`${format.day(made.date, "medium")} ${format.time(made.time)}`}
           </Text>
         </View>
         {stickerId !== null && <Sticker id={stickerId} size={40} date={version.date} />}

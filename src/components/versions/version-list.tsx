@@ -12,6 +12,7 @@ import { ImportCard } from "../backup/import-card";
 import { EmptyState } from "../ui/empty-state";
 import { LONG_LIST } from "../ui/long-list";
 import { Text } from "../ui/text";
+import { dismissToast } from "../ui/toast";
 import { VersionCard } from "./version-card";
 
 /** Every earlier version, newest first. */
@@ -21,6 +22,8 @@ export function VersionList() {
   const listed = listVersions(sets);
   const imports = listImports(sets);
   useEffect(() => void versions.markSeen(), []);
+  // What is restored or erased here would leave a pending Undo stale.
+  useEffect(dismissToast, []);
 
   return (
     <FlashList

@@ -19,6 +19,7 @@ export const entry = defineStrings({
     openDay: "Open that day",
     deleteTitle: "Delete this entry?",
     deleted: "Entry deleted",
+    deletedDay: "Entry for %{date} deleted",
     badDate: "That date isn't in the calendar.",
     savedTo: "Saved to %{date}",
     deleteMessage: "You can restore the day for %{count} days, from Earlier versions in Settings.",
@@ -49,6 +50,7 @@ export const entry = defineStrings({
     openDay: "Abrir ese día",
     deleteTitle: "¿Eliminar esta entrada?",
     deleted: "Entrada eliminada",
+    deletedDay: "Entrada del %{date} eliminada",
     badDate: "Esa fecha no está en el calendario.",
     savedTo: "Guardado en el %{date}",
     deleteMessage:
@@ -80,6 +82,7 @@ export const entry = defineStrings({
     openDay: "Diesen Tag öffnen",
     deleteTitle: "Diesen Eintrag löschen?",
     deleted: "Eintrag gelöscht",
+    deletedDay: "Eintrag vom %{date} gelöscht",
     badDate: "Dieses Datum steht in keinem Kalender.",
     savedTo: "Gespeichert für %{date}",
     deleteMessage:
@@ -111,6 +114,7 @@ export const entry = defineStrings({
     openDay: "Ouvrir ce jour",
     deleteTitle: "Supprimer cette entrée ?",
     deleted: "Entrée supprimée",
+    deletedDay: "Entrée du %{date} supprimée",
     badDate: "Cette date n’est pas dans le calendrier.",
     savedTo: "Enregistré au %{date}",
     deleteMessage:
@@ -142,6 +146,7 @@ export const entry = defineStrings({
     openDay: "その日を開く",
     deleteTitle: "この日記を削除しますか？",
     deleted: "日記を削除しました",
+    deletedDay: "%{date}の日記を削除しました",
     badDate: "その日付はカレンダーにありません。",
     savedTo: "%{date}に保存しました",
     deleteMessage: "%{count}日間は、設定の「以前のバージョン」から復元できます。",
