@@ -301,7 +301,7 @@ export const backup = defineStrings({
     noUndo: "Das lässt sich nicht rückgängig machen.",
     replaceForGood: "Alles ersetzen",
     done_merge: "Backup zusammengeführt",
-    done_replace: "Backup wiederhergestellt",
+    done_replace: "Backup wieder\u00adhergestellt",
     changed: "Geändert: %{records}.",
     undoImport: "Import rückgängig machen",
     undoing: "Import wird rückgängig gemacht …",
@@ -331,11 +331,11 @@ export const backup = defineStrings({
         "Die Notfallkopie vom %{date} enthält %{count} Einträge, Entwürfe oder Aufgaben, die jetzt fehlen. Wenn du sie wiederherstellst, bleibt erhalten, was du seitdem geschrieben hast.",
     },
     restore: "Wiederherstellen",
-    restoring: "Wird wiederhergestellt …",
-    restored: "Notfallkopie wiederhergestellt",
+    restoring: "Wird wieder\u00adhergestellt …",
+    restored: "Notfallkopie wieder\u00adhergestellt",
     twiceWritten:
       "Du hattest neu geschrieben: %{days}. Beide Texte bleiben: einer an seinem Tag, der andere 30 Tage lang unter „Frühere Fassungen“.",
-    notRestored: "Nicht wiederhergestellt",
+    notRestored: "Nicht wieder\u00adhergestellt",
     fileFailed:
       "Die Notfallkopie ließ sich nicht lesen. Es wurde nichts geändert. Versuche es erneut oder importiere ein exportiertes Backup.",
     decline: "Kopie löschen",

@@ -86,10 +86,10 @@ export const entry = defineStrings({
     badDate: "Dieses Datum steht in keinem Kalender.",
     savedTo: "Gespeichert für %{date}",
     deleteMessage:
-      "Du kannst den Tag %{count} Tage lang wiederherstellen: in den Optionen unter „Frühere Fassungen“.",
+      "Du kannst den Tag %{count} Tage lang in den Optionen unter „Frühere Fassungen“ wieder\u00adherstellen.",
     discardDraft: "Entwurf verwerfen",
     discarded: "Entwurf verworfen",
-    restored: "Fassung wiederhergestellt",
+    restored: "Fassung wieder\u00adhergestellt",
     moveTitle: "Zu %{day} wechseln?",
     move: "Diesen Text dorthin verschieben",
     moved: "Verschoben auf %{day}",
