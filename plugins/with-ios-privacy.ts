@@ -5,6 +5,7 @@ import { APP_GROUP } from "../src/lib/identity";
 import { applyEdit } from "./edit";
 
 const SAFETY_FOLDER = "safety-copy";
+const LOCK_FOLDER = "lock";
 const LAUNCH = "let delegate = ReactNativeDelegate()";
 const NEXT_CLASS = "class ReactNativeDelegate:";
 
@@ -16,6 +17,7 @@ const KEEP_OUT_OF_BACKUPS = `private func keepDiaryOutOfBackups() {
   let group = files.containerURL(forSecurityApplicationGroupIdentifier: "${APP_GROUP}")
   let folders: [URL?] = [
     documents?.appendingPathComponent("${SAFETY_FOLDER}", isDirectory: true),
+    documents?.appendingPathComponent("${LOCK_FOLDER}", isDirectory: true),
     group?.appendingPathComponent("Library/Preferences", isDirectory: true),
   ]
   var values = URLResourceValues()
@@ -27,7 +29,7 @@ const KEEP_OUT_OF_BACKUPS = `private func keepDiaryOutOfBackups() {
   }
 }`;
 
-/** No push entitlement, and no diary text in iCloud or computer backups. */
+/** No push entitlement, and no diary text or lock setting in iCloud or computer backups. */
 export function withIosPrivacy(config: ExpoConfig): ExpoConfig {
   config = withEntitlementsPlist(config, (mod) => {
     delete mod.modResults["aps-environment"];

@@ -18,6 +18,7 @@ function factoryState() {
     whileOpen: () => {},
     failsToShare: false,
     failsToRead: false,
+    failsToList: false,
     /** A write stops halfway: with an error, or silently as Android's channel can. */
     diskFull: false as false | "throws" | "silently",
     /** After this many more changes the process is as good as dead. */
@@ -67,6 +68,13 @@ class File extends Path {
     if (files.failsToRead || !this.exists) throw new Error("Unable to read the file");
     return files.contents.get(this.uri);
   }
+  create({ intermediates = false } = {}) {
+    change();
+    if (intermediates) files.folders.add(parentOf(this.uri));
+    if (this.exists) throw new Error("file already exists or could not be created");
+    if (files.diskFull) throw new Error("No space left on device");
+    this.write(new Uint8Array());
+  }
   write(bytes: Uint8Array) {
     change();
     if (!files.folders.has(parentOf(this.uri))) throw new Error("No such file or directory");
@@ -111,6 +119,7 @@ class Directory extends Path {
   }
   list() {
     if (!this.exists) throw new Error("No such directory");
+    if (files.failsToList) throw new Error("Unable to read the directory");
     const uris = [...files.contents.keys()].filter((uri) => parentOf(uri) === this.uri);
     const folders = [...files.folders].filter((uri) => parentOf(uri) === this.uri);
     return [...uris.map((uri) => new File(uri)), ...folders.map((uri) => new Directory(uri))];

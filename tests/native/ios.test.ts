@@ -108,9 +108,10 @@ test("there are no updates over the air, no background modes and no sharing of t
   );
 });
 
-test("the safety copy and the snapshot are marked as not for backup before JavaScript starts", () => {
-  const [, folder] = /appendingPathComponent\("([\w-]+)"/.exec(appDelegate);
-  expect(readFileSync("src/lib/device/files.ts", "utf8")).toContain(`= "${folder}";`);
+test("the safety copy, the lock and the snapshot are marked as not for backup before JavaScript starts", () => {
+  const [[, copy], [, lock]] = appDelegate.matchAll(/appendingPathComponent\("([\w-]+)"/g);
+  expect(readFileSync("src/lib/device/files.ts", "utf8")).toContain(`= "${copy}";`);
+  expect(readFileSync("src/lib/device/lock-setting.ts", "utf8")).toContain(`= "${lock}";`);
   expect(appDelegate).toMatch(
     /didFinishLaunching[^}]*keepDiaryOutOfBackups\(\)[^}]*return super\.application/,
   );

@@ -1,6 +1,9 @@
 import { act, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
 
+import { deviceLockSetting } from "@/lib/device/lock-setting";
+
+import { files } from "../fakes/files";
 import { phone } from "../fakes/phone";
 import { screenLock } from "../fakes/screen-lock";
 import { launch, wait } from "./app";
@@ -9,7 +12,7 @@ export const MINUTE = 60_000;
 
 /** Starts the app with the lock on. Its prompt waits for `answer`. */
 export async function launchLocked(url = "/") {
-  phone.storage.values.set("diary-lock", "on");
+  deviceLockSetting.write(true);
   screenLock.standingAnswer = undefined;
   await launch(url);
 }
@@ -18,6 +21,16 @@ export async function launchUnlocked(url = "/") {
   await launchLocked(url);
   await answer("pass");
   screenLock.prompts = [];
+}
+
+export function isStoredOn() {
+  return files.under("documents").includes("lock/on");
+}
+
+/** The lock's folder is there, and cannot be listed. */
+export function spoilSetting() {
+  files.folders.add("file:///app/documents/lock");
+  files.failsToList = true;
 }
 
 export async function answer(how: Parameters<typeof screenLock.answer>[0]) {

@@ -3,11 +3,10 @@ import { AccessibilityInfo, Keyboard, Platform } from "react-native";
 
 import { ask } from "@/components/ui/dialog";
 import { toast } from "@/components/ui/toast";
-import { store } from "@/lib/live/services";
+import { eraseAllData } from "@/lib/live/backup";
 import { widgetLink } from "@/lib/widgets/kinds";
 
 import { entryOf } from "../../scripts/samples/entries";
-import { phone } from "../fakes/phone";
 import { screenLock } from "../fakes/screen-lock";
 import { homeScreen } from "../fakes/widgets";
 import { field, launch, press, restart, seed, type, wait } from "./app";
@@ -22,6 +21,7 @@ import {
   leave,
   MINUTE,
   report,
+  spoilSetting,
 } from "./lock-helpers";
 
 const LOCK_SCREEN = ["Your diary is locked", "Unlock"];
@@ -152,7 +152,7 @@ test("the diary widget shows only its date while the lock is on, and its snapsho
 
 test("the widget hides the line if the setting cannot be read", async () => {
   placeWidgets();
-  phone.storage.failsToRead = (key) => key === "diary-lock";
+  spoilSetting();
   await launch();
   await wait(1000);
   expect(storedSnapshot()).not.toMatch(/rain/i);
@@ -160,7 +160,7 @@ test("the widget hides the line if the setting cannot be read", async () => {
 
 test("deleting all data leaves the lock on", async () => {
   await launchUnlocked();
-  await act(() => store.erase());
+  await act(eraseAllData);
   await restart();
   expect(isLocked()).toBe(true);
 });

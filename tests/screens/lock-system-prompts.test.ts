@@ -5,10 +5,9 @@ import { fileWith, bytesOf } from "../fakes/backups";
 import { androidCalendar } from "../fakes/calendar-android";
 import { iosCalendar } from "../fakes/calendar-ios";
 import { documentPicker, files, fileSystem, sharing } from "../fakes/files";
-import { phone } from "../fakes/phone";
 import { screenLock } from "../fakes/screen-lock";
 import { launch, press, restart, seed, storedEntries, wait } from "./app";
-import { isLocked, launchUnlocked, MINUTE, report } from "./lock-helpers";
+import { isLocked, isStoredOn, launchUnlocked, MINUTE, report } from "./lock-helpers";
 
 const isAndroid = Platform.OS === "android";
 
@@ -66,11 +65,11 @@ test.each([true, false])("a backup holds no lock, and Replace leaves it at %s", 
   expect(files.shared[0].text).not.toMatch(/lock/i);
 
   const backup = fileWith({ entries: [entryOf("2026-05-01", { summary: "From the file" })] });
-  files.toPick = bytesOf({ ...backup, "diary-lock": isOn ? null : "on" });
+  files.toPick = bytesOf(backup);
   await pressEach("Import JSON", "Replace", "Replace", "Replace everything");
   expect(await storedEntries()).toMatchObject([{ summary: "From the file" }]);
 
   await restart();
-  expect(phone.storage.values.has("diary-lock")).toBe(isOn);
+  expect(isStoredOn()).toBe(isOn);
   expect(isLocked()).toBe(isOn);
 });

@@ -4,6 +4,7 @@ import { BackHandler, Modal, Platform } from "react-native";
 import { withSystemPrompt } from "@/lib/device/system-prompt";
 
 import { entryOf } from "../../scripts/samples/entries";
+import { files } from "../fakes/files";
 import { phone } from "../fakes/phone";
 import { screenLock } from "../fakes/screen-lock";
 import { launch, press, restart, seed, wait } from "./app";
@@ -12,11 +13,13 @@ import {
   beAwayFor,
   exposed,
   isLocked,
+  isStoredOn,
   launchLocked,
   launchUnlocked,
   leave,
   MINUTE,
   report,
+  spoilSetting,
 } from "./lock-helpers";
 
 const isAndroid = Platform.OS === "android";
@@ -72,13 +75,13 @@ describe("the switch", () => {
       await press("Close");
     }
     expect(lockSwitch()).toBeChecked();
-    expect(phone.storage.values.has("diary-lock")).toBe(true);
+    expect(isStoredOn()).toBe(true);
   });
 
   test.each([
     ["the phone has no screen lock", () => (screenLock.isSet = false), /has no screen lock/],
     ["the check is refused", () => (screenLock.standingAnswer = "refuse"), /couldn’t confirm/],
-    ["storage is full", () => (phone.storage.capacity = 0), /couldn’t be saved/],
+    ["the disk is full", () => (files.diskFull = "throws"), /couldn’t be saved/],
   ])("stays off and says why when %s", async (_, spoil, message) => {
     await launch("/settings");
     spoil();
@@ -86,7 +89,7 @@ describe("the switch", () => {
     expect(screen.getByText(message)).toBeVisible();
     await press("Close");
     expect(lockSwitch()).not.toBeChecked();
-    expect(phone.storage.values.has("diary-lock")).toBe(false);
+    expect(isStoredOn()).toBe(false);
   });
 });
 
@@ -137,24 +140,22 @@ describe("at launch", () => {
     expect(showsDiary()).toBe(true);
   });
 
-  test("nothing shows while the setting is slower to load than the diary", async () => {
-    const { getItem } = phone.storage;
-    const slow = jest.spyOn(phone.storage, "getItem").mockImplementation(async (key) => {
-      if (key === "diary-lock") await new Promise((resolve) => setTimeout(resolve, 2000));
-      return getItem(key);
-    });
-    await launchLocked();
-    expect(exposed()).toEqual([]);
-    await wait(2000);
-    expect(isLocked()).toBe(true);
-    slow.mockRestore();
+  test("it still asks after storage has lost every key, before the safety copy is offered", async () => {
+    await launch("/settings");
+    await press(SWITCH, "checkbox");
+    await wait(6000);
+    await wait(100);
+    phone.storage.values.clear();
+    screenLock.standingAnswer = undefined;
+    await restart();
+    await wait(1000);
+    expect(exposed()).toEqual(["Your diary is locked", "Unlock"]);
+    await answer("pass");
+    expect(screen.getByRole("button", { name: "Restore" })).toBeVisible();
   });
 
-  test.each([
-    ["cannot be read", () => (phone.storage.failsToRead = (key) => key === "diary-lock")],
-    ["is corrupt", () => phone.storage.values.set("diary-lock", "\u0000")],
-  ])("it asks if the setting %s", async (_, spoil) => {
-    spoil();
+  test("it asks if the setting cannot be read", async () => {
+    spoilSetting();
     screenLock.standingAnswer = undefined;
     await launch();
     expect(showsDiary()).toBe(false);
@@ -163,10 +164,10 @@ describe("at launch", () => {
   });
 
   test("one failed read does not turn the lock on", async () => {
-    phone.storage.failsToRead = (key) => key === "diary-lock";
+    spoilSetting();
     screenLock.standingAnswer = undefined;
     await launch("/settings");
-    phone.storage.heal();
+    files.failsToList = false;
     await answer("pass");
     expect(lockSwitch()).not.toBeChecked();
   });
@@ -266,11 +267,11 @@ describe("after time away", () => {
 describe("when the phone's screen lock has been removed", () => {
   test.each([
     ["", () => {}],
-    [", even if that cannot be saved", () => (phone.storage.failsToWrite = () => true)],
+    [", even if that cannot be saved", () => (files.changesLeft = 0)],
   ])("the app says so, opens, and turns the lock off%s", async (_, spoil) => {
     screenLock.isSet = false;
-    spoil();
     await launchLocked("/settings");
+    spoil();
     expect(screen.getByText(/no longer has a screen lock/)).toBeVisible();
     await press("Open the diary");
     expect(lockSwitch()).not.toBeChecked();
@@ -296,7 +297,7 @@ describe("when the phone's screen lock has been removed", () => {
 
   test("an unreadable setting does not shut the owner out", async () => {
     screenLock.isSet = false;
-    phone.storage.failsToRead = (key) => key === "diary-lock";
+    spoilSetting();
     await launch();
     expect(showsDiary()).toBe(true);
   });

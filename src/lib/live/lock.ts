@@ -2,8 +2,8 @@ import { AppState, Platform, type AppStateStatus } from "react-native";
 
 import { watchInputs } from "../cell";
 import { deviceClock } from "../device/locale";
+import { deviceLockSetting } from "../device/lock-setting";
 import { deviceScreenLock, setWindowSecure } from "../device/screen-lock";
-import { deviceStorage } from "../device/storage";
 import { isSystemPromptShowing } from "../device/system-prompt";
 import { createLock, isLockOn } from "../lock/lock";
 import { useCell } from "./hooks";
@@ -12,7 +12,7 @@ import { useCell } from "./hooks";
 const BEHIND_PROMPT: AppStateStatus = Platform.OS === "ios" ? "inactive" : "background";
 
 export const lock = createLock({
-  storage: deviceStorage,
+  stored: deviceLockSetting,
   screenLock: deviceScreenLock,
   readClocks: () => ({ wall: deviceClock.now(), monotonic: performance.now() }),
 });
@@ -33,7 +33,7 @@ export function startLock(): () => void {
     () => setWindowSecure(isLockOn(lock.get())),
   );
   follow(AppState.currentState);
-  void lock.load();
+  lock.load();
 
   return () => {
     appState.remove();

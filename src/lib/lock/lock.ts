@@ -1,11 +1,10 @@
 import { createCell } from "../cell";
-import type { Storage } from "../ports";
 import { fail, ok, type Result } from "../result";
 import { isLongAbsence, type ClockReading, type Departure } from "./absence";
 import type { AuthenticationFailure, ScreenLock } from "./screen-lock";
 
-/** Present while the lock is on. It is outside the store, so no import or erasure reaches it. */
-const LOCK_KEY = "diary-lock";
+/** Whether the lock is on. It is outside the store, so no import or erasure reaches it. Both can throw. */
+export type LockSetting = { read: () => boolean; write: (isOn: boolean) => void };
 
 export type LockState = {
   setting: "loading" | "off" | "on" | "unreadable";
@@ -19,38 +18,41 @@ export type LockState = {
 
 export type LockFailure = AuthenticationFailure | "notSaved";
 
-type Services = { storage: Storage; screenLock: ScreenLock; readClocks: () => ClockReading };
+type Services = { stored: LockSetting; screenLock: ScreenLock; readClocks: () => ClockReading };
 
 const INITIAL: LockState = { setting: "loading", isLocked: false, isPromptDue: false };
 
 /** Decides when the diary is locked. It guards the screen and encrypts nothing. */
-export function createLock({ storage, screenLock, readClocks }: Services) {
+export function createLock({ stored, screenLock, readClocks }: Services) {
   const state = createCell(INITIAL);
 
   function update(changes: Partial<LockState>) {
     state.set({ ...state.get(), ...changes });
   }
 
-  function readSetting() {
-    return storage.getItem(LOCK_KEY).then(
-      (value) => (value === null ? "off" : "on"),
-      () => "unreadable" as const,
-    );
+  function readSetting(): LockState["setting"] {
+    try {
+      return stored.read() ? "on" : "off";
+    } catch {
+      return "unreadable";
+    }
   }
 
-  function saveSetting(isOn: boolean): Promise<boolean> {
-    return (isOn ? storage.setItem(LOCK_KEY, "on") : storage.removeItem(LOCK_KEY)).then(
-      () => true,
-      () => false,
-    );
+  function saveSetting(isOn: boolean): boolean {
+    try {
+      stored.write(isOn);
+      return true;
+    } catch {
+      return false;
+    }
   }
 
   return {
     get: state.get,
     subscribe: state.subscribe,
 
-    async load(): Promise<void> {
-      const setting = await readSetting();
+    load(): void {
+      const setting = readSetting();
       update({ setting, isLocked: setting !== "off", isPromptDue: setting !== "off" });
     },
 
@@ -81,11 +83,11 @@ export function createLock({ storage, screenLock, readClocks }: Services) {
       if (!answer.ok && answer.error !== "noScreenLock") return answer;
 
       let { setting } = state.get();
-      if (setting === "unreadable") setting = await readSetting();
+      if (setting === "unreadable") setting = readSetting();
       if (!answer.ok && setting === "on") {
         if (!mayTurnOff) return answer;
         // The owner gets in even if this write fails.
-        await saveSetting(false);
+        saveSetting(false);
         setting = "off";
       }
       update({ setting, isLocked: false });
@@ -95,7 +97,7 @@ export function createLock({ storage, screenLock, readClocks }: Services) {
     async turn(isOn: boolean, prompt: string): Promise<Result<undefined, LockFailure>> {
       const answer = await screenLock.authenticate(prompt);
       if (!answer.ok && (isOn || answer.error !== "noScreenLock")) return answer;
-      if (!(await saveSetting(isOn))) return fail("notSaved");
+      if (!saveSetting(isOn)) return fail("notSaved");
       update({ setting: isOn ? "on" : "off" });
       return ok(undefined);
     },
