@@ -31,6 +31,8 @@ export const TaskSchema = v.object({
   ),
   /** On a repeat's successor until it is edited. `updatedAt` cannot tell, as a tick moves it too. */
   isUnedited: v.optional(v.boolean("boolean")),
+  /** On a done task that had rolled over into `list`: its own list, which un-ticking gives back. */
+  rolledOverFrom: v.optional(v.picklist(TASK_LISTS, "choice")),
   order: v.pipe(v.number("integer"), v.safeInteger("integer")),
   createdAt: TaskStampSchema,
   updatedAt: TaskStampSchema,

@@ -124,6 +124,30 @@ describe("saving", () => {
   });
 });
 
+describe("un-ticking a task that was ticked with the clock years ahead", () => {
+  async function tickedEarly() {
+    const app = await openTasks([taskOf({ id: "a", list: "future", dueDate: "2027-06-01" })]);
+    app.clock.set("2031-01-01T12:00:00Z");
+    await app.tasks.setDone("a", true);
+    await app.restart();
+    expect(listOn(app.find("a"), TODAY)).toBe("today");
+    return app;
+  }
+
+  test.each([
+    [{}, "future"],
+    [{ title: "Other" }, "future"],
+    [{ list: "month" }, "month"],
+    [{ dueDate: null }, "today"],
+  ])("and then given %j puts it in %s", async (fields, list) => {
+    const app = await tickedEarly();
+    await app.save("a", fields);
+    await app.tasks.setDone("a", false);
+    expect(listOn(app.find("a"), TODAY)).toBe(list);
+    expect(app.find("a")).not.toHaveProperty("rolledOverFrom");
+  });
+});
+
 describe("completing a repeating task", () => {
   const repeatDates = ["2027-02-10", "2027-01-30"];
 

@@ -37,6 +37,7 @@ export function createTasks({ store, clock }: Services) {
         return ok(before);
       }
       const task = before ? edited(before, fields) : newTask(id, fields, saved.tasks);
+      if (task.list !== before?.list || task.dueDate !== before.dueDate) delete task.rolledOverFrom;
       putTask(next.tasks, task);
       return ok(task);
     });
@@ -48,16 +49,15 @@ export function createTasks({ store, clock }: Services) {
       if (!before || before.done === done) return ok(undefined);
       const today = todayOn(clock);
       let task: Task = {
-        ...before,
+        ...(done ? inShownList(before, today) : inOwnList(before)),
         ...UNSCHEDULED,
         done,
         doneAt: done ? stampOf(clock.now()) : null,
-        list: listOn(before, today),
         updatedAt: nextStamp(clock.now(), before.updatedAt),
       };
 
       if (repeats(task) && done) {
-        const successor = successorOf(task, today, saved.tasks);
+        const successor = successorOf(before, today, saved.tasks);
         if (successor) putTask(next.tasks, successor);
       } else if (repeats(task)) {
         const successor = findTask(saved.tasks, successorId(id));
@@ -126,6 +126,16 @@ export function createTasks({ store, clock }: Services) {
   }
 
   return { save, setDone, remove, restore };
+}
+
+/** A ticked task stays in the list that showed it, which a wrong clock may have chosen. */
+function inShownList(task: Task, today: Day): Task {
+  const list = listOn(task, today);
+  return list === task.list ? task : { ...task, list, rolledOverFrom: task.list };
+}
+
+function inOwnList({ rolledOverFrom, ...task }: Task): Task {
+  return { ...task, list: rolledOverFrom ?? task.list };
 }
 
 function isUntouched({ done, isUnedited, createdAt, updatedAt }: Task): boolean {
