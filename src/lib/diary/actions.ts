@@ -1,4 +1,4 @@
-import { nextStamp, todayOn, type Day } from "../dates";
+import { nextStamp, stampOf, todayOn, type Day } from "../dates";
 import { draftWhere, isFuture } from "../records/draft";
 import { revise, type Entry } from "../records/entry";
 import {
@@ -60,7 +60,8 @@ export function createDiary({ store, clock, newId }: Services, drafts: Drafts) {
   function discard(date: Day, keep: Partial<Fields> = {}): Promise<DiaryResult> {
     return drafts.update<DayChange, DiaryError>(date, (next, saved, intent) => {
       const { entry, draft: old } = dayIn(saved, date);
-      const draft = old && hasFields(keep) ? { ...old, fields: keep } : undefined;
+      const updatedAt = stampOf(clock.now());
+      const draft = hasFields(keep) ? { updatedAt, ...old, fields: keep } : undefined;
       intent.cause = "discard";
       put(next, saved, date, { entry, draft });
       return ok({ date, before: { draft: old }, after: { draft } });

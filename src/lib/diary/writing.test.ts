@@ -32,6 +32,16 @@ describe("a draft", () => {
     expect([on(TODAY).stickerId, drafts.dates()]).toEqual(["happy", []]);
   });
 
+  test("goes back to the line from Today by a discard, also after the editor cleared it", async () => {
+    const app = await openDiary();
+    app.writing.typeLine(TODAY, "Begun on Today");
+    await app.drafts.leave();
+    app.drafts.type(TODAY, { summary: "" });
+    await app.drafts.flush();
+    await app.writing.discard(TODAY, { summary: "Begun on Today" });
+    expect((await app.restart()).drafts.unsaved(TODAY)).toEqual({ summary: "Begun on Today" });
+  });
+
   test("is not made by outer whitespace", async () => {
     const { writing, drafts, storage } = await openDiary([entryOf(TODAY, { summary: "Rain" })]);
     writing.typeLine(TODAY, " Rain ");
