@@ -69,3 +69,8 @@ test("the line of an overflow always fits, and nothing but whitespace is lost", 
     { seed: 1, numRuns: 500 },
   );
 });
+
+test.each([" ", "\n"])("a line with a run of 100,000 times %j is split around it", (blank) => {
+  const split = splitOverflow(`Rain${blank.repeat(100_000)}then sun`, 200);
+  expect(split).toEqual({ line: "Rain", rest: "then sun" });
+});

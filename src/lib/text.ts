@@ -31,15 +31,14 @@ export function splitOverflow(text: string, limit: number): { line: string; rest
   const whole = text.trim();
   if (excess(whole, limit) === 0) return { line: whole, rest: "" };
 
-  let fitting = "";
+  let [fitting, room] = [0, limit];
   for (const character of splitGraphemes(whole)) {
-    if (excess(fitting + character, limit) > 0) break;
-    fitting += character;
+    room -= [...character].length;
+    // Whitespace at the end of a line is trimmed, so it always fits.
+    if (room < 0 && character.trim() !== "") break;
+    fitting += character.length;
   }
-  const cut =
-    lastEnd(whole, SENTENCE_END, fitting.length) ??
-    lastEnd(whole, WORD_END, fitting.length) ??
-    fitting.length;
+  const cut = lastEnd(whole, SENTENCE_END, fitting) ?? lastEnd(whole, WORD_END, fitting) ?? fitting;
   return { line: whole.slice(0, cut).trimEnd(), rest: whole.slice(cut).trimStart() };
 }
 
