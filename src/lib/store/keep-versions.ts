@@ -100,11 +100,9 @@ function notHeld(
   displaced: readonly Version[],
 ): Version[] {
   if (offered.length === 0) return [];
-  const earlier = new Map<Day, Version[]>();
-  for (const version of displaced.concat(
-    Object.values(next.versions).flatMap((set) => set.versions),
-  )) {
-    earlier.set(version.date, [...(earlier.get(version.date) ?? []), version]);
+  const earlier = new Map<Day, Version[]>(offered.map(({ date }) => [date, []]));
+  for (const { versions } of [{ versions: displaced }, ...Object.values(next.versions)]) {
+    for (const version of versions) earlier.get(version.date)?.push(version);
   }
   return offered.filter((version) => {
     const holders = [dayIn(next, version.date), ...(earlier.get(version.date) ?? [])];
