@@ -2,6 +2,7 @@ import { expect, test } from "bun:test";
 
 import { entryOf } from "../../../scripts/samples/entries";
 import { openDiary } from "../../../tests/fakes/diary";
+import { daysOf } from "../dates";
 
 const TODAY = "2027-01-27";
 
@@ -68,4 +69,16 @@ test("with no room for a version, a delete asks before it goes on without one", 
   app.noRoom.mayGoOn = true;
   expect((await app.diary.remove(TODAY)).ok).toBe(true);
   expect([app.on(TODAY), app.earlier(), app.noRoom.asked]).toEqual([undefined, [], 2]);
+});
+
+test("a day of a split month can be deleted once other days have made room, as the message says", async () => {
+  const long = (date) => entryOf(date, { body: page("long", 100_000) });
+  const [split, others] = [daysOf("2026-12").slice(0, 12), daysOf("2026-11").slice(0, 9)];
+  const app = await openDiary([...split, ...others].map(long));
+  leaveRoom(app.storage, 300_000);
+  app.noRoom.mayGoOn = true;
+  expect((await app.diary.remove(split[0])).error).toBe("storageFull");
+  for (const date of others) expect((await app.diary.remove(date)).ok).toBe(true);
+  expect((await app.diary.remove(split[0])).ok).toBe(true);
+  expect((await app.restart()).store.get().data.entries["2026-12"]).toHaveLength(11);
 });
