@@ -41,6 +41,16 @@ test("drafts come back from an export: one still being typed, and one too long t
   expect(app.store.get().data.drafts).toEqual(drafts);
 });
 
+test("a draft that full storage could not take is exported too", async () => {
+  const app = await servicesHolding({ entries });
+  app.storage.capacity = 0;
+  app.drafts.type("2027-01-27", { body: "Only in memory" });
+  const [file] = (await prepareExport(app)).files;
+  expect((await readBackup(file.bytes)).value.drafts).toMatchObject({
+    "2027-01-27": { fields: { body: "Only in memory" } },
+  });
+});
+
 test("a draft that says no more than its entry is not exported", async () => {
   const { storage } = await servicesHolding({ entries });
   storage.values.set("diary:drafts/2026-12-30@0", '{"line":"Old "}');

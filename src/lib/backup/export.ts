@@ -25,10 +25,10 @@ export async function prepareExport(
   services: BackupServices,
   { onProgress, hasLoss = false }: { onProgress?: OnProgress; hasLoss?: boolean } = {},
 ): Promise<Export> {
-  const { store, clock } = services;
+  const { store, clock, drafts } = services;
   await catchUp(services);
   const missing = incompleteNames(store.get(), EXPORTED);
-  const backup = backupOf(store.get().data, clock.now());
+  const backup = backupOf({ ...store.get().data, drafts: drafts.all() }, clock.now());
   const isIncomplete = hasLoss || missing.length > 0;
   const stem = `diary-backup-${todayOn(clock)}${isIncomplete ? "-incomplete" : ""}`;
   const parts = await writeWithinLimit(backup, onProgress);

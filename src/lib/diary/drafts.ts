@@ -44,10 +44,18 @@ export function createDrafts({ store, clock }: Pick<Services, "store" | "clock">
     return unsavedFields(entryOn(store.get().data.entries, date), on(date));
   }
 
+  /** Every draft, with the typing that storage has not taken. */
+  function all(): Record<Day, Draft> {
+    const drafts = { ...store.get().data.drafts };
+    for (const [date, typed] of Object.entries(typing.get().pending)) {
+      drafts[date] = on(date) ?? typed;
+    }
+    return drafts;
+  }
+
   /** The days with unsaved writing. */
   function dates(): Day[] {
-    const all = Object.keys({ ...store.get().data.drafts, ...typing.get().pending });
-    return all.filter((date) => hasFields(unsaved(date)));
+    return Object.keys(all()).filter((date) => hasFields(unsaved(date)));
   }
 
   function type(date: Day, typed: Partial<Fields>): void {
@@ -142,6 +150,7 @@ export function createDrafts({ store, clock }: Pick<Services, "store" | "clock">
     on,
     shown,
     unsaved,
+    all,
     dates,
     type,
     update,
