@@ -40,3 +40,20 @@ test("a backup with drafts imports whole", async () => {
   await importBackup(app, (await readBackup(file)).value, "merge");
   expect(app.store.get().data.drafts).toEqual({ [date]: draft });
 });
+
+test("what the first release's web build exported imports whole, and adds nothing to what it stored", async () => {
+  const file = readFileSync("tests/fixtures/backup-v1-browser.json");
+  const { entries, tasks } = JSON.parse(file.toString());
+  const stored = JSON.parse(readFileSync("tests/fixtures/storage-v1-browser.json", "utf8"));
+  const backup = (await readBackup(file)).value;
+
+  const empty = await openServices();
+  await importBackup(empty, backup, "replace");
+  const unscheduled = tasks.map(({ reminderAt: _, ...task }) => task);
+  expect(backupOf(empty.store.get().data, 0)).toMatchObject({ entries, tasks: unscheduled });
+
+  const upgraded = await openServices({ storage: createFakeStorage(stored) });
+  const { data } = upgraded.store.get();
+  await importBackup(upgraded, backup, "merge");
+  expect(upgraded.store.get().data).toEqual(data);
+});
