@@ -27,6 +27,13 @@ export function useDraftForm(date: Day, caret: Caret | undefined, onType: () => 
 
   const { subscribe, getValues, reset } = form;
   useEffect(() => {
+    function follow() {
+      const values = getValues();
+      const elsewhere = changedFields(values, drafts.shown(date));
+      if (hasFields(elsewhere)) reset(formValues({ ...values, ...elsewhere }));
+    }
+    // A write may have ended since the form took its opening values.
+    follow();
     const stops = [
       subscribe({
         formState: { values: true },
@@ -35,11 +42,7 @@ export function useDraftForm(date: Day, caret: Caret | undefined, onType: () => 
           reportTyping();
         },
       }),
-      drafts.subscribe(() => {
-        const values = getValues();
-        const elsewhere = changedFields(values, drafts.shown(date));
-        if (hasFields(elsewhere)) reset(formValues({ ...values, ...elsewhere }));
-      }),
+      drafts.subscribe(follow),
     ];
     return () => {
       for (const stop of stops) stop();
