@@ -1,11 +1,13 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 import { addDays, type Day } from "@/lib/dates";
 import { allEntries } from "@/lib/records/months";
 import { allTasks } from "@/lib/records/task-pages";
 
 import { PHONE } from "../scripts/browser";
-import { button, field, openTab, stored, test } from "./support";
+import { tab } from "../scripts/preview";
+import { entryOf } from "../scripts/samples/entries";
+import { button, field, openTab, seed, stored, test, TODAY } from "./support";
 
 const LONG_BODY = "Walked the coast path — “slowly”, 散歩 🌧️ <b>%{name}</b>.\n\n".repeat(80).trim();
 
@@ -167,14 +169,119 @@ test("a month of writing, with a flight and a new language, arrives whole on a n
   await moved.close();
 });
 
+test.describe("by touch on a small phone", () => {
+  test.use({ hasTouch: true, viewport: { width: 375, height: 667 }, timezoneId: PHONE.timezoneId });
+  const MONDAY = entryOf("2027-01-25", { summary: "Watched the moon", stickerId: "night" });
+
+  test("midnight leaves the line where it is, and an emoji saves it to the day begun", async ({
+    page,
+  }) => {
+    await page.goto("/");
+    await field(page, "One line").waitFor();
+    await waitUntil(page, `${TODAY}T23:57Z`);
+    await field(page, "One line").fill("Saw a 🦊");
+    const before = await button(page, "Save").boundingBox();
+    await waitUntil(page, "2027-01-28T00:02Z");
+    await expect(button(page, "Switch to today")).toBeVisible();
+    expect(await button(page, "Save").boundingBox()).toEqual(before);
+
+    await tap(button(page, /🦊/));
+    await expect(button(page, "Wednesday 27 January, 🦊 sticker")).toBeVisible();
+    await expect(field(page, "One line")).toHaveValue("");
+    await tap(button(page, "Undo"));
+    await expect
+      .poll(() => storedEntries(page))
+      .toMatchObject([{ date: TODAY, summary: "Saw a 🦊", stickerId: null }]);
+  });
+
+  test("a day is rewritten, restored, moved and moved back from its page", async ({ page }) => {
+    await seed(page, { entries: [MONDAY] });
+    await page.goto("/");
+    await tap(button(page, /^Monday 25 January/));
+    await tap(button(page, "Edit"));
+    await field(page, "One line").fill("Slept well");
+    await tap(button(page, "Save"));
+    await tap(page.getByText("Saved to Monday 25 January"));
+    await expect(page.getByRole("status")).toHaveText("", { timeout: 3000 });
+    await tap(button(page, "1 earlier version"));
+    await tap(button(page, "Restore"));
+
+    await tap(button(page, "Edit"));
+    await tap(button(page, /^Date/));
+    await tap(page.getByRole("radio", { name: / 23 January/ }));
+    await tap(button(page, "Move this writing there"));
+    await tap(button(page, "Close"));
+    await expect(page).toHaveURL("/day/2027-01-23");
+    await tap(button(page, "Undo"));
+    await expect(page).toHaveURL("/day/2027-01-25");
+    expect(await storedLines(page)).toEqual(new Map([[MONDAY.date, MONDAY.summary]]));
+  });
+
+  test("an import brings back a draft and a deleted day, and leaves only its own Undo", async ({
+    page,
+  }) => {
+    await seed(page, { entries: [MONDAY], drafts: { "2027-01-26": { summary: "Half a" } } });
+    await page.goto("/settings");
+    const downloading = page.waitForEvent("download");
+    await tap(button(page, "Export JSON"));
+    const backup = await (await downloading).path();
+    await tap(button(page, "Not yet"));
+
+    await tap(tab(page, "Today"));
+    await tap(button(page, /^Unsaved draft/));
+    await field(page, "One line").fill("A whole thought");
+    await tap(button(page, "Save"));
+    await tap(button(page, /^Monday 25 January/));
+    await tap(button(page, "Edit"));
+    await tap(button(page, "Delete"));
+    await tap(page.getByRole("dialog").getByRole("button", { name: "Delete" }));
+    await tap(tab(page, "Settings"));
+    const choosing = page.waitForEvent("filechooser");
+    await tap(button(page, "Import JSON"));
+    await (await choosing).setFiles(backup);
+    for (const name of ["Replace", "Replace", "Replace everything"]) {
+      await tap(button(page, name));
+    }
+    await expect(page.getByText("Backup restored")).toBeVisible();
+    expect(await button(page, "Undo").count()).toBe(1);
+    expect(await storedEntries(page)).toEqual([MONDAY]);
+    expect((await stored(page)).drafts["2027-01-26"].fields).toEqual({ summary: "Half a" });
+
+    await tap(button(page, "Undo"));
+    await expect
+      .poll(() => storedLines(page))
+      .toEqual(new Map([["2027-01-26", "A whole thought"]]));
+  });
+
+  test("with large text, a toast leaves a page's bar free", async ({ page }) => {
+    await seed(page, { entries: [MONDAY], settings: { textScale: 1.5 } });
+    await page.goto(`/entry/${MONDAY.date}`);
+    await field(page, "Body").fill("On second thoughts");
+    await tap(button(page, "Discard draft"));
+    const undo = await button(page, "Undo").boundingBox();
+    const save = await button(page, "Save").boundingBox();
+    expect(undo.y).toBeGreaterThan(save.y + save.height);
+  });
+});
+
+/** At a person's pace: the app ignores the second half of a double tap. */
+async function tap(target: Locator) {
+  await target.page().waitForTimeout(400);
+  await target.tap();
+}
+
 /** Jumps to just before the instant, and lets the app's next look at the clock happen. */
 async function waitUntil(page: Page, instant: string) {
   await page.clock.setSystemTime(Date.parse(instant) - 60_000);
   await page.clock.fastForward(60_000);
 }
 
+async function storedEntries(page: Page) {
+  return allEntries((await stored(page)).entries);
+}
+
 async function storedLines(page: Page) {
-  const entries = allEntries((await stored(page)).entries);
+  const entries = await storedEntries(page);
   return new Map(entries.map(({ date, summary }) => [date, summary]));
 }
 
