@@ -45,7 +45,7 @@ function Diary() {
   }
 
   return (
-    <Page>
+    <Page toastsAtTop={view === "calendar"}>
       <PageHeader title={t("shell.diary")}>
         {view === "calendar" && <YearButton months={months} />}
       </PageHeader>

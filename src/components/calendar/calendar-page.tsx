@@ -41,7 +41,7 @@ export function CalendarPage() {
           </>
         )}
       </PageHeader>
-      <PageScroll>
+      <PageScroll isOnlyText={permission === "unavailable"}>
         {feed.failed && <ReadFailure />}
         <HiddenNotice calendars={calendars} />
         {permission === "granted" ? (

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { dayOfMonth, yearOf, type Day } from "@/lib/dates";
 import type { WrittenDay } from "@/lib/diary/timeline";
@@ -6,7 +6,7 @@ import { useI18n } from "@/lib/live/i18n";
 import { useToday } from "@/lib/live/now";
 import type { Passage } from "@/lib/search/passages";
 import { spokenSticker, stickerName } from "@/lib/stickers/label";
-import { GUTTER, RADIUS } from "@/lib/theme";
+import { GUTTER, RADIUS, TOUCH } from "@/lib/theme";
 
 import { Sticker } from "../stickers/sticker";
 import { usePageWidth, useTextZoom } from "../ui/measures";
@@ -88,7 +88,13 @@ export function EntryCard({ day, passages, onOpen }: Props) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: "row", gap: 8, paddingHorizontal: GUTTER },
+  row: {
+    flexDirection: "row",
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    // A card that the Tab key reaches stays clear of the pinned month.
+    ...(Platform.OS === "web" && { scrollMarginTop: TOUCH }),
+  },
   date: { alignItems: "center", paddingTop: 6 },
   thread: { flex: 1, width: 1, marginTop: 2, backgroundColor: palette.hairline },
   card: {

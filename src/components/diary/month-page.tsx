@@ -9,7 +9,6 @@ import { SharePictureButton } from "../picture/share-picture-button";
 import { DamageNotice } from "../shell/damage-notice";
 import { PageScroll } from "../ui/page";
 import { Text } from "../ui/text";
-import { useToastsAtTop } from "../ui/toast-host";
 import { EmptyDiary } from "./empty-diary";
 import { MonthStickers } from "./month-stickers";
 import { MonthTrends } from "./month-trends";
@@ -25,7 +24,6 @@ export function MonthPage({ months, onChooseSticker }: Props) {
   const { t } = useI18n();
   const month = useMonthInView();
   const jump = useCell(jumps, (count) => count);
-  useToastsAtTop();
   const entries = months[month];
   return (
     <PageScroll key={jump}>

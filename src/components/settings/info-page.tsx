@@ -15,7 +15,7 @@ import { useEscape } from "../ui/use-escape";
 export function InfoPage({ title, children }: { title: string; children: ReactNode }) {
   return (
     <SettingsPage>
-      <PageScroll>
+      <PageScroll isOnlyText>
         <Text role="heading" variant="title">
           {title}
         </Text>

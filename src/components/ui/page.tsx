@@ -17,11 +17,13 @@ type Props = {
   header?: ReactNode;
   /** A bar along the bottom of a page that has no tab bar. Toasts stay above it. */
   footer?: ReactNode;
+  /** For a page whose next tap is likely to be where a toast would lie. */
+  toastsAtTop?: boolean;
   children: ReactNode;
 };
 
 /** The frame of every route. Put a `PageScroll` or a virtualised list inside. */
-export function Page({ modal = false, header, footer, children }: Props) {
+export function Page({ modal = false, header, footer, toastsAtTop = false, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -42,7 +44,7 @@ export function Page({ modal = false, header, footer, children }: Props) {
         {header}
         <View style={styles.body}>
           {children}
-          {isFocused && <ToastHost isUnderBar={header !== undefined} />}
+          {isFocused && <ToastHost atTop={toastsAtTop} />}
         </View>
       </View>
       {footer}
@@ -53,14 +55,18 @@ export function Page({ modal = false, header, footer, children }: Props) {
 /** Scrolls, and keeps the caret above the keyboard with `clearance` points to spare. */
 export function PageScroll({
   clearance = 32,
+  isOnlyText = false,
   children,
 }: {
   clearance?: number;
+  /** With no control to tab to, it takes the focus itself, so that keys can scroll it. */
+  isOnlyText?: boolean;
   children: ReactNode;
 }) {
   return (
     <KeyboardAwareScrollView
       bottomOffset={clearance}
+      tabIndex={isOnlyText ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "none"}
       contentContainerStyle={scroll.content}

@@ -1,9 +1,7 @@
-import { useFocusEffect } from "expo-router";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import { useCallback, useRef } from "react";
-import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { useRef } from "react";
+import { Pressable, ScrollView, View } from "react-native";
 
-import { createCell } from "@/lib/cell";
 import { useCell } from "@/lib/live/hooks";
 import { useI18n } from "@/lib/live/i18n";
 import { GUTTER, RADIUS, TOUCH } from "@/lib/theme";
@@ -16,26 +14,20 @@ import { Text } from "./text";
 import { removeToast, toast, toasts, type Toast } from "./toast";
 import { Touchable } from "./touchable";
 
-// With less room than these at normal text size, a toast at the bottom would cover Today's Save,
-// and the word Undo would leave the message no room.
-const ROOMY_HEIGHT = 500;
+// With less room than this at normal text size, the word Undo would leave the message no room.
 const ROOMY_WIDTH = 280;
 
 // More toasts than fit in these heights scroll. At the top they stay within a page's header.
 const TOP_HEIGHT = 2.25 * TOUCH;
 const BOTTOM_HEIGHT = 3.25 * TOUCH;
 
-const isBottomInUse = createCell(false);
-
 /** The toasts as one slab, with the latest nearest the screen's edge. */
-export function ToastHost({ isUnderBar }: { isUnderBar: boolean }) {
+export function ToastHost({ atTop }: { atTop: boolean }) {
   const styles = useStyles();
   const shown = useCell(toasts, (all) => all);
-  const { height } = useWindowDimensions();
   const zoom = useTextZoom();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isAsked = useCell(isBottomInUse, (inUse) => inUse);
-  const isAtTop = isAsked || isTyping || (!isUnderBar && height / zoom < ROOMY_HEIGHT);
+  const isAtTop = atTop || isTyping;
   const maxHeight = isAtTop ? TOP_HEIGHT : BOTTOM_HEIGHT * zoom;
   const slab = useRef<ScrollView>(null);
 
@@ -60,16 +52,6 @@ export function ToastHost({ isUnderBar }: { isUnderBar: boolean }) {
         </ScrollView>
       )}
     </View>
-  );
-}
-
-/** For a screen whose next tap may be anywhere below its header: toasts lie over that header. */
-export function useToastsAtTop(): void {
-  useFocusEffect(
-    useCallback(() => {
-      isBottomInUse.set(true);
-      return () => isBottomInUse.set(false);
-    }, []),
   );
 }
 
