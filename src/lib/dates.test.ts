@@ -1,6 +1,7 @@
 import { expect, test } from "bun:test";
 
 import * as fc from "fast-check";
+import { DateTime } from "luxon";
 
 import {
   addDays,
@@ -8,6 +9,7 @@ import {
   daysOf,
   instantAt,
   isDay,
+  isZone,
   monthsOf,
   nextStamp,
   stampOf,
@@ -57,6 +59,42 @@ test("one instant is different days in Auckland and Honolulu", () => {
   const instant = Date.parse("2026-12-31T20:00:00Z");
   expect(wallClock(instant, "Pacific/Auckland")).toEqual({ date: "2027-01-01", time: "09:00" });
   expect(wallClock(instant, "Pacific/Honolulu")).toEqual({ date: "2026-12-31", time: "10:00" });
+});
+
+test("the wall clock agrees with Luxon, in any zone and at any instant", () => {
+  const zones = ["utc", "UTC", "system", ...Intl.supportedValuesOf("timeZone")];
+  const quarterHours = fc.integer({ min: -10_000_000, max: 10_000_000 });
+  fc.assert(
+    fc.property(quarterHours, fc.constantFrom(...zones), (quarters, zone) => {
+      const instant = quarters * 900_000;
+      const { date, time } = wallClock(instant, zone);
+      expect(`${date} ${time}`).toBe(
+        DateTime.fromMillis(instant, { zone }).toFormat("yyyy-MM-dd HH:mm"),
+      );
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+  expect(wallClock(Date.parse("2027-01-01T05:00:00Z"), "America/New_York")).toEqual({
+    date: "2027-01-01",
+    time: "00:00",
+  });
+});
+
+test("adding days and months agrees with Luxon", () => {
+  fc.assert(
+    fc.property(anyDay, fc.integer({ min: -5000, max: 5000 }), (day, count) => {
+      const start = DateTime.fromISO(day, { zone: "utc" });
+      expect(addDays(day, count)).toBe(start.plus({ days: count }).toISODate());
+      expect(addMonths(day.slice(0, 7), count)).toBe(
+        start.plus({ months: count }).toFormat("yyyy-MM"),
+      );
+    }),
+    { seed: 1 },
+  );
+});
+
+test("a zone that the engine does not know is no zone", () => {
+  expect(["Asia/Kolkata", "Mars/Olympus", ""].map(isZone)).toEqual([true, false, false]);
 });
 
 test("a time in a daylight-saving gap moves forward", () => {

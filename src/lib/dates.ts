@@ -62,11 +62,11 @@ export function daysOf(month: Month): Day[] {
 }
 
 export function addDays(date: Day, days: number): Day {
-  return label(date).plus({ days }).toFormat("yyyy-MM-dd");
+  return utcDay(utcMidnight(date) + days * DAY_MS);
 }
 
 export function addMonths(month: Month, months: number): Month {
-  return label(`${month}-01`).plus({ months }).toFormat("yyyy-MM");
+  return utcDay(Date.UTC(yearOf(month), Number(month.slice(5)) - 1 + months)).slice(0, -3);
 }
 
 /** 0 is Sunday. */
@@ -90,13 +90,25 @@ export function utcMidnight(date: Day): number {
 
 /** What the wall clock in `zone` shows at an instant. */
 export function wallClock(instant: number, zone: string): { date: Day; time: Time } {
-  const local = DateTime.fromMillis(instant, { zone, ...PLAIN });
-  return { date: local.toFormat("yyyy-MM-dd"), time: local.toFormat("HH:mm") };
+  const wall = new Date(wallInstant(instant, zone));
+  const time = `${twoDigits(wall.getUTCHours())}:${twoDigits(wall.getUTCMinutes())}`;
+  return { date: utcDay(wall.getTime()), time };
 }
 
 /** The instant of a wall time in `zone`. A time in a daylight-saving gap moves forward. */
 export function instantAt(date: Day, time: Time, zone: string): number {
-  return DateTime.fromISO(`${date}T${time}`, { zone, ...PLAIN }).toMillis();
+  // Without a locale Luxon asks the system for one, which is slow.
+  return DateTime.fromISO(`${date}T${time}`, { zone, locale: "en-US" }).toMillis();
+}
+
+/** Whether the engine knows a time zone by this name. */
+export function isZone(name: string): boolean {
+  try {
+    clockIn(name);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 export function todayOn(clock: Clock): Day {
@@ -112,11 +124,41 @@ export function nextStamp(now: number, previous: Stamp): Stamp {
   return stampOf(Math.min(Math.max(now, Date.parse(previous) + 1), LAST_INSTANT));
 }
 
-// Without a locale Luxon asks the system for one, and may write other digits than 0–9.
-const PLAIN = { locale: "en-US" };
+/**
+ * The instant at which a clock in UTC shows what the one in `zone` does. A launch needs this for
+ * today's date, so it asks `Intl` as Luxon would, without the cost of loading Luxon.
+ */
+function wallInstant(instant: number, zone: string): number {
+  if (zone === "utc" || Number.isNaN(instant)) return instant;
+  if (zone === "system") return instant - new Date(instant).getTimezoneOffset() * MINUTE_MS;
+  const parts = clockIn(zone).formatToParts(instant);
+  const part = (name: string) => Number(parts.find(({ type }) => type === name)?.value);
+  // Some engines write midnight as hour 24.
+  return Date.UTC(part("year"), part("month") - 1, part("day"), part("hour") % 24, part("minute"));
+}
 
-function label(date: Day): DateTime {
-  return DateTime.fromMillis(utcMidnight(date), { zone: "utc", ...PLAIN });
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+function clockIn(timeZone: string): Intl.DateTimeFormat {
+  const clock =
+    clocks.get(timeZone) ??
+    new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      hour12: false,
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
+      hour: "2-digit",
+      minute: "2-digit",
+    });
+  clocks.set(timeZone, clock);
+  return clock;
+}
+
+function utcDay(instant: number): Day {
+  const date = new Date(instant);
+  const year = String(date.getUTCFullYear()).padStart(4, "0");
+  return `${year}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
 }
 
 function monthLength(month: Month): number {

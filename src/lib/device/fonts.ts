@@ -12,10 +12,11 @@ import type { Settings } from "../records/settings";
 export type Font = Settings["font"];
 export type Weight = "400" | "600" | "800";
 
+// Functions, so that only the chosen font's files are registered.
 const FILES = {
-  serif: { regular: Lora_400Regular, bold: Lora_700Bold },
-  rounded: { regular: Nunito_500Medium, bold: Nunito_800ExtraBold },
-  mono: { regular: JetBrainsMono_400Regular, bold: JetBrainsMono_700Bold },
+  serif: () => ({ regular: Lora_400Regular, bold: Lora_700Bold }),
+  rounded: () => ({ regular: Nunito_500Medium, bold: Nunito_800ExtraBold }),
+  mono: () => ({ regular: JetBrainsMono_400Regular, bold: JetBrainsMono_700Bold }),
 };
 
 /** It names its family, so that it does not inherit one from the text around it. */
@@ -26,7 +27,8 @@ export const SYSTEM_BOLD: TextStyle = {
 
 export async function loadFont(font: Font): Promise<void> {
   if (font === "system") return;
-  await loadAsync({ [`${font}-regular`]: FILES[font].regular, [`${font}-bold`]: FILES[font].bold });
+  const { regular, bold } = FILES[font]();
+  await loadAsync({ [`${font}-regular`]: regular, [`${font}-bold`]: bold });
 }
 
 /** Android registers a loaded font as regular only, so each weight is a family of its own. */

@@ -1,26 +1,26 @@
-import { getCalendars, getLocales } from "expo-localization";
-import { IANAZone } from "luxon";
+import { getCalendars } from "expo-localization";
 
+import { isZone } from "../dates";
 import type { Region } from "../i18n/format";
 import { firstLanguage, type Language } from "../i18n/languages";
 import type { Clock } from "../ports";
-import { weekStart } from "./week-start";
+import { preferredLocales, weekStart } from "./region";
 
 export const deviceClock: Clock = {
   now: () => Date.now(),
   // Hermes keeps the zone that it started in, so `Date` cannot be asked.
   zone() {
     const { timeZone } = getCalendars()[0];
-    return timeZone && IANAZone.create(timeZone).isValid ? timeZone : "system";
+    return timeZone && isZone(timeZone) ? timeZone : "system";
   },
 };
 
 export function deviceLanguage(): Language {
-  return firstLanguage(getLocales().map((locale) => locale.languageCode));
+  return firstLanguage(preferredLocales().map((tag) => tag.split("-")[0] ?? null));
 }
 
 export function deviceRegion(): Region {
-  const locales = getLocales().map((locale) => locale.languageTag);
+  const locales = preferredLocales();
   return {
     locales,
     weekStart: weekStart(),
