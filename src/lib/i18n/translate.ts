@@ -1,5 +1,5 @@
-import { I18n, useMakePlural as pluralsFrom } from "i18n-js";
-import { de, en, es, fr, ja } from "make-plural";
+import { I18n, useMakePlural as pluralsFrom, type Dict } from "i18n-js";
+import * as plurals from "make-plural";
 
 import { stickerNames } from "../stickers/names";
 import type { Language } from "./languages";
@@ -15,7 +15,6 @@ type StringKey =
 
 export type Translate = (key: StringKey, values?: Record<string, string | number>) => string;
 
-const PLURALS = { en, es, de, fr, ja };
 const translators = new Map<Language, Translate>();
 
 export function translatorFor(language: Language): Translate {
@@ -23,7 +22,7 @@ export function translatorFor(language: Language): Translate {
   if (known) return known;
 
   const sections = Object.entries(SECTIONS).map(([name, strings]) => [name, strings[language]]);
-  const i18n = new I18n(
+  const i18n = new ReadyI18n(
     { [language]: { ...Object.fromEntries(sections), stickerNames: stickerNames(language) } },
     { locale: language },
   );
@@ -31,7 +30,7 @@ export function translatorFor(language: Language): Translate {
     language,
     pluralsFrom({
       // Spanish and French have a third form for millions, which no string here needs.
-      pluralizer: (count) => (PLURALS[language](count) === "one" ? "one" : "other"),
+      pluralizer: (count) => (plurals[language](count) === "one" ? "one" : "other"),
       includeZero: false,
     }),
   );
@@ -42,4 +41,11 @@ export function translatorFor(language: Language): Translate {
   const translate: Translate = (key, values) => i18n.t(key, values);
   translators.set(language, translate);
   return translate;
+}
+
+/** Takes its strings as they are. The library would merge them into a copy, key by key. */
+class ReadyI18n extends I18n {
+  override store(translations: Dict): void {
+    this.translations = translations;
+  }
 }

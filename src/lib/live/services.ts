@@ -9,7 +9,7 @@ import { createStore, type Services } from "../store/store";
 /** Holds the way to answer, while a write waits to hear if it may go on without an earlier version. */
 export const noRoomQuestion = createCell<((mayGoOn: boolean) => void) | undefined>(undefined);
 
-const shared = { clock: deviceClock, newId: randomUUID };
+const shared = { clock: deviceClock, newId: () => randomUUID() };
 
 export const store = createStore({
   ...shared,
