@@ -13,4 +13,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(asked, name, platform);
 };
 
+// A module runs when it is first used, and not when it is imported. See also babel.config.js.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;
