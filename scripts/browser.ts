@@ -13,7 +13,13 @@ export const LAUNCH_OPTIONS = {
   get executablePath() {
     return findChromium();
   },
-  args: ["--disable-gpu", "--disable-quic"],
+  args: [
+    "--disable-gpu",
+    "--disable-quic",
+    // Otherwise a driven browser parses the whole bundle again at the first caught exception, which
+    // adds to each launch a time that no user's browser spends.
+    "--js-flags=--no-enable-lazy-source-positions",
+  ],
 };
 
 export const PHONE = {
