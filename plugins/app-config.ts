@@ -3,8 +3,7 @@ import type { WithAndroidWidgetsParams } from "react-native-android-widget";
 
 import { version } from "../package.json";
 import { LANGUAGES } from "../src/lib/i18n/languages";
-import { shell } from "../src/lib/i18n/strings/shell";
-import { widgets } from "../src/lib/i18n/strings/widgets";
+import { en } from "../src/lib/i18n/strings/en";
 import { APP_GROUP, APP_ID, SCHEME } from "../src/lib/identity";
 import { PALETTES } from "../src/lib/theme";
 import { ANDROID_NAMES, WIDGET_KINDS } from "../src/lib/widgets/kinds";
@@ -32,7 +31,7 @@ const ANDROID_WIDGETS: WithAndroidWidgetsParams = {
   widgets: WIDGET_KINDS.map((kind) => ({
     name: ANDROID_NAMES[kind],
     label: `@string/${pickerResource(kind, "label")}`,
-    description: widgets.en[`${kind}About`],
+    description: en.widgets[`${kind}About`],
     minWidth: kind === "diary" ? "110dp" : "250dp",
     minHeight: "110dp",
     targetCellWidth: kind === "diary" ? 2 : 4,
@@ -105,9 +104,9 @@ export function appConfig(): ExpoConfig {
       ["expo-localization", { supportedLocales: LANGUAGES, supportsRTL: false }],
       [
         "expo-calendar",
-        { calendarPermission: shell.en.calendarPermission, remindersPermission: false },
+        { calendarPermission: en.shell.calendarPermission, remindersPermission: false },
       ],
-      ["expo-local-authentication", { faceIDPermission: shell.en.faceIdPermission }],
+      ["expo-local-authentication", { faceIDPermission: en.shell.faceIdPermission }],
       ["expo-notifications", { icon: image("notification-icon"), color: light.accent }],
       ["react-native-android-widget", ANDROID_WIDGETS],
       "@bacons/apple-targets",

@@ -1,12 +1,11 @@
 import type { Language } from "../src/lib/i18n/languages";
-import { shell } from "../src/lib/i18n/strings/shell";
-import { widgets } from "../src/lib/i18n/strings/widgets";
+import { stringsIn } from "../src/lib/i18n/strings/by-language";
 import { ANDROID_NAMES, WIDGET_KINDS, type WidgetKind } from "../src/lib/widgets/kinds";
 
 // The system shows these, so they follow the phone's language and not the app's.
 
 export function iosPermissionTexts(language: Language): Record<string, string> {
-  const { calendarPermission, faceIdPermission } = shell[language];
+  const { calendarPermission, faceIdPermission } = stringsIn(language).shell;
   return {
     NSCalendarsUsageDescription: calendarPermission,
     NSCalendarsFullAccessUsageDescription: calendarPermission,
@@ -18,8 +17,8 @@ export function iosPermissionTexts(language: Language): Record<string, string> {
 export function androidPickerTexts(language: Language): Record<string, string> {
   return Object.fromEntries(
     WIDGET_KINDS.flatMap((kind) => [
-      [pickerResource(kind, "label"), widgets[language][kind]],
-      [pickerResource(kind, "description"), widgets[language][`${kind}About`]],
+      [pickerResource(kind, "label"), stringsIn(language).widgets[kind]],
+      [pickerResource(kind, "description"), stringsIn(language).widgets[`${kind}About`]],
     ]),
   );
 }

@@ -5,7 +5,7 @@ import type { ExpoConfig } from "expo/config";
 import { withDangerousMod } from "expo/config-plugins";
 
 import { LANGUAGES } from "../src/lib/i18n/languages";
-import { widgets } from "../src/lib/i18n/strings/widgets";
+import { stringsIn } from "../src/lib/i18n/strings/by-language";
 import { APP_GROUP } from "../src/lib/identity";
 import { badgeSvg, EMOJI_SCALE, stickerSvg } from "../src/lib/stickers/art";
 import { SHEETS } from "../src/lib/stickers/catalogue";
@@ -61,7 +61,7 @@ function localizedStrings(): string {
   const strings = keys.map((key) => {
     const localizations = LANGUAGES.map((language) => [
       language,
-      { stringUnit: { state: "translated", value: widgets[language][key] } },
+      { stringUnit: { state: "translated", value: stringsIn(language).widgets[key] } },
     ]);
     return [key, { extractionState: "manual", localizations: Object.fromEntries(localizations) }];
   });

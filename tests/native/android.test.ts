@@ -5,7 +5,7 @@ import { Glob } from "bun";
 import { XML } from "expo/config-plugins";
 
 import { LANGUAGES } from "@/lib/i18n/languages";
-import { widgets } from "@/lib/i18n/strings/widgets";
+import { stringsIn } from "@/lib/i18n/strings/by-language";
 import { PALETTES } from "@/lib/theme";
 
 import packageJson from "../../package.json";
@@ -184,8 +184,8 @@ test("the five languages are declared, and the widget picker speaks each", () =>
   for (const language of LANGUAGES) {
     const strings = project.read(`${RES}/values-b+${language}/strings.xml`);
     expect(project.read(`${RES}/xml/locales_config.xml`)).toContain(`"${language}"`);
-    expect(strings).toContain(`"${label}">"${widgets[language].tasks}"<`);
-    expect(strings).toContain(widgets[language].diaryAbout);
+    expect(strings).toContain(`"${label}">"${stringsIn(language).widgets.tasks}"<`);
+    expect(strings).toContain(stringsIn(language).widgets.diaryAbout);
     // Android's lint stops a release that has a translation without a default.
     for (const name of strings.match(/name="\w+"/g)) expect(defaults).toContain(name);
   }

@@ -1,5 +1,5 @@
 import { createCell } from "@/lib/cell";
-import type { errors } from "@/lib/i18n/strings/errors";
+import type { Strings } from "@/lib/i18n/strings/types";
 import type { Result } from "@/lib/result";
 
 import { announce } from "./announce";
@@ -8,7 +8,7 @@ const SHOWN_MS = 8000;
 const LASTING_MS = 15_000;
 
 /** An Undo that returns a failure is offered again, beside the cause. */
-type Undo = () => Promise<Result<unknown, keyof typeof errors.en> | void> | void;
+type Undo = () => Promise<Result<unknown, keyof Strings["errors"]> | void> | void;
 
 export type Toast = { id: number; message: string; undo?: Undo; lasting: boolean };
 

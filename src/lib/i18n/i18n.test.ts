@@ -2,7 +2,7 @@ import { expect, test } from "bun:test";
 
 import { createFormat } from "./format";
 import { firstLanguage, LANGUAGES } from "./languages";
-import { SECTIONS } from "./sections";
+import { stringsIn } from "./strings/by-language";
 import { translatorFor } from "./translate";
 
 function placeholders(message) {
@@ -12,10 +12,11 @@ function placeholders(message) {
 test.each(LANGUAGES)(
   "%s has every string, with the placeholders and plurals that it needs",
   (language) => {
-    for (const strings of Object.values(SECTIONS)) {
-      expect(Object.keys(strings[language]).sort()).toEqual(Object.keys(strings.en).sort());
-      for (const [key, message] of Object.entries(strings[language])) {
-        expect([key, placeholders(message)]).toEqual([key, placeholders(strings.en[key])]);
+    for (const [section, english] of Object.entries(stringsIn("en"))) {
+      const strings = stringsIn(language)[section];
+      expect(Object.keys(strings).sort()).toEqual(Object.keys(english).sort());
+      for (const [key, message] of Object.entries(strings)) {
+        expect([key, placeholders(message)]).toEqual([key, placeholders(english[key])]);
         if (message.other && language !== "ja")
           expect([key, typeof message.one]).toEqual([key, "string"]);
       }

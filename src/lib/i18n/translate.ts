@@ -1,17 +1,9 @@
 import { I18n, useMakePlural as pluralsFrom, type Dict } from "i18n-js";
 import * as plurals from "make-plural";
 
-import { stickerNames } from "../stickers/names";
 import type { Language } from "./languages";
-import { SECTIONS } from "./sections";
-
-type Sections = typeof SECTIONS;
-
-type StringKey =
-  | {
-      [Name in keyof Sections]: `${Name}.${keyof Sections[Name]["en"] & string}`;
-    }[keyof Sections]
-  | `stickerNames.${string}`;
+import { stringsIn } from "./strings/by-language";
+import type { StringKey } from "./strings/types";
 
 export type Translate = (key: StringKey, values?: Record<string, string | number>) => string;
 
@@ -21,11 +13,7 @@ export function translatorFor(language: Language): Translate {
   const known = translators.get(language);
   if (known) return known;
 
-  const sections = Object.entries(SECTIONS).map(([name, strings]) => [name, strings[language]]);
-  const i18n = new ReadyI18n(
-    { [language]: { ...Object.fromEntries(sections), stickerNames: stickerNames(language) } },
-    { locale: language },
-  );
+  const i18n = new ReadyI18n({ [language]: stringsIn(language) }, { locale: language });
   i18n.pluralization.register(
     language,
     pluralsFrom({

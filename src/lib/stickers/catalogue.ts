@@ -129,7 +129,7 @@ const SHEET_ORDER: SheetId[] = [
 
 export type SheetId = keyof typeof IDS;
 export type StickerId = (typeof IDS)[SheetId][number];
-export type Sticker = { id: string; emojiOrAsset: string; labelKey: string };
+export type Sticker = { id: string; emojiOrAsset: string; labelKey: `stickerNames.${StickerId}` };
 export type Sheet = { id: SheetId; stickers: Sticker[] };
 
 export const SHEETS: Sheet[] = SHEET_ORDER.map((id) => ({ id, stickers: IDS[id].map(toSticker) }));

@@ -4,7 +4,7 @@ import { emojiOf } from "./emoji";
 
 /** "Rain". An emoji is its own name, and a sticker from a newer release has a neutral one. */
 export function stickerName(t: Translate, id: string): string {
-  return emojiOf(id) ?? t(findSticker(id) ? `stickerNames.${id}` : "stickers.unknown");
+  return emojiOf(id) ?? t(findSticker(id)?.labelKey ?? "stickers.unknown");
 }
 
 /** "Rain sticker". */

@@ -1,7 +1,7 @@
 import { fold } from "../fold";
 import type { Language } from "../i18n/languages";
+import { stringsIn } from "../i18n/strings/by-language";
 import { findSticker } from "../stickers/catalogue";
-import { stickerNames } from "../stickers/names";
 import { readLine } from "./offers";
 import { splitTerms, VOCABULARIES } from "./vocabulary";
 
@@ -41,7 +41,7 @@ function entriesFor(language: Language): SearchEntry[] {
 
   const { stickers, searchOnly } = VOCABULARIES[language]();
   const lists: Partial<Record<string, string>>[] = [stickers, searchOnly];
-  const entries = Object.entries(stickerNames(language)).map(([id, name]) => ({
+  const entries = Object.entries(stringsIn(language).stickerNames).map(([id, name]) => ({
     id,
     name: searchKey(name),
     words: lists.flatMap((list) => splitTerms(searchKey(list[id] ?? "")).flatMap(plainWords)),

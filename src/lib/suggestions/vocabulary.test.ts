@@ -1,8 +1,8 @@
 import { describe, expect, test } from "bun:test";
 
 import { LANGUAGES } from "../i18n/languages";
+import { stringsIn } from "../i18n/strings/by-language";
 import { SHEETS } from "../stickers/catalogue";
-import { stickerNames } from "../stickers/names";
 import { readCues } from "./cues";
 import { searchStickers } from "./search";
 import { splitTerms, VOCABULARIES } from "./vocabulary";
@@ -31,7 +31,7 @@ describe.each([...LANGUAGES])("in %s", (language) => {
   const vocabulary = VOCABULARIES[language]();
 
   test("a sticker comes first in a search for its name", () => {
-    const names = stickerNames(language);
+    const names = stringsIn(language).stickerNames;
     expect(IDS.filter((id) => searchStickers(names[id], language)[0] !== id)).toEqual([]);
   });
 
