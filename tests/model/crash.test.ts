@@ -53,9 +53,13 @@ async function live(sequence, tally) {
     if (!result) return false;
     tally[result.ok ? "acknowledged" : "refused"]++;
     const isWaived = phone.noRoom().asked > asked && phone.noRoom().mayGoOn;
-    if (isWaived) owed.release(owed.missingFrom((await phone.stored()).data));
+    if (isWaived) await waive();
     else if (result.ok) owed.owe(promised);
     return result.ok;
+  }
+
+  async function waive() {
+    owed.release(owed.missingFrom((await phone.stored()).data));
   }
 
   async function save(date, action, fields) {
@@ -111,14 +115,11 @@ async function live(sequence, tally) {
       return actions.saveAll(step);
     },
     async type(step) {
-      // With no room for a version, typing over a draft goes on without one.
-      if (isFull()) owed.release(phone.shown(step.date)[step.field]);
       type(phone, step);
       if (step.isStored) await phone.flush();
     },
     typeLine({ edit }) {
       const date = phone.writingDay();
-      if (isFull()) owed.release(phone.shown(date).summary);
       phone.typeLine(date, edited(phone.shown(date).summary, edit));
     },
     saveLine() {
@@ -211,7 +212,10 @@ async function live(sequence, tally) {
 
   for (const step of [...sequence, { kind: "heal" }, { kind: "restart" }]) {
     if (isFull()) owed.release(typedOver());
+    const [noRoom, asked] = [phone.noRoom(), phone.noRoom().asked];
     await actions[step.kind](step);
+    // Storing what was typed asks too, and any step can begin with that.
+    if (noRoom.asked > asked && noRoom.mayGoOn) await waive();
     if (isKilled()) {
       tally.kills++;
       await restart();

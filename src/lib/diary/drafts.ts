@@ -2,10 +2,12 @@ import { createCell } from "../cell";
 import { stampOf, todayOn, type Day } from "../dates";
 import { createQueue } from "../queue";
 import { draftWhere, layerDrafts, unsavedFields, withDraft, type Draft } from "../records/draft";
-import { changedFields, hasFields, type Fields } from "../records/fields";
+import { changedFields, hasFields, textsOf, type Fields } from "../records/fields";
 import { entryOn } from "../records/months";
+import { textsOfDay } from "../records/version";
+import { losesWords } from "../records/words";
 import { ok } from "../result";
-import type { Data } from "../store/data";
+import { dayIn, type Data } from "../store/data";
 import type { Recipe, Services } from "../store/store";
 
 const STORE_WITHIN_MS = 500;
@@ -75,7 +77,8 @@ export function createDrafts({ store, clock }: Pick<Services, "store" | "clock">
       let seen: { stored?: Draft; typed?: Draft } = {};
       const result = await store.update<Value, Cause>((next, saved, intent) => {
         const [stored, draft] = [saved.drafts[date], draftIn(saved, date)];
-        if (isTyping) intent.cause = "typing";
+        // Typing that was refused is tried again twice a second, and must not ask each time.
+        if (isTyping) Object.assign(intent, { cause: "typing", mayAsk: !typing.get().atRisk });
         seen = { stored, typed: typing.get().pending[date] };
         if (!draft || draft === stored) return recipe(next, saved, intent);
 
@@ -89,13 +92,16 @@ export function createDrafts({ store, clock }: Pick<Services, "store" | "clock">
       const { [date]: typed, ...others } = typing.get().pending;
       const stored = store.get().data.drafts[date];
       if (result.ok) {
-        if (stored) origins.set(stored, isTyping ? originOf(seen.stored) : stored);
+        if (stored)
+          origins.set(stored, isTyping ? stillWhole(originOf(seen.stored), date) : stored);
         // What was typed during the write is still to be stored.
         const later = draftWhere(typed, (name) => typed?.fields[name] !== seen.typed?.fields[name]);
         setPending(later ? { ...others, [date]: later } : others);
       } else if (seen.stored && !stored) {
         // On full storage the draft gave up its room, and could not be put back.
         setPending({ ...others, [date]: layerDrafts(seen.stored, typed) ?? seen.stored }, true);
+      } else if (isTyping) {
+        setPending(typing.get().pending, true);
       }
       return result;
     });
@@ -103,6 +109,12 @@ export function createDrafts({ store, clock }: Pick<Services, "store" | "clock">
 
   function originOf(stored: Draft | undefined): Draft | undefined {
     return stored && origins.has(stored) ? origins.get(stored) : stored;
+  }
+
+  /** Nothing once it has been typed over: it is an earlier version now, or its writer let it go. */
+  function stillWhole(origin: Draft | undefined, date: Day): Draft | undefined {
+    const day = dayIn(store.get().data, date);
+    return origin && !losesWords(textsOf(origin.fields), textsOfDay(day)) ? origin : undefined;
   }
 
   function setPending(pending: Typing["pending"], atRisk = typing.get().atRisk): void {
@@ -115,10 +127,7 @@ export function createDrafts({ store, clock }: Pick<Services, "store" | "clock">
     const results = await Promise.all(
       Object.keys(typing.get().pending).map((date) => update(date, () => ok(undefined), true)),
     );
-    setPending(
-      typing.get().pending,
-      results.some((result) => !result.ok),
-    );
+    if (results.every((result) => result.ok)) setPending(typing.get().pending, false);
   }
 
   /** The writer has turned away. Typing over these drafts later keeps an earlier version. */

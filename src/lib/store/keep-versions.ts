@@ -21,12 +21,14 @@ export type Intent = {
   retyped: Map<Day, Draft | undefined>;
   /** Writing from outside the saved data, to keep unless its day already holds its words. */
   setAside: Version[];
+  /** With no room for its versions, the write asks whether to go on. Otherwise it fails. */
+  mayAsk: boolean;
   /** Stored with the versions, so that an import can be undone as a whole. */
   undo?: ImportUndo;
 };
 
 export function blankIntent(): Intent {
-  return { cause: "save", retyped: new Map(), setAside: [] };
+  return { cause: "save", retyped: new Map(), setAside: [], mayAsk: true };
 }
 
 /** Drops from the drafts of the changed days whatever their entries now hold. */

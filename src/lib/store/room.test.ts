@@ -71,6 +71,38 @@ test("with no room for a version, a delete asks before it goes on without one", 
   expect([app.on(TODAY), app.earlier(), app.noRoom.asked]).toEqual([undefined, [], 2]);
 });
 
+test.each([
+  [true, "Third try"],
+  [false, page("left")],
+])("with no room, typing over a draft that was left asks once: %p", async (mayGoOn, body) => {
+  const app = await openDiary();
+  app.drafts.type(TODAY, { body: page("left") });
+  await app.drafts.leave();
+  leaveRoom(app.storage, 0);
+  app.noRoom.mayGoOn = mayGoOn;
+  const flushes = ["First try", "Second try", "Third try"].map((typed) => {
+    app.drafts.type(TODAY, { body: typed });
+    return app.drafts.flush();
+  });
+  await Promise.all(flushes);
+  expect([app.noRoom.asked, app.drafts.get().atRisk]).toEqual([1, !mayGoOn]);
+  expect(app.drafts.shown(TODAY).body).toBe("Third try");
+  expect((await app.restart()).drafts.shown(TODAY).body).toBe(body);
+});
+
+test("a writer who let a draft go for lack of room is not asked about it again", async () => {
+  const app = await openDiary();
+  app.drafts.type(TODAY, { body: page("left") });
+  await app.drafts.leave();
+  leaveRoom(app.storage, 0);
+  app.noRoom.mayGoOn = true;
+  for (const body of [page("new"), page("new", 9000)]) {
+    app.drafts.type(TODAY, { body });
+    await app.drafts.flush();
+  }
+  expect([app.noRoom.asked, app.drafts.get().atRisk]).toEqual([1, false]);
+});
+
 test("a day of a split month can be deleted once other days have made room, as the message says", async () => {
   const long = (date) => entryOf(date, { body: page("long", 100_000) });
   const [split, others] = [daysOf("2026-12").slice(0, 12), daysOf("2026-11").slice(0, 9)];

@@ -125,9 +125,8 @@ export function createStore({ storage, clock, newId, defaults, mayGoWithoutVersi
     const { stored, error } = await commit(write, saved, data, intent.cause);
     if (stored !== saved) state.set({ ...state.get(), data: stored });
     if (error !== "storageFull" || !set) return error ? fail(error) : result;
-    // Nobody is interrupted in mid-sentence about what they have just typed over.
-    const mustAsk = intent.cause !== "typing" && holdsWriting(set);
-    return mustAsk ? "noRoomForVersion" : apply(recipe, { keepsVersions: false });
+    if (!holdsWriting(set)) return apply(recipe, { keepsVersions: false });
+    return intent.mayAsk ? "noRoomForVersion" : fail(error);
   }
 
   function setToKeep(saved: Data, next: Data, intent: Intent) {
