@@ -15,7 +15,7 @@ import { useAnnouncement } from "../ui/use-announcement";
 
 type Props = { date: Day; isToday: boolean; isSaved: boolean; isDraft: boolean };
 
-/** Always one line high, so that nothing below it moves. "Saved" means that storage has it. */
+/** One line high where its words fit, so that nothing below it moves. "Saved" means that storage has it. */
 export function LineStatus({ date, isToday, isSaved, isDraft }: Props) {
   const { t, format } = useI18n();
   const offerUndo = useOfferUndo();
@@ -54,7 +54,7 @@ export function LineStatus({ date, isToday, isSaved, isDraft }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  status: { flex: 1, flexDirection: "row", alignItems: "center", gap: 4 },
+  status: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 4 },
   day: { marginEnd: 4 },
   words: { flexShrink: 1 },
   // A full target that reaches into the card's padding, and adds no height.
