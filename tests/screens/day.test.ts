@@ -193,3 +193,15 @@ describe("the week on Today", () => {
     expect(screen).toHavePathname("/day/2027-01-26");
   });
 });
+
+test("the picker offers to peel the sticker that a draft's page shows", async () => {
+  await seed({
+    entries: [entryOf("2027-01-20", { summary: "Saved line" })],
+    drafts: { "2027-01-20": { stickerId: "happy" } },
+  });
+  await launch("/day/2027-01-20");
+  await press("Choose sticker, Happy sticker");
+  await press("No sticker");
+  expect(screen.getByRole("button", { name: "Choose sticker" })).toBeOnTheScreen();
+  expect(screen.queryByText("Unsaved draft")).toBeNull();
+});

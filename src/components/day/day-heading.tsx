@@ -38,7 +38,9 @@ export function DayHeading({ date, stickerId }: { date: Day; stickerId: string |
           onPress={() => setPicking(true)}
         />
       </View>
-      {isPicking && <DayStickerPicker date={date} onClose={() => setPicking(false)} />}
+      {isPicking && (
+        <DayStickerPicker date={date} shown={stickerId} onClose={() => setPicking(false)} />
+      )}
     </View>
   );
 }

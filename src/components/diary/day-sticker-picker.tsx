@@ -4,8 +4,15 @@ import { useEntry } from "@/lib/live/diary";
 import { StickerPicker } from "../stickers/sticker-picker";
 import { usePlaceSticker } from "../stickers/use-place-sticker";
 
+type Props = {
+  date: Day;
+  /** The sticker on screen, where that may be a draft's and not the saved one. */
+  shown?: string | null;
+  onClose: () => void;
+};
+
 /** The picker for a day outside its editor, where a choice is saved at once. */
-export function DayStickerPicker({ date, onClose }: { date: Day; onClose: () => void }) {
+export function DayStickerPicker({ date, shown, onClose }: Props) {
   const entry = useEntry(date);
   const place = usePlaceSticker();
   return (
@@ -13,7 +20,7 @@ export function DayStickerPicker({ date, onClose }: { date: Day; onClose: () => 
       date={date}
       line={entry?.summary}
       body={entry?.body}
-      chosen={entry?.stickerId ?? null}
+      chosen={shown === undefined ? (entry?.stickerId ?? null) : shown}
       onChoose={(id) => void place(date, id)}
       onClose={onClose}
     />
