@@ -3,5 +3,6 @@ jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
   jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
 );
 
-// This keeps the `setImmediate` that it finds when it loads, which must not be one test's fake.
+// These keep the `setImmediate` that they find when they load, which must not be one test's fake.
 jest.requireActual("react-native-gesture-handler/src/ghQueueMicrotask");
+jest.requireActual("react-native-gesture-handler/lib/commonjs/ghQueueMicrotask");
