@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Platform, StyleSheet, TextInput } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 
+import { drafts } from "@/lib/live/diary";
 import { isDiaryInView } from "@/lib/live/in-view";
 
 import { systemCalendar } from "../fakes/calendar";
@@ -73,4 +74,12 @@ test.each([
     expect(typeStyle()).toEqual(style);
   }
   expect(screen.queryByText(/too many/)).toBeNull();
+});
+
+test("a paste of 100,000 accents on one letter is kept, and laid out as a few", async () => {
+  const pile = `e${"\u0301".repeat(100_000)}`;
+  await launch();
+  await type("One line", pile);
+  expect(field("One line").props.value).toBe(pile.slice(0, 31));
+  expect(drafts.shown("2027-01-27").summary).toBe(pile);
 });

@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from "react-native";
 
 import { useI18n } from "@/lib/live/i18n";
 import { useTheme } from "@/lib/live/theme";
-import { excess } from "@/lib/text";
+import { excess, withoutPiledMarks } from "@/lib/text";
 import { RADIUS } from "@/lib/theme";
 
 import { Labelled } from "./labelled";
@@ -40,6 +40,7 @@ export function Field({
   error,
   multiline = wraps,
   autoFocus = false,
+  value,
   style,
   onSubmitEditing,
   ref,
@@ -52,7 +53,7 @@ export function Field({
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
   const focuses = useAutoFocus(input, autoFocus);
   const { lineHeight, ...type } = useTextStyle(paper ? "prose" : "body");
-  const over = limit === undefined ? 0 : excess(props.value ?? "", limit);
+  const over = limit === undefined ? 0 : excess(value ?? "", limit);
   const problem = over > 0 ? t("common.tooLong", { count: over }) : error;
   // A long paste into a line must not push the counter off the screen.
   const isCapped = wraps && over > 0;
@@ -61,6 +62,7 @@ export function Field({
     <Labelled label={bare ? undefined : label} error={problem}>
       <TextInput
         ref={input}
+        value={value && withoutPiledMarks(value)}
         autoFocus={focuses}
         aria-label={label}
         placeholderTextColor={palette.muted}
