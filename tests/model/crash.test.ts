@@ -98,13 +98,6 @@ async function live(sequence, tally) {
     owed.release(old);
   }
 
-  /** Stored drafts' words that pending typing replaces. Any later step may store that typing. */
-  function typedOver() {
-    return Object.entries(before.drafts).flatMap(([date, draft]) =>
-      wordsIn(draft).filter((word) => !wordsIn(phone.shown(date)).includes(word)),
-    );
-  }
-
   const isFull = () => storage.capacity < Infinity;
   const isKilled = () => storage.writesLeft < 0;
   const copyText = () => new TextDecoder().decode(phone.folder.file?.bytes);
@@ -211,7 +204,6 @@ async function live(sequence, tally) {
   };
 
   for (const step of [...sequence, { kind: "heal" }, { kind: "restart" }]) {
-    if (isFull()) owed.release(typedOver());
     const [noRoom, asked] = [phone.noRoom(), phone.noRoom().asked];
     await actions[step.kind](step);
     // Storing what was typed asks too, and any step can begin with that.
@@ -223,8 +215,9 @@ async function live(sequence, tally) {
 
     const { data } = await phone.stored();
     const entries = allEntries(data.entries);
-    // On full storage the oldest versions give way.
-    if (isFull()) owed.release(before.versions);
+    // On full storage the oldest versions give way, also one that this very step made.
+    const versions = [before.versions, ...phone.takeHeldVersions()];
+    if (isFull()) owed.release(versions);
     owed.owe([entries, data.versions]);
     expect(owed.missingFrom(data)).toEqual([]);
     owedByCopy.release(data);

@@ -16,11 +16,13 @@ import { createFakeStorage } from "../fakes/storage";
 export async function createDevice(clock) {
   const storage = createFakeStorage();
   const folder = createFakeCopyFolder();
+  const heldVersions = [];
   let app, copy, undo;
 
   async function start() {
     app?.drafts.forget();
     app = await openServices({ storage, clock });
+    app.store.subscribe(() => heldVersions.push(app.store.get().data.versions));
     copy = createSafetyCopy(app, folder);
     undo = undefined;
     await copy.check();
@@ -44,6 +46,8 @@ export async function createDevice(clock) {
     start,
     version,
     state: () => app.store.get(),
+    /** Every state of the earlier versions since the last call. */
+    takeHeldVersions: () => [...new Set(heldVersions.splice(0))],
     noRoom: () => app.noRoom,
     isOffering: () => copy.get().kind === "offered",
     writingDay: () => app.writing.day.get() ?? todayOn(clock),
@@ -79,7 +83,8 @@ export async function createDevice(clock) {
     },
 
     export: () => writeBackup(backupOf(app.store.get().data, clock.now())),
-    import: async (bytes, mode) => importBackup(app, (await readBackup(bytes)).value, mode),
+    import: (bytes, mode) =>
+      copy.checkThen(async () => importBackup(app, (await readBackup(bytes)).value, mode)),
     undoImport() {
       const [last] = listImports(app.store.get().data.versions);
       return last && undoImport(app, last.setId);

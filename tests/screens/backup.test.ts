@@ -288,6 +288,25 @@ test("the banner stays dismissed for a week, and goes with an export, whose file
   expect(files.under("cache")).toEqual([]);
 });
 
+test("an older backup hides no loss, also one that could not be noted at launch", async () => {
+  await seed({
+    entries: [{ ...entries[0], summary: "Rewritten", updatedAt: "2027-01-20T09:00:00.000Z" }],
+  });
+  await launch();
+  await wait(6000);
+  for (const key of phone.storage.values.keys()) {
+    if (key.includes("entries")) phone.storage.values.delete(key);
+  }
+  phone.storage.failsToWrite = () => true;
+  await restart("/settings");
+  phone.storage.heal();
+  files.toPick = bytesOf(fileWith({ entries }));
+  await answer("Import JSON", "Merge");
+  await restart();
+  await answer("Restore");
+  expect(await storedEntries()).toMatchObject([{ summary: "Rewritten" }, entries[1]]);
+});
+
 test("the safety copy waits for a pause, and is offered when storage comes up empty", async () => {
   await seed({ entries });
   await launch();

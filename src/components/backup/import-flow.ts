@@ -7,7 +7,7 @@ import { isEmpty, recordsOf } from "@/lib/backup/records";
 import { undoImport } from "@/lib/backup/undo";
 import { catchUp } from "@/lib/backup/update-whole";
 import type { Translate } from "@/lib/i18n/translate";
-import { backupServices, files } from "@/lib/live/backup";
+import { backupServices, files, safetyCopy } from "@/lib/live/backup";
 import type { I18n } from "@/lib/live/i18n";
 import { store } from "@/lib/live/services";
 import { presentTranslator } from "@/lib/live/settings";
@@ -40,7 +40,7 @@ export async function runImport({ backup, costs }: Preview, mode: Mode, tools: F
   const { t, working } = tools;
   if (mode === "replace" && !(await confirmReplace(costs.replace, t))) return;
   const result = await working(t("backup.importing"), () =>
-    importBackup(backupServices, backup, mode),
+    safetyCopy.checkThen(() => importBackup(backupServices, backup, mode)),
   );
   if (!result.ok) {
     const isCrowded =

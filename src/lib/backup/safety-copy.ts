@@ -140,6 +140,8 @@ export function createSafetyCopy(services: BackupServices, folder: CopyFolder | 
     /** Brings back what was lost. It gives the days that now have a second text as an earlier version. */
     restore: (onProgress?: OnProgress) => inTurn(() => restore(onProgress)),
     decline: () => inTurn(decline),
+    /** Notes any loss first, since a record that `change` brings in under its id would hide it. */
+    checkThen: <Value>(change: () => Promise<Value>) => inTurn(() => check()).then(change),
     /** Removes the copy first, so that a kill during `erase` leaves nothing to come back. */
     removeThen: <Cause>(erase: () => Promise<Result<undefined, Cause>>) =>
       inTurn(() => decline().then(erase)),
