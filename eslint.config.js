@@ -27,6 +27,10 @@ const RUNTIME = {
   regex: "^(react|expo|@expo/)|(^|/)(device|live|widgets)/",
   message: "Rules are plain TypeScript, so that they run under bun test.",
 };
+const RAW_KEYBOARD = {
+  name: "react-native-keyboard-controller",
+  message: "Use components/ui/keyboard. A browser has no provider for the library's own.",
+};
 const RAW_TEXT = {
   name: "react-native",
   importNames: ["Text", "Alert"],
@@ -122,8 +126,8 @@ module.exports = defineConfig([
     },
   },
   restrict(["src/app/**", "src/components/**"], [DEVICE_PACKAGES, ROUTES], {
-    paths: [RAW_TEXT],
-    ignores: ["src/components/ui/text.tsx"],
+    paths: [RAW_TEXT, RAW_KEYBOARD],
+    ignores: ["src/components/ui/{text.tsx,keyboard.ts}"],
   }),
   restrict(["src/lib/**"], [DEVICE_PACKAGES, ROUTES, COMPONENTS, RUNTIME]),
   restrict(["src/lib/live/**"], [DEVICE_PACKAGES, ROUTES, COMPONENTS]),
