@@ -37,6 +37,17 @@ test("a draft that gave up its room for a save that then failed is still there",
   expect([app.drafts.shown(TODAY).body, app.drafts.get().atRisk]).toEqual([page("new"), true]);
 });
 
+test("a draft's room is not spent on copying a corrupt month aside", async () => {
+  const first = await openDiary();
+  first.drafts.type(TODAY, { body: page("new") });
+  first.storage.values.set("diary:entries/2027-01@0", "[{");
+  const app = await first.restart();
+  leaveRoom(app.storage, 0);
+  expect((await app.writing.saveAll(TODAY)).error).toBe("storageFull");
+  const later = await openDiary([], { storage: app.storage });
+  expect(later.drafts.shown(TODAY).body).toBe(page("new"));
+});
+
 async function withThreeVersions() {
   const dates = ["2027-01-01", "2027-01-02", "2027-01-03"];
   const app = await openDiary(dates.map((date) => entryOf(date, { body: page("gone") })));

@@ -7,7 +7,7 @@ import { createQueue } from "../queue";
 import type { Settings } from "../records/settings";
 import { holdsWriting } from "../records/version";
 import { fail, ok, type Result } from "../result";
-import { eraseDisk, isFullDisk, openDisk, type Changes, type Disk } from "../storage/disk";
+import { eraseDisk, isFullDisk, openDisk, type Disk } from "../storage/disk";
 import { commit } from "./commit";
 import { damagedNames, type Loaded } from "./damage";
 import { emptyData, type Data } from "./data";
@@ -118,11 +118,10 @@ export function createStore({ storage, clock, newId, defaults, mayGoWithoutVersi
       return apply(recipe, { keepsVersions, reread: [...reread, ...unread] });
     }
 
-    async function write(documents: Changes): Promise<void> {
-      await repair.rescue(documents.keys());
-      await disk.write(documents);
-    }
-    const { stored, error } = await commit(write, saved, data, intent.cause);
+    // Before the commit frees any room, since a copy would take it and could not be walked back.
+    const rescued = await resultOf(repair.rescue(changes.keys()));
+    if (!rescued.ok) return rescued;
+    const { stored, error } = await commit(disk.write, saved, data, intent.cause);
     if (stored !== saved) state.set({ ...state.get(), data: stored });
     if (error !== "storageFull" || !set) return error ? fail(error) : result;
     if (!holdsWriting(set)) return apply(recipe, { keepsVersions: false });
@@ -140,10 +139,7 @@ export function createStore({ storage, clock, newId, defaults, mayGoWithoutVersi
   function repairing(job: (repair: Repair) => Promise<void>) {
     return enqueue(async (): Promise<Result<undefined, WriteError>> => {
       if (!opened || state.get().status !== "ready") return fail("unreadable");
-      return job(opened.repair).then(
-        () => ok(undefined),
-        (error: unknown) => fail(isFullDisk(error) ? "storageFull" : "writeFailed"),
-      );
+      return resultOf(job(opened.repair));
     });
   }
 
@@ -200,4 +196,11 @@ export function createStore({ storage, clock, newId, defaults, mayGoWithoutVersi
       });
     },
   };
+}
+
+function resultOf(write: Promise<void>): Promise<Result<undefined, WriteError>> {
+  return write.then(
+    () => ok(undefined),
+    (error: unknown) => fail(isFullDisk(error) ? "storageFull" : "writeFailed"),
+  );
 }
