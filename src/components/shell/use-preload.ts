@@ -1,29 +1,38 @@
 import { FlashList } from "@shopify/flash-list";
+import { randomUUID } from "expo-crypto";
+import { impactAsync } from "expo-haptics";
 import { DateTime } from "luxon";
+import { en } from "make-plural";
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { Modal } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import Animated, { useAnimatedStyle, withSpring, withTiming } from "react-native-reanimated";
+import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 import { runWhenIdle } from "@/lib/live/idle";
-import { FieldsSchema } from "@/lib/records/fields";
+
+import { Timeline } from "../diary/timeline";
+import { EntryEditor } from "../entry/entry-editor";
+import { StickerPicker } from "../stickers/sticker-picker";
 
 // A module runs when it is first used (see babel.config.js), so naming an export is what loads it.
-// These are the large ones that Today does without, in the order in which they tend to be needed.
-const LARGE_MODULES = [
-  () => FieldsSchema,
+// Today does without these. They are in the order in which they tend to be needed.
+const LEFT_OUT = [
+  () => [randomUUID, impactAsync],
+  () => splitGraphemes,
   () => Animated,
   () => [Animated.View, useAnimatedStyle, withSpring, withTiming],
-  () => [useForm, Modal],
-  () => FlashList,
+  () => [StickerPicker, Modal],
+  () => [EntryEditor, useForm],
+  () => [Timeline, FlashList],
   () => [Gesture, GestureDetector],
   () => Swipeable,
-  () => DateTime,
+  () => [DateTime, en],
 ];
 
 /** Loads what the launch left out, so that no later tap has to wait for it. */
 export function usePreload(): void {
-  useEffect(() => runWhenIdle(LARGE_MODULES), []);
+  useEffect(() => runWhenIdle(LEFT_OUT), []);
 }

@@ -1,5 +1,5 @@
 import { I18n, useMakePlural as pluralsFrom, type Dict } from "i18n-js";
-import * as plurals from "make-plural";
+import { de, en, es, fr, ja } from "make-plural";
 
 import type { Language } from "./languages";
 import { stringsIn } from "./strings/by-language";
@@ -18,7 +18,7 @@ export function translatorFor(language: Language): Translate {
     language,
     pluralsFrom({
       // Spanish and French have a third form for millions, which no string here needs.
-      pluralizer: (count) => (plurals[language](count) === "one" ? "one" : "other"),
+      pluralizer: (count) => ({ en, es, de, fr, ja })[language](count) === "one" ? "one" : "other",
       includeZero: false,
     }),
   );

@@ -63,6 +63,6 @@ export function revise(
 /** The line that stands for a day on cards and widgets. */
 export function headline(fields: Fields): string {
   if (hasText(fields.summary)) return fields.summary;
-  const text = [fields.body, fields.reflection, ...textsOf(fields)].find(hasText) ?? "";
-  return excerpt(text.trim(), EXCERPT_LENGTH);
+  const text = [fields.body, fields.reflection, ...textsOf(fields)].find(hasText);
+  return text === undefined ? "" : excerpt(text.trim(), EXCERPT_LENGTH);
 }
