@@ -34,7 +34,7 @@ export function withOwnCollections(data: Data): Data {
   return { ...data, ...Object.fromEntries(COLLECTIONS.map((name) => [name, { ...data[name] }])) };
 }
 
-export function documentName(collection: (typeof COLLECTIONS)[number], key: string): string {
+function documentName(collection: (typeof COLLECTIONS)[number], key: string): string {
   return `${collection}/${key}`;
 }
 
