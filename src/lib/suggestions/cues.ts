@@ -20,10 +20,13 @@ export type Cue = {
 type Place = { clause: number; sentence: number };
 type Mention = Cue & Match & Place & { isDenied: boolean };
 
+/** A "not" that denies something unknown. It suggests nothing, but it may be all that says "bad day". */
+export const MISGIVING: Cue = { id: "sad", weight: WEIGHT.hint, share: 0, source: "" };
+
 const ASIDE = 0.5;
 // 😭 is also typed for joy, so a word outweighs an emoji.
 const EMOJI_SHARE = 0.8;
-const NEGATOR_REACH = 3;
+const NEGATOR_REACH = { distress: 1, trouble: 2, other: 3 };
 const EMOTICON = /:['-]?[()](?!\w)/g;
 
 /** What a text says, with its negations, its "but" and its emoji taken into account. */
@@ -47,7 +50,8 @@ export function readCues(text: string, language: Language): Cue[] {
     if (mention === sarcasm) return { ...mention, id: "angry", weight: WEIGHT.plain };
     return mention.isDenied ? opposite(mention) : mention;
   });
-  return [...cues, ...emojiCues(text)];
+  const all = [...cues, ...emojiCues(text)];
+  return hasLooseNot(matches, mentions) && !all.some(isCheer) ? [...all, MISGIVING] : all;
 }
 
 /** Marks the mentions that a "not" denies, and those that a "but" or an "although" sets aside. */
@@ -59,7 +63,10 @@ function applyGrammar(
   for (const { term, start, end } of matches) {
     if (term.role === "sticker" || term.role === "ignored" || term.role === "join") continue;
     const near = mentions.filter(({ clause }) => clause === placeOf(end).clause);
-    const next = near.find((one) => one.end > end && one.start - end <= reachInto(one) + 1);
+    // French puts its "not" around the verb: "je ne l'aime plus".
+    const next = near.find(
+      (one) => (one.end > end || one.start > start) && one.start - end <= reachInto(one) + 1,
+    );
     if (term.role === "negator") {
       // "Thrilled to work on Sunday. Not."
       const isAfterthought = tokens[start] === "not" && isAlone({ start, end }, tokens);
@@ -120,7 +127,8 @@ function placesIn(tokens: string[], matches: Match[]) {
 
 // "I never thought I'd be fired" denies nothing, and a wrong guess there is the costly one.
 function reachInto({ id, weight }: Mention): number {
-  return weight === WEIGHT.decisive && toneOf(id) < 0 ? 1 : NEGATOR_REACH;
+  if (toneOf(id) >= 0) return NEGATOR_REACH.other;
+  return weight === WEIGHT.decisive ? NEGATOR_REACH.distress : NEGATOR_REACH.trouble;
 }
 
 function negatesForward(matches: Match[], start: number): boolean {
@@ -140,6 +148,18 @@ function opposite(cue: Cue): Cue[] {
   if (toneOf(cue.id) <= 0) return [];
   const weight = cue.id === "happy" ? WEIGHT.plain : Math.min(cue.weight, WEIGHT.plain);
   return [{ ...cue, id: cue.id === "calm" ? "anxious" : "sad", weight }];
+}
+
+/** "My birthday, and she didn't even pop in". */
+function hasLooseNot(matches: Match[], mentions: Mention[]): boolean {
+  return (
+    matches.some(({ term, holdsNot }) => holdsNot && term.role.startsWith("negator")) &&
+    !mentions.some(({ isDenied, holdsNot }) => isDenied || holdsNot)
+  );
+}
+
+function isCheer({ id, weight }: Cue): boolean {
+  return toneOf(id) > 0 && weight > WEIGHT.hint;
 }
 
 /** The one glad word of a text that is otherwise bad news: "Brilliant. The train was cancelled". */

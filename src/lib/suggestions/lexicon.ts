@@ -1,6 +1,7 @@
 import { fold } from "../fold";
 import type { Language } from "../i18n/languages";
-import { endsClause, isJapanese, normalise } from "./tokens";
+import { endsClause } from "./tokens";
+import { toneOf } from "./tone";
 import { splitTerms, VOCABULARIES } from "./vocabulary";
 
 export const WEIGHT = { hint: 0.5, plain: 1, decisive: 2 };
@@ -11,6 +12,10 @@ export const STOP = "$";
 
 const SHORTEST_STEM = 4;
 const SHORTEST_PART = 3;
+// Shorter words turn up inside unrelated ones: "Preise" has no "Reise" in it.
+const COMPOUND_PART = /^[a-zß-ü]{6,}$/;
+const ACCENTED = /[ß-ž]/;
+const UMLAUT = /[äöü]/g;
 const HIRAGANA = /^[ぁ-ゖ]+$/;
 
 type Grammar = "ignored" | "negator" | "negatorAfter" | "contrast" | "concession" | "join";
@@ -55,23 +60,31 @@ export function* loadLexicon(language: Language): Generator<void, Lexicon> {
   const dictionary = new Set([...common].filter((word) => !HIRAGANA.test(word)));
   const lookalikes = new Set([...common, ...splitTerms(words.ignored)]);
 
-  // People leave out accents, but "the" must not be read as "thé".
-  function spellings(word: string): string[] {
-    const plain = isJapanese(word) ? word : fold(word);
-    const all = plain === word || lookalikes.has(plain) ? [word] : [word, plain];
+  // People leave out accents or type "ue" for "ü", but "the" must not be read as "thé".
+  function spellings(slot: string): string[] {
+    const all = slot.split("|");
+    for (const word of ACCENTED.test(slot) ? all.slice() : []) {
+      for (const plain of [fold(word), fold(word.replace(UMLAUT, "$&e"))]) {
+        if (!all.includes(plain) && !lookalikes.has(plain)) all.push(plain);
+      }
+    }
     for (const spelling of all) dictionary.add(spelling);
     return all;
+  }
+
+  // Only topics: "unzufrieden" and "erfolglos" mean the opposite of their parts.
+  function withCompounds(term: string, id: string): string {
+    if (!words.hasCompounds || toneOf(id) !== 0 || !COMPOUND_PART.test(term)) return term;
+    return `${term}|${term}*|*${term}`;
   }
 
   function add(
     list: string | undefined,
     meaning: { role: "sticker"; id: string } | { role: Grammar },
   ) {
-    for (const text of splitTerms(normalise(list ?? ""))) {
-      const slots = text
-        .replace(/^[!?]/, "")
-        .split(/[ '-]/)
-        .map((slot) => slot.split("|").flatMap(spellings));
+    for (const text of splitTerms(list)) {
+      const pattern = meaning.role === "sticker" ? withCompounds(text, meaning.id) : text;
+      const slots = pattern.replace(/^[!?]/, "").split(/[ '-]/).map(spellings);
       const weight =
         text[0] === "!" ? WEIGHT.decisive : text[0] === "?" ? WEIGHT.hint : WEIGHT.plain;
       const term = { slots, weight, ...meaning };

@@ -32,6 +32,10 @@ describe("what the words suggest", () => {
     ["es", "Un día muy happy", ["happy"]],
     ["de", "Ein verregneter Tag mit Fussball", ["rain", "sport"]],
     ["de", "Rückenschmerzen", ["ill"]],
+    ["de", "Analogkamera und Klavierstunde", ["photo", "music"]],
+    ["de", "Fruehstueck", ["breakfast"]],
+    ["en", "So tireddd", ["tired"]],
+    ["fr", "jai mal", ["ill"]],
     ["de", "It was a day of snow", ["snow"]],
     ["fr", "Du pain et un thé avec le chat", ["cat", "baking", "tea"]],
     ["ja", "今日雨だったけど穏やかな一日", ["calm", "rain"]],
@@ -77,7 +81,12 @@ describe("tact", () => {
     ["de", "Mir geht es nicht gut", "sad"],
     ["de", "Lost the baby", "grief"],
     ["es", "No estoy nada contenta", "sad"],
+    ["de", "Unzufrieden", "sad"],
+    ["es", "Todos felices menos yo", "lonely"],
     ["fr", "Je ne suis pas heureux", "sad"],
+    ["fr", "Je ne l'aime plus", "sad"],
+    ["en", "Smiled at the party and sobbed in the taxi", "sad"],
+    ["ja", "誰も来なかった", "lonely"],
     ["fr", "Ma fête est gâchée, mon chat est mort", "grief"],
     ["ja", "誕生日なのに嬉しくない", "sad"],
     ["ja", "猫が亡くなった", "grief"],
@@ -98,6 +107,7 @@ describe("tact", () => {
     ["en", "My phone died at the beach", "beach"],
     ["es", "Me muero de risa", "happy"],
     ["de", "Ich bin nicht traurig", "calm"],
+    ["es", "Nunca me había divertido tanto", "happy"],
     ["fr", "Mort de rire", "happy"],
     ["ja", "楽しくてたまらない", "happy"],
   ])("in %s, %p puts %s first and nothing gloomy in the row", (language, line, first) => {
@@ -132,6 +142,20 @@ describe("tact", () => {
 
   test("one small mishap does not take the party away", () => {
     expect(offers("Missed the bus to the party").suggested[0]).toBe("party");
+  });
+
+  test("when cheer and gloom are close, what the day was about comes first", () => {
+    expect(offers("Happy and a little sad after the concert").suggested[0]).toBe("music");
+  });
+
+  test('a "not" that denies something unknown keeps cheer out, in the line only', () => {
+    const row = offers("My birthday, and she didn't even pop in");
+    expect(cheerIn(row)).toEqual([]);
+    expect(row.suggested).toEqual([]);
+    expect(row.padding).toContain("sad");
+
+    const cues = [...readLine("Birthday", "en"), ...readBody("She didn't pop in", "en")];
+    expect(offersFor(cues, [], STARTERS).suggested).toEqual(["birthday"]);
   });
 
   test("words that say nothing clear are padded without cheer, and glad ones with it", () => {

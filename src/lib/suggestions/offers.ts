@@ -1,6 +1,6 @@
 import type { Language } from "../i18n/languages";
 import { emojiOf } from "../stickers/emoji";
-import { readCues, type Cue } from "./cues";
+import { MISGIVING, readCues, type Cue } from "./cues";
 import { kindOfDay, type DayKind } from "./day-kind";
 import { stickerMeantBy } from "./emoji-meaning";
 import type { Habit } from "./habits";
@@ -55,7 +55,10 @@ export function readLine(line: string, language: Language): Cue[] {
 }
 
 export function readBody(body: string, language: Language): Cue[] {
-  return readLine(body, language).map((cue) => ({ ...cue, share: cue.share * BODY_SHARE }));
+  // Most long texts have a "not" somewhere.
+  return readLine(body, language)
+    .filter((cue) => cue !== MISGIVING)
+    .map((cue) => ({ ...cue, share: cue.share * BODY_SHARE }));
 }
 
 /** A low mood suggests nothing by itself, but it keeps cheer out of the padding. */

@@ -1,6 +1,6 @@
 import { emojiOf } from "../stickers/emoji";
 import type { Cue } from "./cues";
-import { isDark, type DayKind } from "./day-kind";
+import { isDark, isInDoubt, type DayKind } from "./day-kind";
 import type { Habit } from "./habits";
 import { WEIGHT } from "./lexicon";
 import {
@@ -21,6 +21,7 @@ const RELATED = 0.5;
 const MOST_SUPPORT = 3;
 const EMPHASIS = { mourning: 10, gloom: 1.15, lesserGloom: 0.85 };
 const LEAST_SCORE = 0.4;
+const BACKDROP = 0.8;
 
 /** The stickers that a day's cues call for, the best first, with nothing tactless among them. */
 export function suggest(cues: Cue[], habits: Habit[], kind: DayKind): string[] {
@@ -42,7 +43,12 @@ export function suggest(cues: Cue[], habits: Habit[], kind: DayKind): string[] {
   // The gentle sticker comes before a habit, and on the worst days before everything.
   const leaders = kind === "bad" ? ranked.slice(0, 1) : isDark(kind) ? ranked : [];
   const gentle = leaders.filter(isTrouble).slice(0, 1);
-  const [first, ...rest] = [...new Set([...gentle, ...habits.map(({ id }) => id), ...ranked])]
+  // A wrong feeling would be tactless, and what the day was about cannot be.
+  const topics = ranked.filter((id) => isTopic(id) && isFitting(id, kind));
+  const safe = kind !== "loss" && isInDoubt(cues) ? topics.slice(0, 1) : [];
+  const learned = habits.map(({ id }) => id);
+  const order = gentle.length > 0 ? [safe, gentle, learned, ranked] : [learned, safe, ranked];
+  const [first, ...rest] = [...new Set(order.flat())]
     .map((id) => [...(isFitting(id, kind) ? [id] : []), ...emojiFor(id, cues, kind)])
     .filter((group) => group.length > 0);
   // A typed emoji lies beside its drawing, and early enough to be seen in a short row.
@@ -79,6 +85,11 @@ function emphasisOf(id: string, kind: DayKind): number {
   if (MOURNING.includes(id)) return kind === "loss" ? EMPHASIS.mourning : 0;
   if (isDark(kind)) return isTrouble(id) ? EMPHASIS.gloom : 1;
   return GLOOMY.includes(id) ? EMPHASIS.lesserGloom : 1;
+}
+
+// Not the taxi that one cried in.
+function isTopic(id: string): boolean {
+  return toneOf(id) === 0 && !CHEERFUL.includes(id) && prominenceOf(id) > BACKDROP;
 }
 
 function isFitting(id: string, kind: DayKind): boolean {

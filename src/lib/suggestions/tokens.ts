@@ -6,6 +6,8 @@ const TOKEN = new RegExp(
 );
 const NOT =
   /\b(do|does|did|is|was|are|were|has|have|had|could|would|can?|wo|ai)(?: ?not|n['’]?t)\b/g;
+const DRAWN_OUT = /([a-z])\1{2,}\b/g;
+const ELIDED = /\b(j(?=(?:ai|avais|etais|étais|adore|aime)\b)|c(?=(?:est|etait|était)\b))/g;
 const SENTENCE_END = /^[.!?。\n]$/;
 const CLAUSE_END = /^[.!?。\n,;:、()—–]$/;
 const KANJI = /^[々\u4e00-\u9fff]+$/;
@@ -13,11 +15,16 @@ const KATAKANA = /^[ァ-ヺー]+$/;
 const LONGEST_LOOSE_KATAKANA = 3;
 const LONGEST_WORD = 12;
 
-/** Lower case, with one spelling for "did not", "didn't" and "didnt". Accents stay: "té" is not "te". */
-export function normalise(text: string): string {
+/**
+ * Lower case, with one spelling for "did not", "didn't" and "didnt", for "j'ai" and "jai", and for
+ * "happy" and "happyyy". Accents stay: "té" is not "te".
+ */
+function normalise(text: string): string {
   return text
     .normalize("NFKC")
     .toLowerCase()
+    .replace(DRAWN_OUT, "$1")
+    .replace(ELIDED, "$1'")
     .replace(NOT, (_, verb: string) => `${verb === "can" ? "ca" : verb}nt`);
 }
 
@@ -28,7 +35,7 @@ export function tokenise(text: string, dictionary: ReadonlySet<string>): string[
   );
 }
 
-export function isJapanese(token: string): boolean {
+function isJapanese(token: string): boolean {
   return token >= "々";
 }
 

@@ -4,7 +4,7 @@ import type { StickerId } from "@/lib/stickers/catalogue";
  * One language's words. Each list is a string of terms, parted by commas. In a term, `a|b` is
  * either word, `stem*` and `*ending` are parts of a word, `~` skips up to three words, `#` is a
  * number, `$` is the end of a clause, and `@dear` or `@not` is any word of that list. A Japanese
- * term has a space between its words.
+ * term has a space between its words. Terms are in lower case, and "didn't" is written `didnt`.
  */
 export type Vocabulary = {
   /** What suggests each sticker. `!` marks a term that decides the day, and `?` a mere hint. */
@@ -29,6 +29,8 @@ export type Vocabulary = {
   joins: string;
   /** Inflections of words of four letters or more. `ies>y` reads "babies" as "baby". */
   endings: string;
+  /** Whether words join without a space, so that a topic can be the first or last part of one. */
+  hasCompounds?: boolean;
   /** Everyday words. They are never learned, and never read as a form of another word. */
   common: string;
 };
