@@ -1,7 +1,7 @@
 import { faker } from "@faker-js/faker/locale/en";
 import type { Page } from "@playwright/test";
 
-import { STEPS } from "@/lib/records/entry";
+import { STEPS } from "@/lib/records/fields";
 import type { Settings } from "@/lib/records/settings";
 
 import { PHONE } from "./browser";

@@ -1,7 +1,8 @@
 import { faker } from "@faker-js/faker/locale/en";
 
 import { addDays, type Day } from "@/lib/dates";
-import { BLANK, revise, STEPS, type Entry, type Fields } from "@/lib/records/entry";
+import { revise, type Entry } from "@/lib/records/entry";
+import { BLANK, STEPS, type Fields } from "@/lib/records/fields";
 
 import { LINES } from "./lines";
 

@@ -4,7 +4,7 @@ import { groupByMonth } from "@/lib/records/months";
 import { defaultSettings } from "@/lib/records/settings";
 import { groupByPage } from "@/lib/records/task-pages";
 import { badgeSvg, stickerSvg } from "@/lib/stickers/art";
-import { emptyData } from "@/lib/store/documents";
+import { emptyData } from "@/lib/store/data";
 import { PALETTES } from "@/lib/theme";
 import { buildSnapshot } from "@/lib/widgets/build";
 import { WIDGET_KINDS } from "@/lib/widgets/kinds";

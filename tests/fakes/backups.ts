@@ -2,9 +2,10 @@ import * as fc from "fast-check";
 
 import { backupOf, type Backup } from "@/lib/backup/format";
 import { addDays, stampOf } from "@/lib/dates";
-import { BLANK, revise, STEPS } from "@/lib/records/entry";
+import { revise } from "@/lib/records/entry";
+import { BLANK, STEPS } from "@/lib/records/fields";
 import { defaultSettings } from "@/lib/records/settings";
-import { emptyData } from "@/lib/store/documents";
+import { emptyData } from "@/lib/store/data";
 
 import { storedValues, type Content } from "../../scripts/samples/stored";
 import { taskOf } from "../../scripts/samples/tasks";

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import type { Day } from "@/lib/dates";
 import { useI18n } from "@/lib/live/i18n";
-import { textsOf, type Fields } from "@/lib/records/entry";
+import { textsOf, type Fields } from "@/lib/records/fields";
 import { UNSPACED, withoutPiledMarks } from "@/lib/text";
 
 import type { Results } from "../diary/open-entry";

@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { spokenStep, stepWord } from "@/lib/diary/labels";
 import { useI18n } from "@/lib/live/i18n";
-import { SCALES, type Fields } from "@/lib/records/entry";
+import { SCALES, type Fields } from "@/lib/records/fields";
 
 import { StepDots } from "../diary/scale-dots";
 import { MoodFace } from "../mood/mood-face";

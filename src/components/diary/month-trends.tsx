@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 import type { Month } from "@/lib/dates";
 import { trendOf } from "@/lib/diary/trend";
 import { useI18n } from "@/lib/live/i18n";
-import { SCALES, type Entry } from "@/lib/records/entry";
+import type { Entry } from "@/lib/records/entry";
+import { SCALES } from "@/lib/records/fields";
 import { GUTTER } from "@/lib/theme";
 
 import { Card } from "../ui/card";

@@ -4,7 +4,7 @@ import Svg, { Path } from "react-native-svg";
 import { daysOf, type Month } from "@/lib/dates";
 import type { Trend } from "@/lib/diary/trend";
 import { useTheme } from "@/lib/live/theme";
-import { STEPS } from "@/lib/records/entry";
+import { STEPS } from "@/lib/records/fields";
 import { MOOD_COLOURS, OUTLINE } from "@/lib/theme";
 
 import { MoodFace } from "../mood/mood-face";

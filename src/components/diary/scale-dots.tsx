@@ -4,7 +4,7 @@ import Svg from "react-native-svg";
 import { spokenStep } from "@/lib/diary/labels";
 import { useI18n } from "@/lib/live/i18n";
 import { useTheme } from "@/lib/live/theme";
-import { STEPS, type Fields, type Step } from "@/lib/records/entry";
+import { STEPS, type Fields, type Step } from "@/lib/records/fields";
 
 import { MoodFace } from "../mood/mood-face";
 import { Text } from "../ui/text";

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { spokenAverageMood, spokenCount } from "@/lib/diary/spoken";
 import { averageMoods, countStickers } from "@/lib/diary/sticker-counts";
 import { useI18n } from "@/lib/live/i18n";
-import { STEPS } from "@/lib/records/entry";
+import { STEPS } from "@/lib/records/fields";
 import { allEntries, type Months } from "@/lib/records/months";
 import { stickerName } from "@/lib/stickers/label";
 

@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { useData } from "@/lib/live/hooks";
 import { store } from "@/lib/live/services";
-import type { Data } from "@/lib/store/documents";
+import type { Data } from "@/lib/store/data";
 
 /** The data as it was when this screen was last in front, so writing elsewhere costs it nothing. */
 export function useDataInView<Part extends object>(select: (data: Data) => Part): Part {

@@ -5,7 +5,7 @@ import Svg, { Circle } from "react-native-svg";
 import { spokenStep, stepWord } from "@/lib/diary/labels";
 import { useI18n } from "@/lib/live/i18n";
 import { useTheme } from "@/lib/live/theme";
-import { STEPS, type Fields, type Scale } from "@/lib/records/entry";
+import { STEPS, type Fields, type Scale } from "@/lib/records/fields";
 import { RADIUS, TOUCH } from "@/lib/theme";
 
 import { MoodRow } from "../mood/mood-row";

@@ -1,7 +1,7 @@
 import Svg, { G, Path } from "react-native-svg";
 
 import { faceLayers } from "@/lib/diary/mood-faces";
-import type { Step } from "@/lib/records/entry";
+import type { Step } from "@/lib/records/fields";
 import { withDieCut } from "@/lib/stickers/layers";
 
 const EDGE = "M32 2a30 30 0 1 0 0 60a30 30 0 1 0 0-60z";

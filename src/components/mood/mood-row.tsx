@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { spokenStep, stepWord } from "@/lib/diary/labels";
 import { useI18n } from "@/lib/live/i18n";
-import { STEPS, type Step } from "@/lib/records/entry";
+import { STEPS, type Step } from "@/lib/records/fields";
 import { RADIUS, TOUCH } from "@/lib/theme";
 
 import { pick, themedStyles } from "../ui/styles";

@@ -1,7 +1,7 @@
 import { useId } from "react";
 import { Defs, G, Use } from "react-native-svg";
 
-import { STEPS, type Step } from "@/lib/records/entry";
+import { STEPS, type Step } from "@/lib/records/fields";
 import { STICKER_BOX } from "@/lib/stickers/layers";
 
 import { FacePaths } from "./mood-face";

@@ -1,5 +1,5 @@
 import { DAY_MS, stampOf, type Stamp } from "../dates";
-import type { Data } from "../store/documents";
+import type { Data } from "../store/data";
 
 const DUE_AFTER_MS = 30 * DAY_MS;
 const DISMISSED_FOR_MS = 7 * DAY_MS;

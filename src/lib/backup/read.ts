@@ -2,7 +2,8 @@ import * as v from "valibot";
 
 import type { Stamp } from "../dates";
 import { DraftSchema } from "../records/draft";
-import { EntrySchema, isBlank } from "../records/entry";
+import { EntrySchema } from "../records/entry";
+import { isBlank } from "../records/fields";
 import { migrate } from "../records/migrations";
 import { canonicalStamp, DaySchema, StampSchema } from "../records/schema";
 import {

@@ -1,5 +1,5 @@
 import type { Translate } from "../i18n/translate";
-import { SCALES, type Fields, type Scale, type Step } from "../records/entry";
+import { SCALES, type Fields, type Scale, type Step } from "../records/fields";
 
 /** "Mood 4 of 5". */
 export function spokenStep(t: Translate, scale: Scale, step: Step): string {

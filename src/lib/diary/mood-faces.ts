@@ -1,4 +1,4 @@
-import type { Step } from "../records/entry";
+import type { Step } from "../records/fields";
 import { MOOD_COLOURS, OUTLINE } from "../theme";
 
 type Layer = { d: string; fill: string; stroke: string; strokeWidth: number };

@@ -1,5 +1,6 @@
 import { dayOfMonth } from "../dates";
-import type { Entry, Scale, Step } from "../records/entry";
+import type { Entry } from "../records/entry";
+import type { Scale, Step } from "../records/fields";
 
 type Reading = { day: number; step: Step };
 

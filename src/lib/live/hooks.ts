@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from "react";
 
 import type { Readable } from "../cell";
-import type { Data } from "../store/documents";
+import type { Data } from "../store/data";
 import { store } from "./services";
 
 /** `select` must return something already held, or a primitive: derive the rest outside it. */

@@ -16,8 +16,6 @@ import {
 } from "./fields";
 import { canonicalStamp, DaySchema, IdSchema, StampSchema } from "./schema";
 
-export * from "./fields";
-
 const EXCERPT_LENGTH = 120;
 
 export const EntrySchema = v.pipe(

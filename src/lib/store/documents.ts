@@ -19,8 +19,6 @@ import type { Changes } from "../storage/disk";
 import { fromParts } from "../storage/parts";
 import { changedKeys, type Data } from "./data";
 
-export { emptyData, type Data } from "./data";
-
 export type Section = keyof Data;
 
 // A collection has one document for each of its keys, such as `entries/2027-01`.

@@ -11,7 +11,7 @@ import { LANGUAGES } from "../i18n/languages";
 import { groupByMonth } from "../records/months";
 import { defaultSettings } from "../records/settings";
 import { groupByPage } from "../records/task-pages";
-import { emptyData } from "../store/documents";
+import { emptyData } from "../store/data";
 import { buildSnapshot } from "./build";
 import { frameAt, SnapshotSchema } from "./snapshot";
 
