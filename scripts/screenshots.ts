@@ -5,7 +5,7 @@ import { STEPS } from "@/lib/records/fields";
 import type { Settings } from "@/lib/records/settings";
 
 import { PHONE } from "./browser";
-import { button, field, ORIGIN, seed, withPreview } from "./preview";
+import { button, ORIGIN, seed, withPreview } from "./preview";
 import { entryOf, sampleEntries } from "./samples/entries";
 import { taskOf } from "./samples/tasks";
 
@@ -24,7 +24,14 @@ const entries = sampleEntries({ days: 392, kind: "lines", seed: 11 })
     }),
   )
   .concat(
-    entryOf("2027-01-27", { summary: "Rainy but calm", stickerId: "rain", mood: 4, energy: 2 }),
+    entryOf("2027-01-27", {
+      summary: "Rainy but calm",
+      body: BODY,
+      gratitude: ["Dry socks", "Leek soup"],
+      stickerId: "rain",
+      mood: 4,
+      energy: 2,
+    }),
   );
 const tasks = [taskOf({ dueDate: "2027-01-27", time: "16:00" })];
 
@@ -33,11 +40,8 @@ const SHOTS: Record<
   { path: string; theme?: Settings["theme"]; prepare?: (page: Page) => Promise<void> }
 > = {
   today: { path: "/" },
-  editor: {
-    path: "/entry/2027-01-27",
-    theme: "sepia",
-    prepare: (page) => field(page, "Body").fill(BODY),
-  },
+  day: { path: "/day/2027-01-27" },
+  editor: { path: "/entry/2027-01-27", theme: "sepia" },
   picker: { path: "/", prepare: (page) => button(page, "All").click() },
   month: { path: "/diary", prepare: openMonth },
   year: {
