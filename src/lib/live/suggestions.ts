@@ -3,13 +3,16 @@ import { useEffect } from "react";
 import { createCell } from "../cell";
 import type { Language } from "../i18n/languages";
 import { runInSlices } from "../search/slices";
-import { loadHabits } from "../suggestions/habits";
+import { habitsBefore, loadHabits } from "../suggestions/habits";
 import { loadLexicon } from "../suggestions/lexicon";
+import { offersFor, readBody, readLine } from "../suggestions/offers";
 import { useCell } from "./hooks";
+import { now } from "./now";
 import { store } from "./services";
 
 // Late enough to leave the launch alone, and early enough to be done before most first words.
 const UNHURRIED_MS = 1000;
+const SAMPLE = "Not a sunny day, but a good walk with Pip.";
 
 const loaded = createCell<Language | undefined>(undefined);
 
@@ -41,4 +44,8 @@ function* steps(language: Language): Generator<void> {
   yield* loadLexicon(language);
   yield* loadLexicon("en");
   yield* loadHabits(store.get().data.entries);
+  // The first reading loads the modules and compiles the patterns, which the first key would wait for.
+  const cues = [...readLine(SAMPLE, language), ...readBody(SAMPLE, language)];
+  yield;
+  offersFor(cues, habitsBefore(now.get().date, store.get().data.entries, language)(SAMPLE, ""), []);
 }

@@ -17,6 +17,7 @@ const COMPOUND_PART = /^[a-zß-ü]{6,}$/;
 const ACCENTED = /[ß-ž]/;
 const UMLAUT = /[äöü]/g;
 const HIRAGANA = /^[ぁ-ゖ]+$/;
+const BETWEEN_SLOTS = /[ '-]/;
 
 type Grammar = "ignored" | "negator" | "negatorAfter" | "contrast" | "concession" | "join";
 
@@ -59,16 +60,22 @@ export function* loadLexicon(language: Language): Generator<void, Lexicon> {
   const terms = new Map<string, Term[]>();
   const dictionary = new Set([...common].filter((word) => !HIRAGANA.test(word)));
   const lookalikes = new Set([...common, ...splitTerms(words.ignored)]);
+  const spelt = new Map<string, string[]>();
 
   // People leave out accents or type "ue" for "ü", but "the" must not be read as "thé".
   function spellings(slot: string): string[] {
+    const seen = spelt.get(slot);
+    if (seen) return seen;
     const all = slot.split("|");
-    for (const word of ACCENTED.test(slot) ? all.slice() : []) {
-      for (const plain of [fold(word), fold(word.replace(UMLAUT, "$&e"))]) {
-        if (!all.includes(plain) && !lookalikes.has(plain)) all.push(plain);
+    if (ACCENTED.test(slot)) {
+      for (const word of all.slice()) {
+        for (const plain of [fold(word), fold(word.replace(UMLAUT, "$&e"))]) {
+          if (!all.includes(plain) && !lookalikes.has(plain)) all.push(plain);
+        }
       }
     }
-    for (const spelling of all) dictionary.add(spelling);
+    all.forEach((spelling) => dictionary.add(spelling));
+    spelt.set(slot, all);
     return all;
   }
 
@@ -82,18 +89,22 @@ export function* loadLexicon(language: Language): Generator<void, Lexicon> {
     list: string | undefined,
     meaning: { role: "sticker"; id: string } | { role: Grammar },
   ) {
-    for (const text of splitTerms(list)) {
+    splitTerms(list).forEach((text) => {
       const pattern = meaning.role === "sticker" ? withCompounds(text, meaning.id) : text;
-      const slots = pattern.replace(/^[!?]/, "").split(/[ '-]/).map(spellings);
       const weight =
         text[0] === "!" ? WEIGHT.decisive : text[0] === "?" ? WEIGHT.hint : WEIGHT.plain;
-      const term = { slots, weight, ...meaning };
-      for (const key of slots[0] ?? []) {
+      const unmarked = weight === WEIGHT.plain ? pattern : pattern.slice(1);
+      const slots = unmarked.split(BETWEEN_SLOTS).map(spellings);
+      const term: Term =
+        meaning.role === "sticker"
+          ? { slots, weight, role: meaning.role, id: meaning.id }
+          : { slots, weight, role: meaning.role };
+      slots[0]?.forEach((key) => {
         const others = terms.get(key);
         if (others) others.push(term);
         else terms.set(key, [term]);
-      }
-    }
+      });
+    });
   }
 
   for (const [id, list] of Object.entries(words.stickers)) {
