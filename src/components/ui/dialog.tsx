@@ -20,7 +20,9 @@ type Question<Value> = {
   cancel?: string;
 };
 
-const shown = createCell<(Question<() => void> & { onCancel: () => void }) | undefined>(undefined);
+type OpenQuestion = Question<() => void> & { onCancel: () => void };
+
+const shown = createCell<OpenQuestion | undefined>(undefined);
 
 /** Resolves with the chosen value, or with `undefined` if the user backs out. */
 export function ask<const Value>(question: Question<Value>): Promise<Value | undefined> {
@@ -49,14 +51,17 @@ export async function confirm(question: {
 }
 
 export function DialogHost() {
+  const question = useCell(shown, (value) => value);
+  return question && <Dialog key={question.title} question={question} />;
+}
+
+function Dialog({ question }: { question: OpenQuestion }) {
   const { t } = useI18n();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const question = useCell(shown, (value) => value);
-  if (!question) return null;
 
   return (
-    <Layer key={question.title} label={question.title} onClose={question.onCancel}>
+    <Layer label={question.title} onClose={question.onCancel}>
       <View
         pointerEvents="box-none"
         style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}
