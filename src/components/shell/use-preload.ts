@@ -3,18 +3,25 @@ import { randomUUID } from "expo-crypto";
 import { impactAsync } from "expo-haptics";
 import { DateTime } from "luxon";
 import { en } from "make-plural";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { Modal } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
-import Animated, { useAnimatedStyle, withSpring, withTiming } from "react-native-reanimated";
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  withSequence,
+  withSpring,
+  withTiming,
+} from "react-native-reanimated";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 import { runWhenIdle } from "@/lib/live/idle";
 
 import { Timeline } from "../diary/timeline";
 import { EntryEditor } from "../entry/entry-editor";
+import { Landing } from "../stickers/landing";
 import { StickerPicker } from "../stickers/sticker-picker";
 
 // A module runs when it is first used (see babel.config.js), so naming an export is what loads it.
@@ -23,7 +30,8 @@ const LEFT_OUT = [
   () => [randomUUID, impactAsync],
   () => splitGraphemes,
   () => Animated,
-  () => [Animated.View, useAnimatedStyle, withSpring, withTiming],
+  () => [Animated.View, useAnimatedStyle, useReducedMotion],
+  () => [Landing, withSequence, withSpring, withTiming],
   () => [StickerPicker, Modal],
   () => [EntryEditor, useForm],
   () => [Timeline, FlashList],
@@ -32,7 +40,9 @@ const LEFT_OUT = [
   () => [DateTime, en],
 ];
 
-/** Loads what the launch left out, so that no later tap has to wait for it. */
-export function usePreload(): void {
-  useEffect(() => runWhenIdle(LEFT_OUT), []);
+/** Loads what the launch left out, so that no later tap has to wait for it. True once done. */
+export function usePreload(): boolean {
+  const [isDone, setDone] = useState(false);
+  useEffect(() => runWhenIdle([...LEFT_OUT, () => setDone(true)]), []);
+  return isDone;
 }
