@@ -21,6 +21,7 @@ export function LineField({ date, line, isNew, onType, onSubmit }: Props) {
   // A space before the next word is no change to the draft, but it must stay in the field.
   const [typed, setTyped] = useState(line);
   const isCurrent =
+    typed === line ||
     tidyFields({ summary: typed }).summary === tidyFields({ summary: line }).summary;
 
   useEffect(() => {

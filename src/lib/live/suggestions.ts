@@ -22,9 +22,9 @@ const loaded = createCell<Language | undefined>(undefined);
  */
 export function useCanRead(language: Language, hasText: boolean): boolean {
   useEffect(() => {
-    if (hasText) return load(language);
+    if (hasText) return load(language, words(language));
     let stop: (() => void) | undefined;
-    const timer = setTimeout(() => (stop = load(language)), UNHURRIED_MS);
+    const timer = setTimeout(() => (stop = load(language, rehearsal(language))), UNHURRIED_MS);
     return () => {
       clearTimeout(timer);
       stop?.();
@@ -33,18 +33,22 @@ export function useCanRead(language: Language, hasText: boolean): boolean {
   return useCell(loaded, (ready) => hasText && ready === language);
 }
 
-function load(language: Language): (() => void) | undefined {
+function load(language: Language, steps: Iterator<void>): (() => void) | undefined {
   if (loaded.get() === language) return undefined;
-  return runInSlices(steps(language), (isDone) => {
+  return runInSlices(steps, (isDone) => {
     if (isDone) loaded.set(language);
   });
 }
 
-function* steps(language: Language): Generator<void> {
+function* words(language: Language): Generator<void> {
   yield* loadLexicon(language);
   yield* loadLexicon("en");
   yield* loadHabits(store.get().data.entries);
-  // The first reading loads the modules and compiles the patterns, which the first key would wait for.
+}
+
+/** A first reading loads modules and compiles patterns, which the first key would else wait for. */
+function* rehearsal(language: Language): Generator<void> {
+  yield* words(language);
   const cues = [...readLine(SAMPLE, language), ...readBody(SAMPLE, language)];
   yield;
   offersFor(cues, habitsBefore(now.get().date, store.get().data.entries, language)(SAMPLE, ""), []);

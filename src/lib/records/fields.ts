@@ -165,6 +165,7 @@ function choice<Value>(schema: v.GenericSchema<Value>): Rule<Value> {
 }
 
 function tidyLine(text: string): string {
+  if (!LINE_BREAK.test(text)) return text.trim();
   return text
     .split(LINE_BREAK)
     .map((part) => part.trim())

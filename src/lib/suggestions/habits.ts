@@ -37,14 +37,16 @@ export function* loadHabits(months: Months): Generator<void> {
 export function habitsBefore(date: Day, months: Months, language: Language) {
   const known = new Map<string, Habit[]>();
   let uses: Map<string, number> | undefined;
+  let all: MonthIndex[] | undefined;
 
   function earlier(pick: (index: MonthIndex) => StickerDay[] | undefined): Map<string, number> {
     const counts = new Map<string, number>();
-    for (const entries of Object.values(months)) {
-      for (const day of pick(indexOf(entries)) ?? []) {
+    all ??= Object.values(months).map(indexOf);
+    all.forEach((index) =>
+      pick(index)?.forEach((day) => {
         if (day.date < date) counts.set(day.id, (counts.get(day.id) ?? 0) + 1);
-      }
-    }
+      }),
+    );
     return counts;
   }
 
@@ -62,7 +64,7 @@ export function habitsBefore(date: Day, months: Months, language: Language) {
   }
 
   return (line: string, body: string): Habit[] =>
-    wordsOf(line, body)
+    [...new Set(wordsOf(line, body))]
       .flatMap((word) => {
         const habits = known.get(word) ?? habitOf(word);
         known.set(word, habits);
@@ -93,11 +95,11 @@ function indexOf(entries: readonly Entry[]): MonthIndex {
     if (!id || !isSticker(id)) continue;
     const day = { date, id };
     index.days.push(day);
-    for (const word of wordsOf(summary, body)) {
+    wordsOf(summary, body).forEach((word) => {
       const days = index.daysWith.get(word);
-      if (days) days.push(day);
-      else index.daysWith.set(word, [day]);
-    }
+      if (!days) index.daysWith.set(word, [day]);
+      else if (days.at(-1) !== day) days.push(day);
+    });
   }
   indexes.set(entries, index);
   return index;
@@ -105,7 +107,7 @@ function indexOf(entries: readonly Entry[]): MonthIndex {
 
 function wordsOf(line: string, body: string): string[] {
   const text = `${line}\n${body.slice(0, BODY_OPENING)}`;
-  return [...new Set(text.normalize("NFKC").toLowerCase().match(WORD))];
+  return text.normalize("NFKC").toLowerCase().match(WORD) ?? [];
 }
 
 function sum(counts: Map<string, number>): number {
