@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import type { Day } from "@/lib/dates";
 import { useI18n } from "@/lib/live/i18n";
-import { hasText, SCALES, textsOf } from "@/lib/records/fields";
+import { hasWords, SCALES } from "@/lib/records/fields";
 import { BODY_LIMIT, NOTE_LIMIT } from "@/lib/text";
 
 import { Card } from "../ui/card";
@@ -21,7 +21,7 @@ type Props = { date: Day; caret?: Caret; onType: () => void };
 export function EntryForm({ date, caret, onType }: Props) {
   const { t } = useI18n();
   const { form, opening } = useDraftForm(date, caret, onType);
-  const isWritten = textsOf(opening).some(hasText);
+  const isWritten = hasWords(opening);
   const continuesBody = isWritten && caret !== undefined;
   const end = opening.body.length;
   // Held only until the field has it, so that the caret is then the writer's own.

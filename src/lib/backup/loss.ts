@@ -1,5 +1,6 @@
 import type { Day } from "../dates";
 import type { Entry } from "../records/entry";
+import { hasWords } from "../records/fields";
 import { groupByMonth } from "../records/months";
 import type { Task } from "../records/task";
 import { groupByPage } from "../records/task-pages";
@@ -9,7 +10,7 @@ import { draftId } from "../store/removed-ids";
 import { idsOf } from "./copy-file";
 import { mergeDrafts, withChoicesOf } from "./merge";
 import { leftOut } from "./plan";
-import { byDate, byId, hasWords, recordsOf, type Records } from "./records";
+import { byDate, byId, recordsOf, type Records } from "./records";
 
 /** Those of a copy's ids that storage lacks. */
 export function missingIds(ids: readonly string[], data: Data): string[] {

@@ -1,9 +1,17 @@
 import { nextStamp, type Day, type Stamp } from "../dates";
-import { draftWhere, layerDrafts, type Draft } from "../records/draft";
+import { draftWhere, layerDrafts, unsavedPart, type Draft } from "../records/draft";
 import type { Entry } from "../records/entry";
-import { changedFields, fieldsOf, hasFields, isBlank, kindOf, pickFields } from "../records/fields";
+import {
+  changedFields,
+  fieldsOf,
+  hasFields,
+  hasWords,
+  isBlank,
+  kindOf,
+  pickFields,
+} from "../records/fields";
 import type { Task } from "../records/task";
-import { byDate, byId, hasWords, unsavedPart, type Records } from "./records";
+import { byDate, byId, type Records } from "./records";
 
 /** The newer of each record, and the local one on a tie. What stays is the same object. */
 export function mergeRecords(local: Records, file: Records): Records {

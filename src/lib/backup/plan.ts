@@ -1,10 +1,10 @@
 import type { Day } from "../dates";
-import { textsOf, type Fields } from "../records/fields";
+import { hasWords, textsOf, type Fields } from "../records/fields";
 import { textsOfDay, type Version } from "../records/version";
 import { losesWords } from "../records/words";
 import type { Data } from "../store/data";
 import { mergeRecords } from "./merge";
-import { byDate, byId, hasWords, recordsOf, withDistinctIds, type Records } from "./records";
+import { byDate, byId, recordsOf, withDistinctIds, type Records } from "./records";
 import { replaceRecords } from "./replace";
 
 export type Mode = "merge" | "replace";

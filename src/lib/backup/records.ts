@@ -1,7 +1,6 @@
 import type { Day } from "../dates";
-import { draftWhere, unsavedFields, type Draft } from "../records/draft";
+import { unsavedPart, type Draft } from "../records/draft";
 import type { Entry } from "../records/entry";
-import { hasText, textsOf, type Fields } from "../records/fields";
 import { allEntries, entryOn, groupByMonth } from "../records/months";
 import type { Task } from "../records/task";
 import { allTasks, groupByPage } from "../records/task-pages";
@@ -34,15 +33,6 @@ export function putRecords(next: Data, saved: Data, { entries, drafts, tasks }: 
 
 export function isEmpty({ entries, drafts, tasks }: Records): boolean {
   return entries.length + Object.keys(drafts).length + tasks.length === 0;
-}
-
-export function unsavedPart(entry: Entry | undefined, draft: Draft | undefined): Draft | undefined {
-  const unsaved = unsavedFields(entry, draft);
-  return draftWhere(draft, (name) => name in unsaved);
-}
-
-export function hasWords(fields: Partial<Fields>): boolean {
-  return textsOf(fields).some(hasText);
 }
 
 export function byDate(entries: readonly Entry[]): Map<Day, Entry> {

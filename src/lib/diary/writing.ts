@@ -1,5 +1,5 @@
 import type { Day } from "../dates";
-import { hasText, isWithinLimits, pickFields, type Fields } from "../records/fields";
+import { fieldsOf, hasText, isWithinLimits, pickFields, type Fields } from "../records/fields";
 import { entryOn } from "../records/months";
 import type { Result } from "../result";
 import type { Services } from "../store/store";
@@ -36,7 +36,7 @@ export function createWriting({ store, clock }: Services, diary: Diary, drafts: 
     const { date, before, after } = change;
     const isGone = !after.entry && !entryOn(store.get().data.entries, date);
     if (isGone) return diary.undo(change);
-    const earlier = { stickerId: null, mood: null, ...before.entry };
+    const earlier = fieldsOf(before.entry);
     return diary.save(
       date,
       pickFields(earlier, (name) => name in choice),

@@ -45,6 +45,12 @@ export function draftWhere(
   return isWhole ? draft : { ...draft, fields };
 }
 
+/** The draft without what its entry already holds. */
+export function unsavedPart(entry: Entry | undefined, draft: Draft | undefined): Draft | undefined {
+  const unsaved = unsavedFields(entry, draft);
+  return draftWhere(draft, (name) => name in unsaved);
+}
+
 /** One draft with later typing over it. */
 export function layerDrafts(under: Draft | undefined, over: Draft | undefined): Draft | undefined {
   if (!under || !over) return under ?? over;

@@ -135,6 +135,10 @@ export function textsOf(fields: Partial<Fields>): string[] {
   return FIELD_NAMES.flatMap((name) => textsIn(fields, name));
 }
 
+export function hasWords(fields: Partial<Fields>): boolean {
+  return textsOf(fields).some(hasText);
+}
+
 export function hasText(text: string): boolean {
   return text.trim() !== "";
 }

@@ -1,5 +1,5 @@
 import type { Day, Stamp } from "../dates";
-import { draftWhere, unsavedFields, withDraft, type Draft } from "../records/draft";
+import { unsavedPart, withDraft, type Draft } from "../records/draft";
 import type { Entry } from "../records/entry";
 import { changedFields, fieldsOf, hasFields, isBlank, textsOf } from "../records/fields";
 import { entryOn } from "../records/months";
@@ -37,8 +37,7 @@ export function withoutSpentDrafts(saved: Data, next: Data): Data {
   for (const [date, draft] of Object.entries(next.drafts)) {
     const entry = entryOn(next.entries, date);
     if (draft === saved.drafts[date] && entry === entryOn(saved.entries, date)) continue;
-    const unsaved = unsavedFields(entry, draft);
-    const rest = draftWhere(draft, (name) => name in unsaved);
+    const rest = unsavedPart(entry, draft);
     if (rest === draft) continue;
     const { [date]: _spent, ...others } = drafts;
     drafts = rest ? { ...others, [date]: rest } : others;
